@@ -1,0 +1,2 @@
+export type ContentClientEvents = object;
+export type ContentServerEvents = object;

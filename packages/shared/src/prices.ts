@@ -1,0 +1,46 @@
+const SIGNIFICANT_DIGITS = 7;
+const LARGE_PRICE = 100_000;
+
+/**
+ * The decimal that a price stands for. Vendors pass prices through 32-bit floats, which hold seven digits, so
+ * 172.3699951 means 172.37. Past five whole digits, the cents are kept instead.
+ */
+export function cleanPrice(price: number): number {
+  return Number(Math.abs(price) < LARGE_PRICE ? price.toPrecision(SIGNIFICANT_DIGITS) : price.toFixed(2));
+}
+
+/** How many decimals show a price in full: up to three in Hong Kong, and four in the US below a dollar. */
+export function priceDecimals(symbol: string, price: number): number {
+  const size = Math.abs(price);
+  if (!symbol.endsWith('.HK')) return size < 1 ? 4 : 2;
+  return size < 10 ? 3 : 2;
+}
+
+const formats = new Map<string, Intl.NumberFormat>();
+
+function withDecimals(value: number, least: number, most: number): string {
+  const key = `${least}-${most}`;
+  let format = formats.get(key);
+  if (!format) {
+    format = new Intl.NumberFormat('en-US', { minimumFractionDigits: least, maximumFractionDigits: most });
+    formats.set(key, format);
+  }
+  return format.format(value);
+}
+
+/** A price with its market's decimals. A difference between prices takes the decimals of `beside`. */
+export function formatPrice(symbol: string, price: number, beside = price): string {
+  const decimals = priceDecimals(symbol, beside);
+  return withDecimals(price, decimals, decimals);
+}
+
+/** A level that a user typed, with every decimal that they gave. */
+export const formatLevel = (symbol: string, level: number): string =>
+  withDecimals(level, priceDecimals(symbol, level), 6);
+
+/** A change in percent, always with its sign: +7.69%. */
+export function formatPercent(percent: number, decimals = 2): string {
+  const size = withDecimals(Math.abs(percent), decimals, decimals);
+  const sign = /[1-9]/.test(size) ? (percent > 0 ? '+' : '-') : '';
+  return `${sign}${size}%`;
+}
