@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { SetupError } from './lib/errors';
+
+const required = (hint: string) => z.string(`is not set (${hint})`);
+const count = (usual: number) => z.coerce.number().int().min(0).default(usual);
+const list = z
+  .string()
+  .transform((text) => text.split(',').map((item) => item.trim()))
+  .default([]);
+
+const settings = z.object({
+  DATABASE_URL: required('such as postgres://user:password@host/tidebell'),
+  SESSION_SECRET: required('a long random text').min(16, 'needs at least 16 characters'),
+  FEED_KEY: required('the bearer token of your market feed'),
+  PORT: count(4000),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
+  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http', 'debug']).default('info'),
+  TRUSTED_PROXIES: count(0),
+  CORS_ORIGINS: list,
+  RATE_LIMIT_GENERAL: count(1200),
+  RATE_LIMIT_CREDENTIALS: count(20),
+  RATE_LIMIT_COMPUTE: count(60),
+  FEED_NAME: z.string().default('Exchange feed'),
+  MINUTE_BAR_RETENTION_DAYS: count(90),
+  PUSH_RELAY_URL: z.url().optional(),
+  PUSH_RELAY_SECRET: z.string().startsWith('whsec_').optional(),
+  SMTP_URL: z.url().optional(),
+  MAIL_FROM: z.string().optional(),
+  GOOGLE_CLIENT_IDS: list,
+  APPLE_CLIENT_IDS: list,
+});
+
+export type Config = z.infer<typeof settings>;
+export type Environment = Record<string, string | undefined>;
+
+const NEEDED_WITH = { PUSH_RELAY_SECRET: 'PUSH_RELAY_URL', MAIL_FROM: 'SMTP_URL' };
+
+/** Reads the settings, and names every missing or wrong one at once. An empty setting counts as not set. */
+export function loadConfig(environment: Environment): Config {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const parsed = settings.safeParse(given);
+  const problems = [
+    ...(parsed.error?.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`) ?? []),
+    ...Object.entries(NEEDED_WITH)
+      .filter(([name, partner]) => given[partner] && !given[name])
+      .map(([name, partner]) => `${name}: is needed with ${partner}`),
+  ];
+  if (!parsed.success || problems.length > 0) throw new SetupError(`Check these settings:\n  ${problems.join('\n  ')}`);
+  return parsed.data;
+}

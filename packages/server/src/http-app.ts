@@ -1,0 +1,34 @@
+import compression from 'compression';
+import cookieParser from 'cookie-parser';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Context } from './context';
+import { replyWithFailure, unknownRoute } from './middleware/failure.middleware';
+import { logRequests } from './middleware/request-log.middleware';
+import { apiRouter } from './routes';
+import { webAppRouter } from './routes/web-app.routes';
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      // Skia draws the charts in WebAssembly.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+      connectSrc: ["'self'", 'https://*.sentry.io'],
+      upgradeInsecureRequests: null,
+    },
+  },
+  // Google and Apple sign-in answer from a pop-up.
+  crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+});
+
+export function createHttpApp(context: Context, webAppFolder?: string): Express {
+  const app = express();
+  app.set('trust proxy', context.config.TRUSTED_PROXIES);
+  app.use(logRequests(context), securityHeaders, compression());
+  app.use('/api', cors({ origin: context.config.CORS_ORIGINS, credentials: true, maxAge: 600 }), cookieParser());
+  app.use('/api', apiRouter(context), unknownRoute);
+  if (webAppFolder) app.use(webAppRouter(webAppFolder));
+  app.use(unknownRoute, replyWithFailure(context));
+  return app;
+}

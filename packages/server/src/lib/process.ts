@@ -1,0 +1,22 @@
+import { ApiError, SetupError } from './errors';
+
+/** Runs a command. A mistake of the operator's ends it with the message alone. */
+export async function runCommand(command: () => Promise<unknown>): Promise<void> {
+  try {
+    await command();
+  } catch (error) {
+    if (!(error instanceof SetupError || error instanceof ApiError)) throw error;
+    process.stderr.write(`${error.message}\n`);
+    process.exit(1);
+  }
+}
+
+/** Finishes the work in hand before the process ends on SIGINT or SIGTERM. */
+export function stopOnSignal(stop: () => Promise<void>): void {
+  let stopping: Promise<never> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      stopping ??= stop().then(() => process.exit(0));
+    });
+  }
+}

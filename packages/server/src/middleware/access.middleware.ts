@@ -1,0 +1,37 @@
+import { createHash, timingSafeEqual } from 'node:crypto';
+import { localeOf, type Access } from '@tidebell/shared';
+import type { Request, RequestHandler, Response } from 'express';
+import type { Context } from '../context';
+import { ApiError } from '../lib/errors';
+import { sessionService } from '../services/session.service';
+import { GUEST, type Viewer } from '../services/viewer';
+
+export const bearerToken = (request: Request): string | undefined =>
+  /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '')?.[1];
+
+export const viewerOf = (response: Response): Viewer => response.locals.viewer as Viewer;
+
+const digest = (text: string) => createHash('sha256').update(text).digest();
+
+async function identify(context: Context, access: Access, token: string | undefined): Promise<Viewer> {
+  if (access === 'open') return GUEST;
+  if (access === 'feed') {
+    if (token && timingSafeEqual(digest(token), digest(context.config.FEED_KEY))) return GUEST;
+    throw new ApiError('UNAUTHENTICATED', 'Send the feed key as a bearer token');
+  }
+  const viewer = token ? await sessionService(context).authenticate(token) : GUEST;
+  if (access === 'public') return viewer;
+  if (!viewer.user) throw new ApiError('UNAUTHENTICATED', 'Sign in first');
+  if (access === 'editor' && viewer.user.role !== 'editor') throw new ApiError('FORBIDDEN', 'Only editors may do this');
+  return viewer;
+}
+
+/** Finds out who is calling and in which language, and turns away those whom the route is not for. */
+export function admit(context: Context, access: Access): RequestHandler {
+  return async (request, response, next) => {
+    const viewer = await identify(context, access, bearerToken(request));
+    const [language = '*'] = request.acceptsLanguages();
+    response.locals.viewer = language === '*' ? viewer : { ...viewer, locale: localeOf(language) };
+    next();
+  };
+}

@@ -1,0 +1,37 @@
+import { ApiError } from '../lib/errors';
+import { sessionsEnded, sessionService } from '../services/session.service';
+import { userChanged } from '../services/user.service';
+import { GUEST } from '../services/viewer';
+import type { Gateway } from './gateway';
+import { userRoom } from './socket-server';
+
+const sessionRoom = (sessionId: string) => `session:${sessionId}`;
+
+/** Tells who is on each socket, and closes it when that stops being true. A refusal's message is its error code. */
+export const sessionGateway: Gateway = (context, io) => {
+  io.use(async (socket, next) => {
+    const { token } = socket.handshake.auth as { token?: unknown };
+    try {
+      socket.data.viewer =
+        token && typeof token === 'string' ? await sessionService(context).authenticate(token) : GUEST;
+      next();
+    } catch (error) {
+      next(new Error(error instanceof ApiError ? error.code : 'INTERNAL_ERROR'));
+    }
+  });
+
+  io.on('connection', (socket) => {
+    const { viewer } = socket.data;
+    if (viewer.user) void socket.join([userRoom(viewer.user.id), sessionRoom(viewer.sessionId)]);
+  });
+
+  context.bus.subscribe(sessionsEnded, (ids) => io.local.in(ids.map(sessionRoom)).disconnectSockets(true));
+
+  context.bus.subscribe(userChanged, (user) => {
+    for (const id of io.sockets.adapter.rooms.get(userRoom(user.id)) ?? []) {
+      const socket = io.sockets.sockets.get(id);
+      // The app reconnects, and its subscriptions are then judged by the new entitlement.
+      if (String(socket?.data.viewer.user?.realtimeMarkets) !== String(user.realtimeMarkets)) socket?.conn.close();
+    }
+  });
+};

@@ -1,0 +1,47 @@
+import type { Sql } from '../ports/database.port';
+import { USER_COLUMNS, type UserRow } from './user.repository';
+
+export interface TokenTerms {
+  tokenHash: string;
+  now: Date;
+  expiresAt: Date;
+}
+
+type SessionUser = UserRow & { sessionId: string };
+
+const idsOf = (rows: { id: string }[]) => rows.map((row) => row.id);
+
+export async function insert(sql: Sql, userId: string, { tokenHash, now, expiresAt }: TokenTerms): Promise<string> {
+  const [{ id }] = await sql.query<{ id: string }>(
+    'INSERT INTO sessions (user_id, token_hash, rotated_at, expires_at) VALUES ($1, $2, $3, $4) RETURNING id',
+    [userId, tokenHash, now, expiresAt],
+  );
+  return id;
+}
+
+export const findUser = (sql: Sql, sessionId: string) =>
+  sql.first<UserRow>(`SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1`, [
+    sessionId,
+  ]);
+
+/** Moves a session on to its next token. The token before it still finds the session if it was replaced after `graceFrom`. */
+export const rotate = (sql: Sql, presentedHash: string, next: TokenTerms, graceFrom: Date) =>
+  sql.first<SessionUser>(
+    `UPDATE sessions SET previous_hash = $1, token_hash = $2, expires_at = $4,
+       rotated_at = CASE WHEN token_hash = $1 THEN $3 ELSE rotated_at END
+     FROM users
+     WHERE users.id = user_id AND expires_at > $3 AND (token_hash = $1 OR (previous_hash = $1 AND rotated_at > $5))
+     RETURNING sessions.id AS "sessionId", ${USER_COLUMNS}`,
+    [presentedHash, next.tokenHash, next.now, next.expiresAt, graceFrom],
+  );
+
+export const remove = (sql: Sql, by: { id?: string; tokenHash?: string; userId?: string }) =>
+  sql
+    .query<{ id: string }>(
+      'DELETE FROM sessions WHERE id = $1 OR token_hash = $2 OR previous_hash = $2 OR user_id = $3 RETURNING id',
+      [by.id, by.tokenHash, by.userId],
+    )
+    .then(idsOf);
+
+export const removeExpired = (sql: Sql, now: Date) =>
+  sql.query<{ id: string }>('DELETE FROM sessions WHERE expires_at < $1 RETURNING id', [now]).then(idsOf);

@@ -1,0 +1,3 @@
+import type { RouteGroup } from './route-group';
+
+export const contentRoutes: RouteGroup[] = [];

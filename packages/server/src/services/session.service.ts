@@ -1,0 +1,89 @@
+import { createHmac, createSecretKey, hash, randomBytes, randomUUID } from 'node:crypto';
+import type { Session, User } from '@tidebell/shared';
+import { jwtVerify, SignJWT } from 'jose';
+import { defineService } from '../context';
+import { ApiError } from '../lib/errors';
+import { DAY, SECOND } from '../lib/time';
+import { topic } from '../ports/bus.port';
+import * as sessions from '../repositories/session.repository';
+import { userService } from './user.service';
+import type { Member } from './viewer';
+
+/** Long, because someone who only waits for a push may not open the app for months. Each refresh starts it anew. */
+export const SESSION_LIFETIME = 365 * DAY;
+const ACCESS_TOKEN_LIFETIME = '15 minutes';
+/** A retry or a second tab may present the token that was just replaced. Any later use of it ends the session. */
+const ROTATION_GRACE = 30 * SECOND;
+
+export const sessionsEnded = topic<string[]>('sessions-ended');
+
+const ended = () => new ApiError('UNAUTHENTICATED', 'Your session has ended. Sign in again.');
+const hashOf = (token: string) => hash('sha256', token);
+
+// Tokens age by the system's time: the clock port may be replaying another year, many times faster.
+const termsOf = (refreshToken: string): sessions.TokenTerms => ({
+  tokenHash: hashOf(refreshToken),
+  now: new Date(),
+  expiresAt: new Date(Date.now() + SESSION_LIFETIME),
+});
+
+export const sessionService = defineService((context) => {
+  const { db, bus, config } = context;
+  const { withPlan } = userService(context);
+  const key = createSecretKey(config.SESSION_SECRET, 'utf8');
+
+  const accessTokenFor = (sessionId: string) =>
+    new SignJWT({ sid: sessionId, jti: randomUUID() })
+      .setProtectedHeader({ alg: 'HS256' })
+      .setExpirationTime(ACCESS_TOKEN_LIFETIME)
+      .sign(key);
+
+  const sessionIdIn = (accessToken: string) =>
+    jwtVerify<{ sid: string }>(accessToken, key, { algorithms: ['HS256'] }).then(
+      ({ payload }) => payload.sid,
+      () => undefined,
+    );
+
+  function announceEnded(ids: string[]): void {
+    if (ids.length > 0) bus.publish(sessionsEnded, ids);
+  }
+
+  return {
+    async open(user: User): Promise<Required<Session>> {
+      const refreshToken = randomBytes(32).toString('base64url');
+      const sessionId = await sessions.insert(db, user.id, termsOf(refreshToken));
+      return { accessToken: await accessTokenFor(sessionId), refreshToken, user };
+    },
+
+    async refresh(presented: string | undefined): Promise<Required<Session>> {
+      if (!presented) throw ended();
+      // The next token follows from this one, so that a repeated request gets the same answer.
+      const refreshToken = createHmac('sha256', key).update(`refresh:${presented}`).digest('base64url');
+      const graceFrom = new Date(Date.now() - ROTATION_GRACE);
+      const found = await sessions.rotate(db, hashOf(presented), termsOf(refreshToken), graceFrom);
+      if (!found) {
+        announceEnded(await sessions.remove(db, { tokenHash: hashOf(presented) }));
+        throw ended();
+      }
+      const { sessionId, ...row } = found;
+      return { accessToken: await accessTokenFor(sessionId), refreshToken, user: withPlan(row) };
+    },
+
+    /** Reads the session on every call, so that a sign-out, a deletion or a change of plan holds at once. */
+    async authenticate(accessToken: string): Promise<Member> {
+      const sessionId = await sessionIdIn(accessToken);
+      const row = sessionId && (await sessions.findUser(db, sessionId));
+      if (!sessionId || !row) throw ended();
+      return { user: withPlan(row), sessionId, locale: row.locale };
+    },
+
+    async end({ accessToken, refreshToken }: { accessToken?: string; refreshToken?: string }): Promise<void> {
+      const id = accessToken && (await sessionIdIn(accessToken));
+      announceEnded(await sessions.remove(db, { id, tokenHash: refreshToken && hashOf(refreshToken) }));
+    },
+
+    endAll: (userId: string) => sessions.remove(db, { userId }).then(announceEnded),
+
+    prune: () => sessions.removeExpired(db, new Date()).then(announceEnded),
+  };
+});
