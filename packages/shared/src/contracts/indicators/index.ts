@@ -1,1 +1,3 @@
-export {};
+export * from './charts';
+export * from './conditions';
+export * from './definitions';
