@@ -1,1 +1,6 @@
-export type AlertServerEvents = object;
+export * from './alert';
+export * from './draft';
+export * from './events';
+export * from './monitoring';
+export * from './notifications';
+export * from './rehearsal';
