@@ -1,0 +1,1 @@
+export { trendsAt, type Trends } from './trend';
