@@ -1,4 +1,9 @@
 import type { Config } from '../config';
 import type { MarketPorts } from '../ports/market.port';
+import { exchangeCalendar } from './exchange-calendar';
 
-export const marketPorts = (_config: Config): MarketPorts => ({});
+/** The operator's feed posts to `/api/feed/*`, so there is nothing to start. */
+export const marketPorts = (config: Config): MarketPorts => ({
+  calendar: exchangeCalendar,
+  feed: { source: config.FEED_NAME },
+});

@@ -79,6 +79,7 @@ export const marketStatusSchema = z.object({
   phase: z.enum(['preOpen', 'open', 'lunch', 'closingAuction', 'closed']),
   nextOpen: instantSchema.nullable(),
   feedDownSince: instantSchema.nullable(),
+  calendarEnded: z.boolean().optional().describe("True once today is past the last year of the market's calendar."),
   realtime: z.boolean().describe('False when this caller sees prices 15 minutes late.'),
   source: z.string().describe("The feed's name, shown beside prices and backtests."),
   now: instantSchema,

@@ -1,0 +1,50 @@
+import type { Market } from '@tidebell/shared';
+import type { Context } from '../../context';
+import { utcDate } from '../../lib/exchange-time';
+import { DAY } from '../../lib/time';
+import type { Transaction } from '../../ports/database.port';
+import * as actionStore from '../../repositories/market/action.repository';
+import { alertActionService } from './pending-alerts';
+import { loadAdjustments, timeAction } from './adjustments';
+import { saveSecurities } from './save-securities';
+import type { MarketSnapshot } from './snapshot.service';
+import { barsArrived } from './topics';
+
+/** Brings alerts and statuses in line with each action whose ex-date has opened, once. It needs the market's lock. */
+export async function applyDueActions(
+  context: Context,
+  transaction: Transaction,
+  snapshot: MarketSnapshot,
+  market: Market,
+) {
+  const due = (await actionStore.listWaiting(transaction, market, utcDate(snapshot.now + DAY)))
+    .filter(({ symbol, exDate, kind }) =>
+      snapshot.actions.get(symbol)?.some((known) => known.exDate === exDate && known.kind === kind),
+    )
+    .map((action) => timeAction(snapshot, action))
+    .filter(({ openAt }) => openAt <= snapshot.now);
+  if (due.length === 0) return;
+
+  const adjustments = await loadAdjustments(
+    transaction,
+    snapshot,
+    due.map(({ symbol, from }) => ({ symbol, since: from })),
+  );
+  const rescalings = due.flatMap((action, index) =>
+    adjustments[index].filter(
+      ({ exDate, kind, factor }) => exDate === action.exDate && kind === action.kind && factor !== 1,
+    ),
+  );
+  const delisted = due.filter(({ kind }) => kind === 'delisting').map(({ symbol }) => symbol);
+
+  if (rescalings.length > 0) await alertActionService(context).rescale(transaction, rescalings);
+  if (delisted.length > 0) {
+    await saveSecurities(
+      transaction,
+      delisted.map((symbol) => ({ symbol, status: 'delisted' })),
+    );
+    await alertActionService(context).expire(transaction, delisted);
+  }
+  await actionStore.markApplied(transaction, due);
+  transaction.afterCommit(() => context.bus.publish(barsArrived, [...new Set(due.map(({ symbol }) => symbol))]));
+}

@@ -1,0 +1,101 @@
+import {
+  BENCHMARKS,
+  MARKETS,
+  type MarketOverview,
+  type QuotedSecurity,
+  type Security,
+  type SecurityDetail,
+} from '@tidebell/shared';
+import { defineService } from '../../context';
+import { keepLatest } from '../../lib/latest';
+import { DAY } from '../../lib/time';
+import type { Viewer } from '../viewer';
+import { candleService } from './candle.service';
+import { quoteService } from './quote.service';
+import { createSearch } from './search';
+import { securitiesOf } from './security.service';
+import { snapshotService, type MarketSnapshot } from './snapshot.service';
+import { statusService } from './status.service';
+
+const YEAR = 52 * 7 * DAY;
+const SPARKLINE_DAYS = 30;
+const HEADLINES_PER_MARKET = 4;
+const BEST_KNOWN = [
+  BENCHMARKS.HK,
+  'HSCEI.IDX',
+  'HSTECH.IDX',
+  BENCHMARKS.US,
+  'DJI.IDX',
+  'IXIC.IDX',
+  'NDX.IDX',
+  'HSI.FUT',
+  'ES.FUT',
+];
+
+const prominence = ({ symbol }: Security) =>
+  BEST_KNOWN.includes(symbol) ? BEST_KNOWN.indexOf(symbol) : BEST_KNOWN.length;
+
+const headlineSymbols = (snapshot: MarketSnapshot) =>
+  MARKETS.flatMap((market) =>
+    securitiesOf(snapshot, market)
+      .filter(({ type, status }) => (type === 'index' || type === 'future') && status !== 'delisted')
+      .sort((a, b) => prominence(a) - prominence(b))
+      .slice(0, HEADLINES_PER_MARKET)
+      .map(({ symbol }) => symbol),
+  );
+
+/** Finding securities, and the summaries that lead to them. */
+export const browseService = defineService((context) => {
+  const snapshots = snapshotService(context);
+  const quotes = quoteService(context);
+  const candles = candleService(context);
+  const keepSearch = keepLatest<ReturnType<typeof createSearch>>();
+
+  /** The quote's own day in 5-minute steps or, where that has hardly begun or has no minutes, the last month. */
+  async function sparkline(viewer: Viewer, snapshot: MarketSnapshot, { symbol, quote }: QuotedSecurity) {
+    const day = quote && snapshot.calendarOf(symbol).latestDay(Date.parse(quote.ts) - 1);
+    if (!day) return [];
+    const steps = await candles.page(viewer, { symbol, interval: '5m', limit: 80 });
+    const today = steps.filter(({ ts }) => Date.parse(ts) >= day.from);
+    const shown =
+      today.length > 1 ? today : await candles.page(viewer, { symbol, interval: 'day', limit: SPARKLINE_DAYS });
+    return shown.map(({ close }) => close);
+  }
+
+  return {
+    async search(viewer: Viewer, text: string): Promise<QuotedSecurity[]> {
+      const { securities, revision } = await snapshots.take();
+      const find = await keepSearch(revision('securities'), async () => createSearch(securities.values()));
+      return quotes.quoted(
+        viewer,
+        find(text).map(({ symbol }) => symbol),
+      );
+    },
+
+    async detail(viewer: Viewer, symbol: string): Promise<SecurityDetail> {
+      const [marketStatus, [security], days] = await Promise.all([
+        statusService(context).ofSymbol(viewer, symbol),
+        quotes.quoted(viewer, [symbol]),
+        candles.page(viewer, { symbol, interval: 'day', limit: YEAR / DAY }),
+      ]);
+      const year = [...days, security.quote ?? []]
+        .flat()
+        .filter(({ ts }) => Date.parse(ts) > context.clock.now() - YEAR);
+      return {
+        ...security,
+        yearHigh: year.length > 0 ? Math.max(...year.map(({ high }) => high)) : null,
+        yearLow: year.length > 0 ? Math.min(...year.map(({ low }) => low)) : null,
+        marketStatus,
+      };
+    },
+
+    async overview(viewer: Viewer): Promise<MarketOverview> {
+      const snapshot = await snapshots.take();
+      const rows = await quotes.quoted(viewer, headlineSymbols(snapshot));
+      const indices = rows
+        .filter(({ type }) => type === 'index')
+        .map(async (row) => ({ ...row, sparkline: await sparkline(viewer, snapshot, row) }));
+      return { indices: await Promise.all(indices), futures: rows.filter(({ type }) => type === 'future') };
+    },
+  };
+});

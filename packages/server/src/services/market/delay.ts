@@ -1,0 +1,9 @@
+import type { Market } from '@tidebell/shared';
+import { MINUTE } from '../../lib/time';
+import { seesRealTime, type Viewer } from '../viewer';
+
+export const DELAY = 15 * MINUTE;
+
+/** The latest time whose prices the viewer may see. */
+export const cutoffFor = (viewer: Viewer, market: Market, now: number): number =>
+  seesRealTime(viewer, market) ? Infinity : Math.floor(now - DELAY);

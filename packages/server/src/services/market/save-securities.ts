@@ -1,0 +1,31 @@
+import { impliedSecurity } from '@tidebell/shared';
+import { groupBy } from '../../lib/group-by';
+import type { Sql } from '../../ports/database.port';
+import { bump } from '../../repositories/market/revision.repository';
+import * as securityStore from '../../repositories/market/security.repository';
+
+type Given = Pick<securityStore.SecurityRow, 'symbol'> & Partial<securityStore.SecurityRow>;
+
+const givenFields = (changes: securityStore.SecurityChange[]) =>
+  Object.fromEntries(changes.flatMap(Object.entries).filter(([, value]) => value != null)) as Given;
+
+/** Until a security is given a name, it goes by its symbol. */
+const asNew = (given: Given): securityStore.SecurityRow => ({
+  name: given.nameZh ?? given.symbol,
+  nameZh: null,
+  lotSize: 1,
+  sector: null,
+  status: 'listed',
+  cbbc: null,
+  ...impliedSecurity(given.symbol),
+  ...given,
+});
+
+/** Adds securities or sets the fields that are given, and lists the symbols that this delisted. */
+export async function saveSecurities(sql: Sql, changes: securityStore.SecurityChange[]): Promise<string[]> {
+  const merged = [...groupBy(changes, ({ symbol }) => symbol).values()].map(givenFields);
+  const added = await securityStore.insertMissing(sql, merged.map(asNew));
+  const updated = await securityStore.update(sql, merged);
+  if (added.length + updated.length > 0) await bump(sql, 'securities');
+  return updated.filter(({ status }) => status === 'delisted').map(({ symbol }) => symbol);
+}
