@@ -1,0 +1,3 @@
+import type { PushPorts } from '@tidebell/mobile/ports/push.port';
+
+export const createPushStandIns = (_serverUrl: string): PushPorts => ({});

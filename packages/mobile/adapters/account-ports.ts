@@ -1,0 +1,3 @@
+import type { AccountPorts } from '../ports/account.port';
+
+export const createAccountPorts = (): AccountPorts => ({});

@@ -1,0 +1,3 @@
+import type { PushPorts } from '../ports/push.port';
+
+export const createPushPorts = (): PushPorts => ({});

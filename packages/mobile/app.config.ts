@@ -1,0 +1,7 @@
+import type { ConfigContext } from 'expo/config';
+
+/** Adds the settings of one build to app.json. The app reads them through expo-constants. */
+export default ({ config }: ConfigContext): ConfigContext['config'] => ({
+  ...config,
+  extra: { ...config.extra, apiUrl: process.env.API_URL },
+});

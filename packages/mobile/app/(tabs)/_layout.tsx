@@ -1,0 +1,6 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { TabBar } from '../../components/layout/TabBar';
+
+export default function TabsLayout() {
+  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+}

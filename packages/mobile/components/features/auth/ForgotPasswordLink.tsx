@@ -1,0 +1,3 @@
+export function ForgotPasswordLink(_props: { email: string }) {
+  return null;
+}

@@ -1,0 +1,38 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Database from 'lucide-react-native/icons/database';
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMarketStatuses } from '../../hooks/useMarketStatus';
+import { themedStyles, useTheme } from '../../theme';
+import { Row, Text } from '../ui';
+
+function FinePrint({ icon: Icon, text }: { icon: LucideIcon; text: string }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Row gap="xs" align="flex-start">
+      <View style={styles.icon}>
+        <Icon size={12} color={colors.secondary} />
+      </View>
+      <Text size={11} tone="secondary" style={styles.text}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+export function Disclaimer() {
+  const { t } = useTranslation();
+  return <FinePrint icon={Info} text={t('disclaimer')} />;
+}
+
+/** Names the feed, which is the live one unless another is given. */
+export function SourceLabel({ source }: { source?: string }) {
+  const { t } = useTranslation();
+  const live = useMarketStatuses()?.[0]?.source;
+  const name = source ?? live;
+  return name ? <FinePrint icon={Database} text={t('source', { name })} /> : null;
+}
+
+const useStyles = themedStyles(() => ({ icon: { padding: 2 }, text: { flexShrink: 1 } }));

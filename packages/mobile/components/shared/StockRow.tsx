@@ -1,0 +1,69 @@
+import type { QuotedSecurity } from '@tidebell/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { openStock } from '../../lib/navigation';
+import { themedStyles } from '../../theme';
+import { Column, Pill, Row, Text, Touchable } from '../ui';
+import type { TouchableProps } from '../ui/Touchable';
+import { LivePrice } from './LivePrice';
+import { SymbolTile } from './SymbolTile';
+
+interface StockRowProps extends Omit<TouchableProps, 'children'> {
+  security: Pick<QuotedSecurity, 'symbol' | 'name'> & Partial<QuotedSecurity>;
+  /** Beside the symbol. */
+  badge?: ReactNode;
+  /** A line below, such as why the stock is in this list. */
+  note?: string;
+  /** A control of its own at the end of the row. */
+  accessory?: ReactNode;
+}
+
+/** A security with its live price. Unless told otherwise, it opens Stock Detail. */
+export function StockRow({ security, badge, note, accessory, style, ...props }: StockRowProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { symbol, quote, status = 'listed' } = security;
+
+  return (
+    <Row gap="none" style={style}>
+      <Touchable
+        testID={`stock-${symbol}`}
+        onPress={() => openStock(symbol)}
+        {...props}
+        style={[styles.body, Boolean(accessory) && styles.beforeAccessory]}
+      >
+        <Row gap="md">
+          <SymbolTile symbol={symbol} />
+          <Column fill style={styles.names}>
+            <Row wrap style={styles.symbol}>
+              <Text size={13} weight={700}>
+                {symbol}
+              </Text>
+              {status === 'listed' ? badge : <Pill tone="amber" label={t(`securityStatus.${status}`)} />}
+            </Row>
+            <Text size={11} tone="secondary" numberOfLines={1}>
+              {format.name(security)}
+            </Text>
+          </Column>
+          <LivePrice symbol={symbol} quote={quote} />
+        </Row>
+        {note ? (
+          <Text size={13} tone="secondary" style={styles.note}>
+            {note}
+          </Text>
+        ) : null}
+      </Touchable>
+      {accessory}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({
+  body: { flex: 1, justifyContent: 'center', minHeight: 64, padding: space.md },
+  beforeAccessory: { paddingRight: 2 },
+  names: { gap: 2 },
+  symbol: { columnGap: 6, rowGap: 0 },
+  note: { marginLeft: 40 + space.md, marginTop: space.xs },
+}));

@@ -1,0 +1,13 @@
+export { ChangePill } from './ChangePill';
+export { Disclaimer, SourceLabel } from './FinePrint';
+export { GuestPrompt } from './GuestPrompt';
+export { LivePrice } from './LivePrice';
+export { DelayBanner, MarketPhasePill } from './MarketState';
+export { PremiumBlur } from './PremiumBlur';
+export { ErrorState, QueryView } from './QueryView';
+export { SectionHeader } from './SectionHeader';
+export { SkeletonRows } from './SkeletonRows';
+export { StarButton } from './StarButton';
+export { StockRow } from './StockRow';
+export { SymbolPicker } from './SymbolPicker';
+export { SymbolTile } from './SymbolTile';

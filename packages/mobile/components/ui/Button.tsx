@@ -1,0 +1,62 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+import { fontFamily, LARGEST_TEXT_SCALE, themedStyles, TOUCH_TARGET, useTheme, type Theme } from '../../theme';
+
+const looks = ({ colors }: Theme) =>
+  ({
+    filled: { mode: 'contained', buttonColor: colors.filled, textColor: colors.onFilled },
+    tonal: { mode: 'contained', buttonColor: colors.accent.tint, textColor: colors.accent.text },
+    danger: { mode: 'contained', buttonColor: colors.danger, textColor: colors.onFilled },
+    outline: { mode: 'outlined', textColor: colors.text },
+    text: { mode: 'text', textColor: colors.accent.text },
+  }) as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: keyof ReturnType<typeof looks>;
+  icon?: LucideIcon;
+  compact?: boolean;
+  /** Shows a spinner and ignores presses. */
+  loading?: boolean;
+  disabled?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'filled',
+  icon: Icon,
+  compact = false,
+  style,
+  ...props
+}: ButtonProps) {
+  const theme = useTheme();
+  const styles = useStyles(compact, Boolean(Icon || props.loading));
+  return (
+    <PaperButton
+      accessibilityLabel={label}
+      {...props}
+      {...looks(theme)[variant]}
+      compact={compact}
+      icon={Icon && (({ color }) => <Icon color={color} size={compact ? 16 : 18} />)}
+      onPress={() => props.loading || onPress()}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      style={[styles.button, style]}
+      contentStyle={styles.content}
+      labelStyle={styles.label}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const useStyles = themedStyles(({ radius, space }, compact: boolean, withIcon: boolean) => ({
+  button: { borderRadius: compact ? radius.tile : radius.control },
+  content: { minHeight: compact ? TOUCH_TARGET : 52, paddingHorizontal: compact ? space.xs : 0 },
+  label: { fontFamily: fontFamily(600), fontSize: compact ? 13 : 15, ...(compact && withIcon && { marginLeft: 6 }) },
+}));

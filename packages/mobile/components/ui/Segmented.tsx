@@ -1,0 +1,66 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { themedStyles, TOUCH_TARGET } from '../../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+  /** Read out by screen readers. */
+  label?: string;
+  /** `tab` switches what is shown; `radio` sets a value in a form. */
+  role?: 'tab' | 'radio';
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Segmented<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  label,
+  role = 'tab',
+  disabled,
+  style,
+}: SegmentedProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const state = role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen };
+        return (
+          <Touchable
+            key={option.value}
+            role={role}
+            {...state}
+            feedback="dim"
+            disabled={disabled}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, chosen && styles.chosen]}>
+              <Text size={13} weight={600} tone={chosen ? 'accent' : 'secondary'} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, space }) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: 14,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, padding: 3 },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: 11 },
+  chosen: { backgroundColor: colors.accent.tint },
+}));

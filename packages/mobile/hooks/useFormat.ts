@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+import { formatCompact, formatTime, securityName, type Named, type TimeStyle } from '../lib/format';
+import { useLocale } from '../store/preferences';
+
+/** The formatters that depend on the language. */
+export function useFormat() {
+  const locale = useLocale();
+  return useMemo(
+    () => ({
+      compact: (value: number) => formatCompact(value, locale),
+      time: (when: string | number, style: TimeStyle, timeZone?: string) => formatTime(when, style, locale, timeZone),
+      name: (security: Named) => securityName(security, locale),
+    }),
+    [locale],
+  );
+}
