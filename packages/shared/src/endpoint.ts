@@ -21,6 +21,8 @@ export interface Endpoint {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** For a body whose items are judged one by one: what a good item is. */
+  record?: z.ZodType;
   response: z.ZodType;
 }
 

@@ -18,7 +18,8 @@ contractTypes.setTypeParser(DATE, String);
 contractTypes.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
 export function createPool(options: pg.PoolConfig, log: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionTimeoutMillis: 30 * SECOND, ...options });
+  // Look-ups over thousands of symbols pass the JIT's cost threshold, and would take longer to compile than to run.
+  const pool = new pg.Pool({ options: '-c jit=off', connectionTimeoutMillis: 30 * SECOND, ...options });
   // A cut connection raises an event on the client, and on the pool too if it was idle. Unheard, it ends the process.
   pool.on('connect', (client) => client.on('error', (error) => log.warn('Database connection lost', { error })));
   pool.on('error', (error) => log.debug('Idle connection dropped from the pool', { error }));
