@@ -1,0 +1,67 @@
+import path from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { PASSWORD } from '../../support/callers';
+import { EXPORT_FOLDER, startSimulatedServer } from './simulated-server';
+
+const isAppFile = ({ pathname }) => !/^\/(api|socket\.io)\//.test(pathname);
+
+async function serveAppFile(route) {
+  const { pathname, search } = new URL(route.request().url());
+  const isPage = route.request().isNavigationRequest();
+  if (!process.env.BUNDLER_URL)
+    return route.fulfill({ path: path.join(EXPORT_FOLDER, isPage ? 'index.html' : pathname) });
+  const response = await route.fetch({ url: process.env.BUNDLER_URL + (isPage ? '/' : pathname + search), timeout: 0 });
+  return route.fulfill({ response });
+}
+
+/** Puts a store's state in place for the first start only, so that a restart finds what the app itself saved. */
+const presetStore = (page, name, state) =>
+  page.addInitScript(
+    ([key, value]) => localStorage.getItem(key) ?? localStorage.setItem(key, value),
+    [`tidebell.${name}`, JSON.stringify({ state, version: 0 })],
+  );
+
+/** The app in one page, as on one phone. */
+export function appIn(page, server) {
+  /** Keeps the app's own files at hand without a network, as they are on a phone. */
+  const install = () => page.context().route((url) => url.origin === server.url && isAppFile(url), serveAppFile);
+
+  return {
+    install,
+
+    /** Starts the app at a route. `as` is an account from `server.signUp()`, 'guest', or null for a first start. */
+    async open(route, { as = 'guest', ...preferences } = {}) {
+      if (process.env.BUNDLER_URL) await install();
+      if (as?.user)
+        await page.request.post(`${server.url}/api/auth/sign-in`, {
+          data: { email: as.user.email, password: PASSWORD },
+        });
+      await presetStore(page, 'session', { user: as?.user ?? null, guest: as === 'guest' });
+      await presetStore(page, 'preferences', preferences);
+      await page.goto(server.url + route);
+    },
+  };
+}
+
+export const test = base.extend({
+  server: [
+    async ({ browserName: _ }, provide) => {
+      const server = await startSimulatedServer(process.env.TEMPLATE_DATABASE);
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  app: async ({ page, server }, provide) => {
+    const crashes = [];
+    page.on('pageerror', (error) => crashes.push(error.stack));
+    await provide(appIn(page, server));
+    await page.context().unrouteAll({ behavior: 'ignoreErrors' });
+    expect(crashes).toEqual([]);
+  },
+});
+
+export { expect };
