@@ -1,3 +1,5 @@
-import type { RouteGroup } from './route-group';
+import { fundamentalEndpoints } from '@tidebell/shared';
+import { fundamentalController } from '../controllers/fundamental.controller';
+import { routeGroup } from './route-group';
 
-export const fundamentalRoutes: RouteGroup[] = [];
+export const fundamentalRoutes = [routeGroup('Fundamentals feed', fundamentalEndpoints, fundamentalController)];

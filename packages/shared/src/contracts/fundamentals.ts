@@ -1,3 +1,8 @@
+import { z } from 'zod';
+import { defineEndpoints } from '../endpoint';
+import { dateSchema, symbolSchema } from './common';
+import { feedEndpoint, LARGEST_QUANTITY } from './market/feed';
+
 /** Ratios are plain multiples. `roe`, `netMargin`, the growth rates and `dividendYield` are in percent. */
 export const FUNDAMENTAL_FIELDS = [
   'pe',
@@ -25,3 +30,28 @@ export interface CapitalFlow {
   netInflow: number;
   mainNetInflow?: number;
 }
+
+const amount = z.number().min(-LARGEST_QUANTITY).max(LARGEST_QUANTITY);
+/** Feeds send null for a figure that they lack. */
+const amountIfAny = amount.nullish().transform((value) => value ?? undefined);
+const figures = Object.fromEntries(FUNDAMENTAL_FIELDS.map((field) => [field, amountIfAny]));
+
+export const feedFundamentalsSchema = z
+  .object({
+    symbol: symbolSchema,
+    publishedAt: dateSchema.describe('The day on which the figures became public, not the end of their period.'),
+    ...(figures as Record<FundamentalField, typeof amountIfAny>),
+  })
+  .refine((report) => FUNDAMENTAL_FIELDS.some((field) => report[field] !== undefined), 'No figures');
+
+export const feedFlowSchema = z.object({
+  symbol: symbolSchema,
+  date: dateSchema,
+  netInflow: amount,
+  mainNetInflow: amountIfAny,
+});
+
+export const fundamentalEndpoints = defineEndpoints({
+  fundamentals: feedEndpoint('/feed/fundamentals', "Send companies' published figures", feedFundamentalsSchema),
+  flows: feedEndpoint('/feed/flows', "Send each day's capital flow", feedFlowSchema),
+});

@@ -1,19 +1,30 @@
-import type { CapitalFlow, StockMarket } from '@tidebell/shared';
+import { feedFlowSchema, type CapitalFlow, type FeedResult, type StockMarket } from '@tidebell/shared';
 import { defineService } from '../../context';
 import { groupBy } from '../../lib/group-by';
 import * as flows from '../../repositories/fundamentals/flow.repository';
+import { screenRecords } from '../market/records';
+import { snapshotService } from '../market/snapshot.service';
+import { refusalOf } from './dated-record';
 import { fundamentalsChanged } from './fundamental.service';
 
 /** Capital flows as the feed measured them, oldest first and optionally from a date on. */
-export const flowService = defineService(({ db, bus }) => ({
-  async store(days: readonly CapitalFlow[]): Promise<void> {
-    if (days.length === 0) return;
-    await flows.upsert(db, days);
-    bus.publish(fundamentalsChanged, { kind: 'flows' });
+export const flowService = defineService((context) => ({
+  async store(records: readonly unknown[]): Promise<FeedResult> {
+    const market = await snapshotService(context).take();
+    const { rows, result } = screenRecords<CapitalFlow>(
+      feedFlowSchema,
+      records,
+      (flow) => refusalOf(market, flow.symbol, flow.date) ?? flow,
+    );
+    if (rows.length > 0) {
+      await flows.upsert(context.db, rows);
+      context.bus.publish(fundamentalsChanged, { kind: 'flows' });
+    }
+    return result;
   },
 
-  history: (symbol: string, from?: string): Promise<CapitalFlow[]> => flows.listBySymbol(db, symbol, from),
+  history: (symbol: string, from?: string): Promise<CapitalFlow[]> => flows.listBySymbol(context.db, symbol, from),
 
   marketHistory: async (market: StockMarket, from?: string): Promise<Map<string, CapitalFlow[]>> =>
-    groupBy(await flows.listByMarket(db, market, from), (flow) => flow.symbol),
+    groupBy(await flows.listByMarket(context.db, market, from), (flow) => flow.symbol),
 }));

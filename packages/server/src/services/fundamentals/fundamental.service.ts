@@ -1,8 +1,12 @@
-import type { Fundamentals, StockMarket } from '@tidebell/shared';
+import { feedFundamentalsSchema, type FeedResult, type Fundamentals, type StockMarket } from '@tidebell/shared';
 import { defineService } from '../../context';
 import { groupBy } from '../../lib/group-by';
 import { topic } from '../../ports/bus.port';
+import type { Transaction } from '../../ports/database.port';
 import * as reports from '../../repositories/fundamentals/fundamental.repository';
+import { screenRecords } from '../market/records';
+import { snapshotService } from '../market/snapshot.service';
+import { refusalOf } from './dated-record';
 
 /** Fundamentals or capital flows were stored: copies kept in memory are stale. */
 export const fundamentalsChanged = topic<{ kind: 'fundamentals' | 'flows' }>('fundamentals-changed');
@@ -18,18 +22,33 @@ function carryForward(rows: reports.ReportRow[]): Fundamentals[] {
 export const knownOn = (history: readonly Fundamentals[], date: string): Fundamentals | undefined =>
   history.findLast((report) => report.publishedAt <= date);
 
-export const fundamentalService = defineService(({ db, bus }) => ({
-  async store(published: readonly Fundamentals[]): Promise<void> {
-    if (published.length === 0) return;
-    await reports.upsert(db, published);
-    bus.publish(fundamentalsChanged, { kind: 'fundamentals' });
-  },
+export const fundamentalService = defineService((context) => {
+  const { db, bus } = context;
 
-  /** Everything known after each publication, oldest first. */
-  history: async (symbol: string): Promise<Fundamentals[]> => carryForward(await reports.listBySymbol(db, symbol)),
+  async function write(transaction: Transaction, records: readonly unknown[]): Promise<FeedResult> {
+    const market = await snapshotService(context).take(transaction);
+    const { rows, result } = screenRecords<Fundamentals>(
+      feedFundamentalsSchema,
+      records,
+      (report) => refusalOf(market, report.symbol, report.publishedAt) ?? report,
+    );
+    if (rows.length > 0) {
+      await reports.upsert(transaction, rows);
+      transaction.afterCommit(() => bus.publish(fundamentalsChanged, { kind: 'fundamentals' }));
+    }
+    return result;
+  }
 
-  async marketHistory(market: StockMarket): Promise<Map<string, Fundamentals[]>> {
-    const bySymbol = groupBy(await reports.listByMarket(db, market), (row) => row.symbol);
-    return new Map(Array.from(bySymbol, ([symbol, rows]) => [symbol, carryForward(rows)]));
-  },
-}));
+  return {
+    write,
+    store: (records: readonly unknown[]) => db.transaction((transaction) => write(transaction, records)),
+
+    /** Everything known after each publication, oldest first. */
+    history: async (symbol: string): Promise<Fundamentals[]> => carryForward(await reports.listBySymbol(db, symbol)),
+
+    async marketHistory(market: StockMarket): Promise<Map<string, Fundamentals[]>> {
+      const bySymbol = groupBy(await reports.listByMarket(db, market), (row) => row.symbol);
+      return new Map(Array.from(bySymbol, ([symbol, rows]) => [symbol, carryForward(rows)]));
+    },
+  };
+});
