@@ -1,0 +1,59 @@
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { expect, test } from 'vitest';
+import { startImportServer } from './support';
+
+const { server, folderOf, candlesOf } = await startImportServer();
+const PROJECT = path.resolve(import.meta.dirname, '../../..');
+
+/** Runs `npm run admin` as an operator whose shell is in `cwd`. */
+const admin = (words, cwd = PROJECT) =>
+  promisify(execFile)('npm', ['run', '--silent', '--prefix', PROJECT, 'admin', '--', ...words.split(' ')], {
+    cwd,
+    env: { ...process.env, DATABASE_URL: server.database.url },
+  }).then(
+    (output) => ({ code: 0, ...output }),
+    (failure) => failure,
+  );
+
+test('a folder is found from where npm was run, goes on past a bad file, and ends in failure', async () => {
+  const HEADER = 'date,open,high,low,close,volume';
+  const folder = await folderOf({
+    'prices/HK/0005.HK.csv': [HEADER, '01/02/2024,1,1,1,1,1'],
+    'prices/US/acme.CSV': [HEADER, '2024-03-12,10,11,9,10.5,100', '2024-03-13,,,,,'],
+    'prices/README.md': ['Not a table'],
+  });
+  const { code, stdout, stderr } = await admin('import candles prices', folder);
+
+  expect(code).toBe(1);
+  expect(stderr).toMatch(/\[1\/2] HK\/0005.HK.csv: nothing imported.*--date-order dmy/);
+  expect(stdout.trimEnd().split('\n')).toEqual([
+    '[2/2] US/acme.CSV: 1 row imported',
+    '  1 row skipped: No prices (row 3)',
+    '1 row imported from 1 file, 1 row skipped',
+  ]);
+  expect(await candlesOf('ACME')).toEqual([[new Date('2024-03-12T00:00-04:00'), 10, 11, 9, 10.5, 100]]);
+});
+
+test('options reach the reader, and a running server sees the result', async () => {
+  const folder = await folderOf({ 'hours.csv': ['2024-03-12 11:30,1,2,1,2,5', '2024-03-12 12:00,2,3,2,3,6'] });
+  const options = '--symbol 700 --interval 60m --stamp end --columns time,open,high,low,close,volume';
+  expect(await admin(`import candles hours.csv ${options}`, folder)).toMatchObject({ code: 0 });
+  expect(await candlesOf('0700.HK', '60m')).toEqual([
+    [new Date('2024-03-12T10:30+08:00'), 1, 2, 1, 2, 5],
+    [new Date('2024-03-12T11:30+08:00'), 2, 3, 2, 3, 6],
+  ]);
+});
+
+test('a missing file gives one line', async () => {
+  const { code, stderr } = await admin('import securities nowhere.csv');
+  expect([code, stderr]).toEqual([1, `There is no file or folder at ${path.join(PROJECT, 'nowhere.csv')}\n`]);
+});
+
+test('grant sets a plan and a role, and refuses an unknown account', async () => {
+  const member = await server.signUp();
+  expect(await admin(`grant ${member.user.email} --premium-days 36500 --role editor`)).toMatchObject({ code: 0 });
+  await expect.poll(() => member.data('get', '/me')).toMatchObject({ plan: 'premium', role: 'editor' });
+  expect(await admin('grant nobody@example.com --role editor')).toMatchObject({ code: 1, stderr: 'No such account\n' });
+});
