@@ -14,10 +14,11 @@ const INDEX_ALIASES = new Map(
 
 const EXCHANGE_PREFIX =
   /^(?:HKEX|SEHK|HKG|HSI|NASDAQ|NYSE|NYSEARCA|AMEX|BATS|CBOE|CME|CME_MINI|CBOT_MINI|SP|DJ|TVC): ?/;
+const US_MARK = /^\$|^US\.(?!IDX$|FUT$)|[. ]US$/;
 const HONG_KONG_CODE = /^(?:HK\.?)?(\d{1,5})(?:[. ]?HK)?$/;
 const INDEX = /^(?:([A-Z][A-Z0-9]{0,9})\.IDX|[.^]([A-Z][A-Z0-9]{0,9}))$/;
 const FUTURE = /^(?:HK\.)?([A-Z][A-Z0-9]{1,9}?)(?:\.FUT|=F|1!|MAIN)$/;
-const US_TICKER = /^\$?([A-Z][A-Z0-9]{0,9})(?:[-./]([A-Z]{1,3})| ([A-Z]))?$/;
+const US_TICKER = /^([A-Z][A-Z0-9]{0,9})(?:[-./]([A-Z]{1,3})| ([A-Z]))?$/;
 
 /** The canonical spelling of a symbol, or null if the text cannot be one. */
 export function normalizeSymbol(text: string): string | null {
@@ -27,7 +28,7 @@ export function normalizeSymbol(text: string): string | null {
     .toUpperCase()
     .replace(EXCHANGE_PREFIX, '')
     .replace(/ EQUITY$/, '')
-    .replace(/^US\.|[. ]US$/, '');
+    .replace(US_MARK, '');
 
   const alias = INDEX_ALIASES.get(bare);
   if (alias) return alias;
@@ -40,7 +41,7 @@ export function normalizeSymbol(text: string): string | null {
 
   const ticker = US_TICKER.exec(bare);
   const shareClass = ticker?.[2] ?? ticker?.[3];
-  if (!ticker || shareClass === 'HK') return null;
+  if (!ticker || (shareClass && (ticker[1] === 'US' || ['HK', 'US'].includes(shareClass)))) return null;
   return shareClass ? `${ticker[1]}.${shareClass}` : ticker[1];
 }
 

@@ -1,15 +1,16 @@
 import { normalizeSymbol, type Security } from '@tidebell/shared';
+import { Converter } from 'opencc-js/t2cn';
 
 const MOST_MATCHES = 30;
 const TYPE_ORDER = { index: 0, stock: 0, future: 1, warrant: 2, cbbc: 2 };
 
-/** Without case, width or punctuation, and with a space before each word. */
-const fold = (text: string) =>
-  ` ${text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim()}`;
+const simplify = Converter({ from: 'hk', to: 'cn' });
+
+/** Without case, width, punctuation or variant characters (滙, 匯 and 汇), and with a space before each word. */
+function fold(text: string): string {
+  const plain = simplify(text.normalize('NFKC')).toLowerCase();
+  return ` ${plain.replace(/[^\p{L}\p{N}]+/gu, ' ').trim()}`;
+}
 
 interface Entry {
   security: Security;
