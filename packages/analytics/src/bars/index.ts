@@ -1,3 +1,5 @@
+import { placeIn } from '../series/search';
+
 export const BAR_COLUMNS = ['ts', 'open', 'high', 'low', 'close', 'volume', 'turnover'] as const;
 export type BarColumn = (typeof BAR_COLUMNS)[number];
 
@@ -39,3 +41,6 @@ export function barsFromRows(rows: readonly Bar[]): Bars {
 /** A view of some bars that shares their memory. */
 export const sliceBars = (bars: Bars, start: number, end?: number): Bars =>
   barsFromColumns((name) => bars[name].subarray(start, end));
+
+/** How many of the bars start before `ts`, which is also the index of the first that does not. */
+export const countBefore = (bars: Bars, ts: number): number => placeIn(bars.ts, ts);

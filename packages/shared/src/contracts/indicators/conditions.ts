@@ -9,8 +9,14 @@ export const FORMULA_LIMITS = {
   depth: 32,
   /** Bars in one function's period. */
   window: 1000,
+  /** Bars in a period that changes from bar to bar. */
+  varyingWindow: 250,
   /** Steps for each bar: about one for each operator or function. */
-  work: 2000,
+  stepsPerBar: 2000,
+  /** Bars of history behind the latest value. */
+  history: 10_000,
+  /** Steps, over all of that history, for the latest value. */
+  work: 500_000,
 } as const;
 
 export const CONDITION_OPS = ['gt', 'lt', 'crossUp', 'crossDown', 'between'] as const;

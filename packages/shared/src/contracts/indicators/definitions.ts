@@ -47,7 +47,11 @@ const toneSchema = z.enum(['up', 'down', 'neutral']);
 const tone = toneSchema.optional().describe('A fixed colour. Without one, the chart takes the next of its own.');
 
 export const plotDefSchema = z.discriminatedUnion('kind', [
-  labelledKey.extend({ kind: z.literal('line'), tone }),
+  labelledKey.extend({
+    kind: z.literal('line'),
+    tone,
+    param: z.string().optional().describe('The parameter whose value follows the label, as in MA20.'),
+  }),
   labelledKey.extend({ kind: z.literal('dots'), tone, trendKey: plotKey.optional() }),
   labelledKey
     .extend({ kind: z.literal('histogram'), tone, trendKey: plotKey.optional() })

@@ -1,0 +1,66 @@
+import { FORMULA_LIMITS } from '@tidebell/shared';
+import { overVaryingWindow, type Primitive, type Statistic } from '../../series';
+import type { Graph, Term } from '../graph';
+import { refuse } from '../rule-error';
+
+/** A function that maps straight onto primitives. */
+export interface NativeFunction {
+  arity: number;
+  build(graph: Graph, name: string, terms: Term[]): Term;
+}
+
+/** An argument that must be a plain number. */
+interface Setting {
+  min: number;
+  max: number;
+  whole?: boolean;
+}
+
+export const periodFrom = (min: number): Setting => ({ min, max: FORMULA_LIMITS.window, whole: true });
+export const PERIOD = periodFrom(1);
+
+export function readSetting(name: string, { value }: Term, { min, max, whole }: Setting): number {
+  if (value === undefined) {
+    refuse([
+      `${name} needs a fixed number here, not one that changes by the bar`,
+      `${name} 的參數須為固定數字，不可逐根K線變動`,
+    ]);
+  }
+  if (!(value >= min && value <= max)) {
+    refuse([
+      `${name} needs a number from ${min} to ${max}, not ${value}`,
+      `${name} 的參數須介乎 ${min} 至 ${max}，不能是 ${value}`,
+    ]);
+  }
+  return whole ? Math.floor(value) : value;
+}
+
+/** A function of `seriesCount` series followed by some settings. */
+export const native = (
+  seriesCount: number,
+  settings: Setting[],
+  primitive: (...values: number[]) => Primitive,
+): NativeFunction => ({
+  arity: seriesCount + settings.length,
+  build(graph, name, terms) {
+    const values = settings.map((setting, index) => readSetting(name, terms[seriesCount + index], setting));
+    return graph.apply(`${name}(${values.join()})`, primitive(...values), terms.slice(0, seriesCount));
+  },
+});
+
+export const plain = (seriesCount: number, primitive: Primitive): NativeFunction =>
+  native(seriesCount, [], () => primitive);
+
+/** NAME(X,N), where N is a number, a series or, if there is a `wholeHistory` form, zero. */
+export const windowed = (
+  fixed: (period: number) => Primitive,
+  varying: Statistic,
+  wholeHistory?: Primitive,
+): NativeFunction => ({
+  arity: 2,
+  build(graph, name, [x, period]) {
+    if (period.value === undefined) return graph.apply(name, overVaryingWindow(varying), [x, period]);
+    if (period.value === 0 && wholeHistory) return graph.apply(name, wholeHistory, [x]);
+    return native(1, [PERIOD], fixed).build(graph, name, [x, period]);
+  },
+});

@@ -1,0 +1,121 @@
+import * as series from '../../series';
+import { refuse } from '../rule-error';
+import { native, PERIOD, periodFrom, plain, readSetting, windowed, type NativeFunction } from './define';
+
+const FRACTION = { min: 0, max: 1 };
+const SPEED = { min: 0.001, max: 1 };
+
+const math = (apply: (a: number, b: number) => number) => plain(apply.length, series.mapped(apply));
+const statistic = (inputs: number, of: series.Statistic) =>
+  native(inputs, [PERIOD], (period) => series.overWindow(period, of));
+const extreme = (side: series.Side, report: 'value' | 'age') =>
+  windowed(
+    (period) => series.movingExtreme(period, side, report),
+    series.extremeOf(side, report),
+    report === 'value' ? series.runningExtreme(side) : undefined,
+  );
+
+const reference: NativeFunction = {
+  arity: 2,
+  build(graph, name, [x, bars]) {
+    if (bars.value === undefined) {
+      const period = graph.apply('+()', series.add, [bars, graph.constant(1)]);
+      return graph.apply(name, series.overVaryingWindow(series.oldestOf), [x, period]);
+    }
+    if (bars.value < 0) refuse(['A negative REF would look into the future', '負數的 REF 會引用未來數據']);
+    return native(1, [periodFrom(0)], series.lag).build(graph, name, [x, bars]);
+  },
+};
+
+const skip: NativeFunction = {
+  arity: 2,
+  build: (_graph, name, [x, bars]) => ({ node: x.node, start: x.start + readSetting(name, bars, periodFrom(0)) }),
+};
+
+function tdxAverage(period: number, weight: number): series.Primitive {
+  if (weight > period) refuse(['In SMA(X,N,M), M cannot be more than N', 'SMA(X,N,M) 的 M 不可大於 N']);
+  return series.exponential(weight / period, 1);
+}
+
+const gaussianAverage = (period: number, offset: number, sharpness: number) =>
+  series.weighted(period, (place) => Math.exp(-((((place - offset * (period - 1)) * sharpness) / period) ** 2) / 2));
+
+export const NATIVE_FUNCTIONS = new Map<string, NativeFunction>(
+  Object.entries({
+    '+': plain(2, series.add),
+    '-': plain(2, series.subtract),
+    '*': plain(2, series.multiply),
+    '>': plain(2, series.greater),
+    '=': plain(2, series.equal),
+    AND: plain(2, series.both),
+    OR: plain(2, series.either),
+    NOT: plain(1, series.not),
+    IF: plain(3, series.choose),
+    CROSS: plain(2, series.cross),
+    TICK: plain(1, series.tick),
+    DIV: native(2, [{ min: -1e9, max: 1e9 }], series.divide),
+    MAX: plain(2, series.larger),
+    MIN: plain(2, series.smaller),
+    ABS: plain(1, series.absolute),
+    SQRT: math(Math.sqrt),
+    POW: math(Math.pow),
+    EXP: math(Math.exp),
+    LN: math(Math.log),
+    LOG: math(Math.log10),
+    SIN: math(Math.sin),
+    COS: math(Math.cos),
+    TAN: math(Math.tan),
+    ASIN: math(Math.asin),
+    ACOS: math(Math.acos),
+    ATAN: math(Math.atan),
+    SIGN: math(Math.sign),
+    FLOOR: math(Math.floor),
+    CEILING: math(Math.ceil),
+    INTPART: math(Math.trunc),
+    MOD: math((a, b) => a % b),
+
+    REF: reference,
+    SKIP: skip,
+    SUM: windowed(series.movingSum, series.sumOf, series.runningSum),
+    MA: windowed((period) => series.movingSum(period, 1 / period), series.meanOf),
+    HHV: extreme(1, 'value'),
+    LLV: extreme(-1, 'value'),
+    HHVBARS: extreme(1, 'age'),
+    LLVBARS: extreme(-1, 'age'),
+
+    EMA: native(1, [PERIOD], (period) => series.exponential(2 / (period + 1), period)),
+    RMA: native(1, [PERIOD], (period) => series.exponential(1 / period, period)),
+    SMA: native(
+      1,
+      [
+        { ...PERIOD, whole: false },
+        { min: 0.1, max: PERIOD.max },
+      ],
+      tdxAverage,
+    ),
+    WILDERSUM: native(1, [PERIOD], series.wilderSum),
+    ADAPT: plain(3, series.adaptive),
+    WMA: native(1, [PERIOD], (period) => series.weighted(period, (place) => place + 1)),
+    SINEMA: native(1, [PERIOD], (period) =>
+      series.weighted(period, (place) => Math.sin((Math.PI * (place + 1)) / (period + 1))),
+    ),
+    ALMA: native(1, [PERIOD, FRACTION, { min: 1, max: 20 }], gaussianAverage),
+
+    VARP: native(1, [PERIOD], series.movingVariance),
+    AVEDEV: statistic(1, series.meanDeviationOf),
+    MOMENT3: statistic(1, series.momentOf(3)),
+    MOMENT4: statistic(1, series.momentOf(4)),
+    COVARP: statistic(2, series.covarianceOf),
+    PERCENTRANK: native(1, [PERIOD], (period) => series.overWindow(period + 1, series.percentRankOf)),
+    QUANTILE: native(1, [PERIOD, FRACTION], series.movingQuantile),
+
+    VALUEWHEN: plain(2, series.latch),
+    BARSLAST: plain(1, series.barsSince),
+    BARSLASTCOUNT: plain(1, series.streak),
+    TOGGLE: plain(2, series.toggle),
+    COOLDOWN: native(1, [periodFrom(0)], series.cooldown),
+    STAGES: plain(3, series.stages),
+    TRAIL: plain(3, series.trailingStop),
+    PARABOLIC: native(2, [SPEED, SPEED], series.parabolicStop),
+  }),
+);

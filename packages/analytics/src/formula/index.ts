@@ -1,0 +1,7 @@
+export { createCarry, type Carry } from './carry';
+export { byName, checkWork, compileFormula, type Formula } from './formula';
+export { Graph, type Term } from './graph';
+export { Plan } from './plan';
+export { locating, refuse, RuleError } from './rule-error';
+export { Scope, type Lookup } from './scope';
+export type { SeriesSource } from './sources';

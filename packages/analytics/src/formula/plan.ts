@@ -1,0 +1,77 @@
+import type { Series } from '../series';
+import type { Anchor } from './carry';
+import { anchorIndex, runAnchored, runStep, tailStart } from './execute';
+import type { Term } from './graph';
+import { schedule, type Step } from './schedule';
+import type { Input, SeriesSource } from './sources';
+
+/** Some terms of a graph, ready to be worked out on any bars. */
+export class Plan {
+  /** How many recent bars give the same latest values as the whole history. */
+  readonly window: number;
+  readonly stepsPerBar: number;
+  /** Steps for the latest values. */
+  readonly work: number;
+  private readonly steps: Step[];
+  private readonly results: Step[];
+  private readonly running: Step[];
+
+  /** `key` names the plan in a carry: plans with the same key must have the same steps. */
+  constructor(
+    private readonly key: string,
+    private readonly terms: readonly Term[],
+  ) {
+    const { steps, results } = schedule(terms);
+    this.steps = steps;
+    this.results = results;
+    this.running = steps.filter((step) => step.carries);
+    this.window = Math.max(1, ...steps.map((step) => step.span + step.from), ...terms.map((term) => term.start + 1));
+    this.stepsPerBar = steps.reduce((sum, step) => sum + step.cost, 0);
+    this.work = steps.reduce((sum, step) => sum + step.warmUp + step.cost * (step.span - step.warmUp), 0);
+  }
+
+  reads(origin: Input['origin']): boolean {
+    return this.steps.some((step) => step.input?.origin === origin);
+  }
+
+  /** Each term on every bar. The arrays are lent: they hold only until any plan next runs, and are not to be changed. */
+  view(source: SeriesSource): Series[] {
+    const { length } = source.bars;
+    for (const step of this.steps) runStep(step, source, step.from);
+    return this.results.map((step, index) => {
+      const { start } = this.terms[index];
+      const values = step.values.subarray(0, length);
+      const isShared = step.input || this.results.some((other, at) => other === step && this.terms[at].start < start);
+      return start === 0 ? values : (isShared ? values.slice() : values).fill(NaN, 0, start);
+    });
+  }
+
+  /** Each term on the last bar. Every step runs only over the bars that still matter to it. */
+  latest(source: SeriesSource): number[] {
+    const { bars } = source;
+    const fromTheStart = this.lacksHistory(source);
+    const anchors = this.anchorsIn(source);
+    let anchored = 0;
+    for (const step of this.steps) {
+      const from = fromTheStart ? step.from : tailStart(step, bars);
+      if (anchors && step.carries) runAnchored(step, source, from, anchors[anchored++]);
+      else runStep(step, source, from);
+    }
+    const last = bars.length - 1;
+    return this.results.map((step, index) => (last < this.terms[index].start ? NaN : step.values[last]));
+  }
+
+  /** True if it has a running total whose level the source does not carry, so that these bars must be all there are. */
+  lacksHistory({ bars, carry }: SeriesSource): boolean {
+    if (this.running.length === 0) return false;
+    const anchors = carry?.get(this.key);
+    return this.running.some((step, at) => step.carries === 'total' && anchorIndex(step, bars, anchors?.[at]) < 0);
+  }
+
+  private anchorsIn({ carry }: SeriesSource): Anchor[] | undefined {
+    if (!carry || this.running.length === 0) return undefined;
+    const anchors = carry.get(this.key) ?? this.running.map(() => ({ ts: NaN, level: NaN }));
+    carry.set(this.key, anchors);
+    return anchors;
+  }
+}

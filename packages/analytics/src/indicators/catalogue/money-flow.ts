@@ -1,0 +1,168 @@
+import { panels } from '../declaration';
+import { histogram } from '../plots';
+import { leavesZones, linesCross, passes } from '../signal-rules';
+
+export const MONEY_FLOW = panels('volume', [
+  {
+    id: 'mfi',
+    name: ['Money flow index', '資金流量指數'],
+    reading: [
+      'An RSI weighted by money traded. Above 80 is overbought and below 20 oversold.',
+      '按成交金額加權的 RSI，高於 80 為超買，低於 20 為超賣。',
+    ],
+    params: { period: 14 },
+    formula: 'MFI:50+BALANCE(SUM(HLC3*V*RISING(HLC3),PERIOD),SUM(HLC3*V*FALLING(HLC3),PERIOD))/2',
+    guides: [20, 80],
+    signals: leavesZones('MFI', 20, 80),
+  },
+  {
+    id: 'obv',
+    name: ['On-balance volume', '能量潮'],
+    reading: [
+      'Adds volume on rises and takes it away on falls. A sound trend has it moving with the price.',
+      '上升時加上成交量，下跌時減去。與股價同步表示趨勢健康。',
+    ],
+    params: { signal: 30 },
+    formula: 'OBV:OBV; SIGNAL:MA(OBV,SIGNAL)',
+    unit: 'volume',
+    signals: linesCross('OBV', 'SIGNAL'),
+  },
+  {
+    id: 'ad',
+    label: 'A/D',
+    name: ['Accumulation/distribution line', '累積派發線'],
+    reading: [
+      'Rises when bars close near their highs on volume. Watch for it parting from the price.',
+      'K線放量收近高位時上升，須留意與股價背馳。',
+    ],
+    params: { signal: 20 },
+    formula: 'AD:ADLINE; SIGNAL:MA(AD,SIGNAL)',
+    unit: 'volume',
+    signals: linesCross('AD', 'SIGNAL'),
+  },
+  {
+    id: 'adosc',
+    label: 'CHO',
+    name: ['Chaikin oscillator', '佳慶擺動指標'],
+    reading: [
+      'The momentum of the accumulation/distribution line. Above zero, buying is picking up.',
+      '累積派發線的動量，零軸之上表示買盤增強。',
+    ],
+    params: { fast: 3, slow: 10 },
+    formula: 'CHO:SKIP(SMA(ADLINE,FAST+1,2)-SMA(ADLINE,SLOW+1,2),MAX(FAST,SLOW)-1)',
+    unit: 'volume',
+    guides: [0],
+    signals: passes('CHO', 0),
+  },
+  {
+    id: 'cmf',
+    name: ['Chaikin money flow', '佳慶資金流量'],
+    reading: [
+      'Above 0.05 buyers have had the better of recent volume, and under −0.05 sellers.',
+      '高於 0.05 表示近期成交以買方主導，低於 −0.05 則以賣方主導。',
+    ],
+    params: { period: 20 },
+    formula: 'CMF:CMF(PERIOD)',
+    precision: 3,
+    plots: [histogram('cmf')],
+    signals: passes('CMF', 0.05, -0.05),
+  },
+  {
+    id: 'tmf',
+    name: ['Twiggs money flow', '崔格斯資金流量'],
+    reading: [
+      'Money flow that allows for gaps and fades old bars out gently. Above zero is accumulation.',
+      '計及裂口並逐步淡出舊數據的資金流量，正數代表收集。',
+    ],
+    params: { period: 21 },
+    formula: 'TMF:RMA(V*(2*(C-MIN(L,PREVC))-TR)/TR,PERIOD)/RMA(SKIP(V,1),PERIOD)',
+    precision: 3,
+    guides: [0],
+    signals: passes('TMF', 0),
+  },
+  {
+    id: 'pvt',
+    name: ['Price-volume trend', '價量趨勢'],
+    reading: ['Like on-balance volume, but a larger move counts for more.', '類似能量潮，但升跌幅越大，比重越高。'],
+    params: { signal: 20 },
+    formula: 'PVT:SUM(V*RET/100,0); SIGNAL:MA(PVT,SIGNAL)',
+    unit: 'volume',
+    signals: linesCross('PVT', 'SIGNAL'),
+  },
+  {
+    id: 'efi',
+    name: ['Force index', '勁道指數'],
+    reading: [
+      'Each move times its volume. Its side of zero shows who is in control.',
+      '升跌幅乘以成交量，正負顯示好淡哪方佔優。',
+    ],
+    params: { period: 13 },
+    formula: 'EFI:EMA(V*(C-PREVC),PERIOD)',
+    unit: 'money',
+    guides: [0],
+    signals: passes('EFI', 0),
+  },
+  {
+    id: 'kvo',
+    name: ['Klinger volume oscillator', '克林格成交量擺動指標'],
+    reading: [
+      "Short-term signed volume against the long-term. Take its crosses in the trend's direction.",
+      '比較短期與長期的買賣成交量，宜順着趨勢採用其交叉訊號。',
+    ],
+    params: { fast: 34, slow: 55, signal: 13 },
+    formula: 'FORCE:=V*SIGN(CHANGE(HLC3,1)); KVO:EMA(FORCE,FAST)-EMA(FORCE,SLOW); SIGNAL:EMA(KVO,SIGNAL)',
+    unit: 'volume',
+    guides: [0],
+    signals: linesCross('KVO', 'SIGNAL'),
+  },
+  {
+    id: 'vfi',
+    name: ['Volume flow indicator', '成交量流向指標'],
+    reading: [
+      'Long-term signed volume, ignoring tiny moves and capping spikes. Above zero is accumulation.',
+      '長期買賣成交量，略去微小升跌並限制異常成交，正數代表收集。',
+    ],
+    params: { period: 130 },
+    formula: `CUTOFF:=0.2*STDP(CHANGE(LN(HLC3),1),30)*C; USUAL:=REF(MA(V,PERIOD),1); MOVE:=CHANGE(HLC3,1);
+      VFI:EMA(SUM(MIN(V,2.5*USUAL)*((MOVE>CUTOFF)-(MOVE<-CUTOFF)),PERIOD)/USUAL,3)`,
+    guides: [0],
+    signals: passes('VFI', 0),
+  },
+  {
+    id: 'fve',
+    name: ['Finite volume elements', '有限成交量元素'],
+    reading: [
+      "Signs volume by both the close's place in the bar and the move between bars.",
+      '同時按收市價在K線中的位置及前後升跌判斷成交方向。',
+    ],
+    params: { period: 22 },
+    formula: 'LEAN:=C-HL2+CHANGE(HLC3,1); FVE:100*SUM(V*((LEAN>0.003*C)-(LEAN<-0.003*C)),PERIOD)/SUM(V,PERIOD)',
+    guides: [0],
+    signals: passes('FVE', 0),
+  },
+  {
+    id: 'vzo',
+    name: ['Volume zone oscillator', '成交量區間擺動指標'],
+    reading: [
+      'The balance of up and down volume. Beyond ±40 it is stretched.',
+      '上升與下跌成交量的對比，超出 ±40 屬過度。',
+    ],
+    params: { period: 14 },
+    formula: 'VZO:100*EMA(V*SIGN(C-PREVC),PERIOD)/EMA(SKIP(V,1),PERIOD)',
+    guides: [-40, 40],
+    signals: leavesZones('VZO', -40, 40),
+  },
+  {
+    id: 'wvad',
+    name: ['Williams variable accumulation/distribution', '威廉變異離散量'],
+    reading: [
+      "Volume weighted by each candle's body. Above zero, buyers lead from open to close.",
+      '按K線實體加權的成交量，正數表示開市至收市由買方主導。',
+    ],
+    params: { period: 24 },
+    formula: 'WVAD:SUM(V*(C-O)/(H-L),PERIOD)',
+    unit: 'volume',
+    guides: [0],
+    signals: passes('WVAD', 0),
+  },
+]);

@@ -1,0 +1,114 @@
+import type { Bilingual, IndicatorParams, ValueUnit } from '@tidebell/shared';
+import { byName, Graph, Plan, RuleError, Scope, type SeriesSource } from '../formula';
+import type { Series } from '../series';
+import { findDeclaration } from './catalogue';
+import type { Declaration } from './declaration';
+import { resolveParams } from './params';
+import type { SignalRule } from './signal-rules';
+
+export interface SignalHit {
+  index: number;
+  rule: SignalRule;
+}
+
+export interface IndicatorResult {
+  plots: Record<string, Series>;
+  /** Oldest first. */
+  signals: SignalHit[];
+}
+
+/** An indicator with its parameters settled. */
+export interface Indicator {
+  id: string;
+  /** Equal for equal rules. */
+  key: string;
+  params: IndicatorParams;
+  title: Bilingual;
+  premium: boolean;
+  needsBenchmark: boolean;
+  unit: ValueUnit;
+  signals: SignalRule[];
+  /** Bars that pass before every plot has a value. */
+  warmUp: number;
+  /** How many recent bars make `latest` agree with the whole history. */
+  window: number;
+  compute(source: SeriesSource): IndicatorResult;
+  /** The plots alone, lent rather than copied: they hold only until anything else is worked out. */
+  view(source: SeriesSource): Record<string, Series>;
+  findSignals(source: SeriesSource): SignalHit[];
+  latest(source: SeriesSource): { values: Record<string, number>; signals: SignalRule[] };
+  /** True if `latest` must see the whole history, because the source does not carry the level of a running total. */
+  lacksHistory(source: SeriesSource): boolean;
+}
+
+export function titleOf({ label }: Declaration, params: IndicatorParams): Bilingual {
+  const values = Object.values(params).join();
+  return values ? [`${label[0]}(${values})`, `${label[1]}(${values})`] : label;
+}
+
+/** The bars on which any of these flags is set, oldest first, each with what its flag stands for. */
+export function flagged<Rule>(flags: Series[], rules: readonly Rule[]): { index: number; rule: Rule }[] {
+  const hits: { index: number; rule: Rule }[] = [];
+  flags.forEach((flag, at) => {
+    for (let index = 0; index < flag.length; index++) if (flag[index] > 0) hits.push({ index, rule: rules[at] });
+  });
+  return hits.sort((a, b) => a.index - b.index);
+}
+
+function build(declaration: Declaration, params: IndicatorParams, key: string): Indicator {
+  const { id, premium, unit, signals } = declaration;
+  const scope = new Scope(new Graph(), params);
+  scope.add(declaration.formula);
+  const names = [...scope.outputs.keys()];
+  const plotTerms = [...scope.outputs.values()];
+  const signalTerms = signals.map((rule) => scope.add(rule.when));
+  const plotPlan = new Plan(`${key} plots`, plotTerms);
+  const signalPlan = new Plan(`${key} signals`, signalTerms);
+  const fullPlan = new Plan(key, [...plotTerms, ...signalTerms]);
+
+  return {
+    id,
+    key,
+    params,
+    title: titleOf(declaration, params),
+    premium,
+    needsBenchmark: fullPlan.reads('benchmark'),
+    unit,
+    signals,
+    warmUp: Math.max(...plotTerms.map((term) => term.start)),
+    window: fullPlan.window,
+    compute(source) {
+      const series = fullPlan.view(source);
+      const plots = series.splice(0, names.length).map((values) => values.slice());
+      return { plots: byName(names, plots), signals: flagged(series, signals) };
+    },
+    view: (source) => byName(names, plotPlan.view(source)),
+    findSignals: (source) => flagged(signalPlan.view(source), signals),
+    latest(source) {
+      const values = fullPlan.latest(source);
+      return { values: byName(names, values), signals: signals.filter((_, at) => values[names.length + at] > 0) };
+    },
+    lacksHistory: (source) => fullPlan.lacksHistory(source),
+  };
+}
+
+const MOST_KEPT = 5000;
+const prepared = new Map<string, Indicator>();
+
+/** Throws a RuleError for an unknown id or a bad parameter. */
+export function prepareIndicator(id: string, given: IndicatorParams | number[] = {}): Indicator {
+  const declaration = findDeclaration(id);
+  if (!declaration) {
+    throw new RuleError(
+      'UNKNOWN_INDICATOR',
+      [`There is no indicator called ${id}`, `沒有名為 ${id} 的指標`],
+      'indicatorId',
+    );
+  }
+  const params = resolveParams(declaration.params, given);
+  const key = `${declaration.id}(${Object.values(params).join()})`;
+  const indicator = prepared.get(key) ?? build(declaration, params, key);
+  if (prepared.size >= MOST_KEPT) prepared.clear();
+  prepared.set(key, indicator);
+  return indicator;
+}

@@ -1,0 +1,68 @@
+import { pointwise } from './arithmetic';
+import { difference, type Primitive } from './primitive';
+
+// Truth has three values: 1, 0, and NaN for "not known", so that missing data matches neither a test nor its opposite.
+
+export const isTrue = (value: number): boolean => Math.abs(value) > 0;
+
+export const greater = pointwise((out, [a, b], from, to) => {
+  for (let i = from; i < to; i++) {
+    const gap = difference(a[i], b[i]);
+    out[i] = Number.isNaN(gap) ? NaN : +(gap > 0);
+  }
+});
+
+export const equal = pointwise((out, [a, b], from, to) => {
+  for (let i = from; i < to; i++) {
+    const gap = difference(a[i], b[i]);
+    out[i] = Number.isNaN(gap) ? NaN : +(gap === 0);
+  }
+});
+
+export const not = pointwise((out, [x], from, to) => {
+  for (let i = from; i < to; i++) out[i] = Number.isNaN(x[i]) ? NaN : +(x[i] === 0);
+});
+
+export const both = pointwise((out, [a, b], from, to) => {
+  for (let i = from; i < to; i++) {
+    if (Number.isNaN(a[i] + b[i])) out[i] = a[i] === 0 || b[i] === 0 ? 0 : NaN;
+    else out[i] = +isTrue(a[i]) & +isTrue(b[i]);
+  }
+});
+
+export const either = pointwise((out, [a, b], from, to) => {
+  for (let i = from; i < to; i++) {
+    const some = +isTrue(a[i]) | +isTrue(b[i]);
+    out[i] = Number.isNaN(a[i] + b[i]) && !some ? NaN : some;
+  }
+});
+
+export const choose = pointwise((out, [test, yes, no], from, to) => {
+  for (let i = from; i < to; i++) {
+    if (Number.isNaN(test[i])) out[i] = NaN;
+    else out[i] = test[i] === 0 ? no[i] : yes[i];
+  }
+});
+
+/** 1 where a is above b, having been at or below it on the bar before. */
+export const cross: Primitive = {
+  warmUp: 1,
+  run(out, [a, b], from, to) {
+    let wasAbove = +(difference(a[from], b[from]) > 0);
+    for (let i = from + 1; i < to; i++) {
+      const isAbove = +(difference(a[i], b[i]) > 0);
+      out[i] = isAbove & ~wasAbove;
+      wasAbove = isAbove;
+    }
+  },
+};
+
+/** 1 on a rise, −1 on a fall and 0 on no change. The very first bar counts as a rise. */
+export const tick: Primitive = {
+  warmUp: 0,
+  memory: 1,
+  run(out, [x], from, to) {
+    out[from] = 1;
+    for (let i = from + 1; i < to; i++) out[i] = Math.sign(difference(x[i], x[i - 1]));
+  },
+};

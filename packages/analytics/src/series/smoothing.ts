@@ -1,0 +1,47 @@
+import type { Primitive } from './primitive';
+
+/** A recursive average has settled once its seed weighs less than this. */
+const SETTLED_WEIGHT = 1e-7;
+/** An average whose speed follows the market can be very slow for a long while. */
+export const ADAPTIVE_MEMORY = 1000;
+
+export const barsToSettle = (decay: number): number => Math.ceil(Math.log(SETTLED_WEIGHT) / Math.log(decay));
+
+interface Smoothing {
+  /** Each value is `decay` times the last one, plus `gain` times the input. */
+  decay: number;
+  gain: number;
+  /** The first value is the sum of this many inputs, times `seedScale`. */
+  seedBars: number;
+  seedScale: number;
+}
+
+const recursive = ({ decay, gain, seedBars, seedScale }: Smoothing): Primitive => ({
+  warmUp: seedBars - 1,
+  memory: seedBars - 1 + barsToSettle(decay),
+  run(out, [x], from, to) {
+    let value = 0;
+    for (let i = from; i < from + seedBars; i++) value += x[i];
+    value *= seedScale;
+    out[from + seedBars - 1] = value;
+    for (let i = from + seedBars; i < to; i++) out[i] = value = decay * value + gain * x[i];
+  },
+});
+
+/** An exponential average that gives the newest value `weight`, seeded with the mean of the first `seedBars`. */
+export const exponential = (weight: number, seedBars: number): Primitive =>
+  recursive({ decay: 1 - weight, gain: weight, seedBars, seedScale: 1 / seedBars });
+
+/** Wilder's running sum, as in his directional movement. */
+export const wilderSum = (period: number): Primitive =>
+  recursive({ decay: 1 - 1 / period, gain: 1, seedBars: Math.max(1, period - 1), seedScale: 1 });
+
+/** An exponential average whose weight, held between 0 and 1, is a series. It sets out from `seed`. */
+export const adaptive: Primitive = {
+  warmUp: 0,
+  memory: ADAPTIVE_MEMORY,
+  run(out, [x, weight, seed], from, to) {
+    let value = seed[from];
+    for (let i = from; i < to; i++) out[i] = value += Math.min(1, Math.max(0, weight[i])) * (x[i] - value);
+  },
+};
