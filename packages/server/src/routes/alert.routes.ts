@@ -1,3 +1,9 @@
-import type { RouteGroup } from './route-group';
+import { alertEndpoints, alertEventEndpoints, notificationEndpoints } from '@tidebell/shared';
+import { alertController, alertEventController, notificationController } from '../controllers/alert.controller';
+import { routeGroup } from './route-group';
 
-export const alertRoutes: RouteGroup[] = [];
+export const alertRoutes = [
+  routeGroup('Alerts', alertEndpoints, alertController),
+  routeGroup('Alert history', alertEventEndpoints, alertEventController),
+  routeGroup('Notifications', notificationEndpoints, notificationController),
+];

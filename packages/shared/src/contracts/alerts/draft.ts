@@ -12,7 +12,14 @@ export type AlertRepeat = (typeof ALERT_REPEATS)[number];
 export const ALERT_DIRECTIONS = ['either', 'up', 'down'] as const;
 export type AlertDirection = (typeof ALERT_DIRECTIONS)[number];
 
-export const ALERT_BOUNDS = { price: 1e9, leastChange: 0.1, mostChange: 50, conditions: 5, noteLength: 200 } as const;
+export const ALERT_BOUNDS = {
+  price: 1e9,
+  leastChange: 0.1,
+  mostChange: 50,
+  conditions: 5,
+  noteLength: 200,
+  saved: 1000,
+} as const;
 
 /** Whether a kind waits for a signal on closed bars, as against a price reaching a level. */
 export const isSignalKind = (kind: AlertKind): boolean => kind === 'indicatorReversal' || kind === 'condition';
@@ -25,7 +32,7 @@ const PROBLEMS = {
   indicator: ['Choose an indicator', '請選擇指標'],
   interval: ['Choose a period', '請選擇週期'],
   conditions: ['Add between one and five conditions', '請加入一至五個條件'],
-  repeat: ['Only indicator and condition alerts can fire on every signal', '只有指標及條件提示可於每次訊號時觸發'],
+  repeat: ['Only indicator and condition alerts can fire on every signal', '只有指標及條件提醒可於每次訊號時觸發'],
   note: ['Keep the note within 200 characters', '備註不可多於 200 字'],
 } satisfies Record<string, Bilingual>;
 

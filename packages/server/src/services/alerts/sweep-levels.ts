@@ -1,0 +1,54 @@
+import { firingsAmong, percentFrom, priceReached, type LevelRule } from '@tidebell/analytics/alerts';
+import { groupBy } from '../../lib/group-by';
+import { isoInstant } from '../../lib/time';
+import type { Sql } from '../../ports/database.port';
+import { listLevelsInReach, type Reach } from '../../repositories/alerts/sweep.repository';
+import type { SweptMinute } from '../market/hand-off';
+import { levelReading, type BarHit, type Firings } from './firing';
+
+/** Lets a change that equals its threshold, but for binary rounding, through to the exact test. */
+const SLACK = 1e-9;
+
+function reachOf(symbol: string, minutes: SweptMinute[]): Reach {
+  const reach = { symbol, high: 0, low: Infinity, rise: 0, fall: 0, tradeDate: '' };
+  for (const { high, low, prevClose, tradeDate } of minutes) {
+    reach.high = Math.max(reach.high, high);
+    reach.low = Math.min(reach.low, low);
+    reach.tradeDate = tradeDate;
+    if (!prevClose) continue;
+    reach.rise = Math.max(reach.rise, percentFrom(prevClose, high) + SLACK);
+    reach.fall = Math.max(reach.fall, SLACK - percentFrom(prevClose, low));
+  }
+  return reach;
+}
+
+function describeHit(rule: LevelRule, minute: SweptMinute & { price: number }): BarHit {
+  const { ts, end, tradeDate, open, high, low, close, candleTs, prevClose, price } = minute;
+  return {
+    end,
+    tradeDate,
+    barKey: `1m ${ts}`,
+    facts: {
+      kind: 'fired',
+      price,
+      bar: { interval: '1m', ts: isoInstant(candleTs), open, high, low, close },
+      readings: [levelReading(rule, price, prevClose, true)],
+      findings: [],
+    },
+  };
+}
+
+/** Price and change alerts: one statement finds those within the batch's range, and each is then put to its bar. */
+export async function sweepLevels(sql: Sql, minutes: SweptMinute[]): Promise<Firings[]> {
+  if (minutes.length === 0) return [];
+  const bySymbol = groupBy(minutes, ({ symbol }) => symbol);
+  const reaches = Array.from(bySymbol, ([symbol, own]) => reachOf(symbol, own));
+
+  return (await listLevelsInReach(sql, reaches)).map((alert) => {
+    const reached = (bySymbol.get(alert.symbol) ?? []).flatMap((minute) => {
+      const price = priceReached(alert, minute, minute.prevClose, alert.armedAt);
+      return price === undefined ? [] : { ...minute, price };
+    });
+    return { alert, hits: firingsAmong(reached, alert).map((minute) => describeHit(alert, minute)) };
+  });
+}
