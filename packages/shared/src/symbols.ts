@@ -41,7 +41,7 @@ export function normalizeSymbol(text: string): string | null {
 
   const ticker = US_TICKER.exec(bare);
   const shareClass = ticker?.[2] ?? ticker?.[3];
-  if (!ticker || (shareClass && (ticker[1] === 'US' || ['HK', 'US'].includes(shareClass)))) return null;
+  if (!ticker || (shareClass && [ticker[1], shareClass].some((part) => part === 'HK' || part === 'US'))) return null;
   return shareClass ? `${ticker[1]}.${shareClass}` : ticker[1];
 }
 

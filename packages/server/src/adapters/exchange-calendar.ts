@@ -2,7 +2,7 @@ import type { CalendarDay, StockMarket } from '@tidebell/shared';
 import { addDays, instantAt, weekdayOf } from '../lib/exchange-time';
 import { MINUTE } from '../lib/time';
 import { VENUE_TIME_ZONES, type Calendar, type TradingHours, type Venue } from '../ports/market.port';
-import holidays from './exchange-holidays.json';
+import holidays from './exchange-holidays.json' with { type: 'json' };
 
 /** Each year's exceptional weekdays, as a list of MM-DD. */
 const LISTED_DAYS: Record<StockMarket, Record<'closed' | 'half', Record<string, string | undefined>>> = holidays;

@@ -4,7 +4,7 @@ import { utcDate } from '../../lib/exchange-time';
 import { DAY } from '../../lib/time';
 import type { Transaction } from '../../ports/database.port';
 import * as actionStore from '../../repositories/market/action.repository';
-import { alertActionService } from './pending-alerts';
+import { alertActionService } from '../alerts/action.service';
 import { loadAdjustments, timeAction } from './adjustments';
 import { saveSecurities } from './save-securities';
 import type { MarketSnapshot } from './snapshot.service';

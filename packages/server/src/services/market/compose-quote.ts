@@ -25,7 +25,7 @@ export function previousClose({ calendar, quote, days, adjustments }: PriceSourc
   if (!quote || !quoteDay || quoteDay.ts > day.ts) return stored?.close ?? null;
 
   const sinceQuote = factorAt(adjustments, quoteDay.end);
-  if (quoteDay !== day) return stored && stored.ts >= quoteDay.ts ? stored.close : quote.last * sinceQuote;
+  if (quoteDay.ts < day.ts) return stored && stored.ts >= quoteDay.ts ? stored.close : quote.last * sinceQuote;
   if (quote.prevClose === null) return stored?.close ?? null;
 
   const given = quote.prevClose * sinceQuote;

@@ -39,15 +39,15 @@ export function startOf(calendar: TradingCalendar, interval: Interval, end: numb
 
 /** Writes history in bulk. It never fires alerts. */
 export const historyService = defineService((context) => {
-  const venueOfSymbol = async (sql: Sql, symbol: string) =>
-    venueOf((await securityStore.find(sql, symbol)) ?? impliedSecurity(symbol));
-
   return {
-    timeZoneOf: async (sql: Sql, symbol: string) => VENUE_TIME_ZONES[await venueOfSymbol(sql, symbol)],
+    async timeZoneOf(sql: Sql, symbol: string): Promise<string> {
+      return VENUE_TIME_ZONES[venueOf((await securityStore.find(sql, symbol)) ?? impliedSecurity(symbol))];
+    },
 
     async write(transaction: Transaction, { symbol, interval, bars, stamp, raw }: HistorySeries): Promise<FeedResult> {
       const now = Math.floor(context.clock.now());
-      const venue = await venueOfSymbol(transaction, symbol);
+      const security = await securityStore.find(transaction, symbol);
+      const venue = venueOf(security ?? impliedSecurity(symbol));
       const calendar = (await snapshotService(context).calendars(transaction))[venue];
 
       const screened = screen(bars, (bar) => {
@@ -65,7 +65,7 @@ export const historyService = defineService((context) => {
       if (rows.length === 0) return screened.result;
 
       const span = { from: rows[0].ts, end: rows[rows.length - 1].end };
-      await saveSecurities(transaction, [{ symbol }]);
+      if (!security) await saveSecurities(transaction, [{ symbol }]);
       if (interval === '1m') await noteMinuteImport(transaction, symbol, span, now);
       for (const ofLevel of groupBy(rows, ({ level }) => level).values()) {
         await barStore.replace(transaction, ofLevel, raw ? null : span.end);

@@ -1,13 +1,12 @@
-import { cleanPrice, type Quote } from '@tidebell/shared';
+import type { Quote } from '@tidebell/shared';
 import { MINUTE } from '../../lib/time';
 import type { Sql } from '../../ports/database.port';
 import { listPieces, listRanges } from '../../repositories/market/bar-read.repository';
 import { mapNewest, type QuoteRow } from '../../repositories/market/quote.repository';
-import { composeQuote, previousClose } from './compose-quote';
+import { composeQuote } from './compose-quote';
 import { mergeBars } from './merge-bars';
 import type { MarketSnapshot } from './snapshot.service';
 import { asRows, withAdjustments } from './stored-bars';
-import type { TradingDay } from './trading-days';
 import { venueStatus } from './venue-status';
 import { perVenue, venueOf } from './venues';
 
@@ -53,22 +52,4 @@ export async function loadQuotes(
     const quote = composeQuote(symbol, { calendar, quote: quotes.get(symbol), days, adjustments }, barsThrough);
     return quote ? { ...quote, delayed: delayed[venueOf(market.security(symbol))] } : [];
   });
-}
-
-/** The same previous closes that the symbols' quotes show on that day. */
-export async function loadPreviousCloses(sql: Sql, market: MarketSnapshot, symbols: string[], day: TradingDay) {
-  const quotes = await mapNewest(sql, symbols, day.end);
-  const ranges = symbols.map((symbol) => ({ symbol, level: 'day' as const, before: day.ts, limit: 1 }));
-  const stored = await withAdjustments(sql, market, ownersOf(market, symbols, quotes), await listRanges(sql, ranges));
-  return new Map(
-    symbols.map((symbol, index) => {
-      const { adjustments } = stored[index];
-      const days = asRows(stored[index]);
-      const close = previousClose(
-        { calendar: market.calendarOf(symbol), quote: quotes.get(symbol), days, adjustments },
-        day,
-      );
-      return [symbol, close && cleanPrice(close)];
-    }),
-  );
 }

@@ -1,7 +1,7 @@
 import type { Movers, Quote, StockMarket } from '@tidebell/shared';
 import { defineService } from '../../context';
 import { keepLatest } from '../../lib/latest';
-import { MINUTE } from '../../lib/time';
+import { isoInstant, MINUTE } from '../../lib/time';
 import { LEVELS } from '../../repositories/market/bar-levels';
 import { QUOTE_SLOT } from '../../repositories/market/quote.repository';
 import { seesRealTime, type Viewer } from '../viewer';
@@ -64,9 +64,9 @@ export const moversService = defineService((context) => {
 
       // A stock that has not traded today still shows an earlier day's change, which does not belong here.
       const all = symbols.flatMap((symbol) => board.quotes.get(symbol) ?? []);
-      const newest = all.reduce((latest, { ts }) => Math.max(latest, Date.parse(ts)), 0);
-      const dayStart = snapshot.calendars[market].latestDay(newest - 1)?.from ?? 0;
-      const today = all.filter(({ ts }) => Date.parse(ts) > dayStart).sort((a, b) => b.changePct - a.changePct);
+      const newest = all.reduce((latest, { ts }) => (ts > latest ? ts : latest), isoInstant(0));
+      const dayStart = isoInstant(snapshot.calendars[market].latestDay(Date.parse(newest) - 1)?.from ?? 0);
+      const today = all.filter(({ ts }) => ts > dayStart).sort((a, b) => b.changePct - a.changePct);
       const up = today.filter(({ changePct }) => changePct > 0);
       const down = today.filter(({ changePct }) => changePct < 0).reverse();
 

@@ -5,11 +5,11 @@ import type { Transaction } from '../../ports/database.port';
 import type { Venue } from '../../ports/market.port';
 import * as barStore from '../../repositories/market/bar-write.repository';
 import * as feedState from '../../repositories/market/feed-state.repository';
-import { alertSweepService } from './pending-alerts';
+import { alertSweepService } from '../alerts/sweep.service';
 import { applyDueActions } from './apply-actions';
 import { reviseSeries, rollUp } from './roll-up';
 import { snapshotService, type MarketSnapshot } from './snapshot.service';
-import { closedPeriods, firesAt, sweptMinutes } from './sweep-batch';
+import { firesAt, sweepBatchOf } from './sweep-batch';
 import { barsArrived, dayClosed } from './topics';
 import { MARKET_OF, venueOf } from './venues';
 
@@ -22,7 +22,7 @@ async function store(transaction: Transaction, bars: barStore.BarRow[]) {
     const distinct = new Map(ofLevel.map((bar) => [keyOf(bar), bar]));
     for (const written of await barStore.upsert(transaction, level, [...distinct.values()])) {
       const bar = distinct.get(keyOf(written));
-      if (bar) stored.push({ ...bar, rewrote: written.rewrote });
+      if (bar) stored.push(Object.assign(bar, { rewrote: written.rewrote }));
     }
   }
   return stored;
@@ -75,21 +75,9 @@ export const pipelineService = defineService((context) => {
     await reviseSeries(transaction, venue, changes);
     await applyDueActions(context, transaction, snapshot, market);
 
-    // If nothing closed yesterday's last periods until today's first bar, their bars were still on time.
-    const today = calendar.latestDay(snapshot.now);
-    const eve = today && calendar.dayBefore(today.date);
-    const closesEve =
-      eve &&
-      given.every(({ ts }) => ts >= eve.end) &&
-      due.periods.some(({ interval, tradeDate, live }) => live && interval !== 'week' && tradeDate === eve.date);
-    const closed = closedPeriods(
-      calendar,
-      changes,
-      (period) => onTime(period) || (Boolean(closesEve) && period.tradeDate === eve?.date),
-    );
-    const minutes = await sweptMinutes(transaction, snapshot, calendar, given);
-    if (minutes.length + closed.length > 0)
-      await alertSweepService(context).sweep(transaction, { market, minutes, closed });
+    const outcome = { venue, calendar, now: snapshot.now, given, changes, due: due.periods };
+    const batch = await sweepBatchOf(context, transaction, outcome);
+    if (batch.minutes.length + batch.closed.length > 0) await alertSweepService(context).sweep(transaction, batch);
 
     transaction.afterCommit(() => {
       if (given.length > 0) bus.publish(barsArrived, [...new Set(given.map(({ symbol }) => symbol))]);

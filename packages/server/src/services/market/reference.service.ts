@@ -15,7 +15,7 @@ import { LEVELS } from '../../repositories/market/bar-levels';
 import * as calendarStore from '../../repositories/market/calendar.repository';
 import { lockMarket } from '../../repositories/market/feed-state.repository';
 import { bump } from '../../repositories/market/revision.repository';
-import { alertActionService } from './pending-alerts';
+import { alertActionService } from '../alerts/action.service';
 import { applyDueActions } from './apply-actions';
 import { screenRecords, unknownSymbol } from './records';
 import { reviseSeries } from './roll-up';

@@ -3,6 +3,7 @@ import { Converter } from 'opencc-js/t2cn';
 
 const MOST_MATCHES = 30;
 const TYPE_ORDER = { index: 0, stock: 0, future: 1, warrant: 2, cbbc: 2 };
+const DELISTED_ORDER = 3;
 
 const simplify = Converter({ from: 'hk', to: 'cn' });
 
@@ -12,47 +13,50 @@ function fold(text: string): string {
   return ` ${plain.replace(/[^\p{L}\p{N}]+/gu, ' ').trim()}`;
 }
 
-interface Entry {
-  security: Security;
-  code: string;
-  names: string[];
-}
+const foldCode = (text: string) => fold(text.replace(/^0+(?=.)|\.(HK|IDX|FUT)$/g, ''));
 
-/** Smaller is better: the symbol itself, a whole name, a start of either, starts of words, any part of a name. */
-function closeness({ security, code, names }: Entry, symbol: string | null, query: string, words: string[]) {
-  if (security.symbol === symbol) return 0;
-  if (names.includes(query) || code === query) return 1;
-  if (code.startsWith(query) || (/^ 0+[1-9]/.test(query) && code.startsWith(query.replace(/^ 0+/, ' ')))) return 2;
-  if (names.some((name) => name.startsWith(query))) return 3;
-  if (names.some((name) => words.every((word) => name.includes(` ${word}`)))) return 4;
-  return names.some((name) => words.every((word) => name.includes(word))) ? 5 : undefined;
+const standing = ({ type, status }: Security) => (status === 'delisted' ? DELISTED_ORDER : TYPE_ORDER[type]);
+
+const entryOf = (security: Security) => ({
+  security,
+  code: foldCode(security.symbol),
+  names: [security.name, security.nameZh ?? []].flat().map(fold),
+});
+
+/** The ways in which a security can match, best first. */
+function matchersFor(text: string): ((entry: ReturnType<typeof entryOf>) => boolean)[] {
+  const symbol = normalizeSymbol(text);
+  const query = fold(text);
+  const codeQuery = foldCode(text);
+  const words = query.split(' ').filter(Boolean);
+  const wordStarts = words.map((word) => ` ${word}`);
+  if (words.length === 0) return [];
+  return [
+    ({ security }) => security.symbol === symbol,
+    ({ code, names }) => code === codeQuery || names.includes(query),
+    ({ code }) => code.startsWith(codeQuery),
+    ({ names }) => names.some((name) => name.startsWith(query)),
+    ({ names }) => names.some((name) => wordStarts.every((start) => name.includes(start))),
+    ({ names }) => names.some((name) => words.every((word) => name.includes(word))),
+  ];
 }
 
 /** Gives a function that finds securities by code or name, best first. */
 export function createSearch(securities: Iterable<Security>): (text: string) => Security[] {
-  const entries = Array.from(securities, (security) => ({
-    security,
-    code: fold(security.symbol.replace(/^0+|\.(HK|IDX|FUT)$/g, '')),
-    names: [security.name, security.nameZh ?? []].flat().map(fold),
-  }));
-  // Warrants carry their underlying's name by the hundred, and must not crowd out other stocks.
-  const standing = ({ type, status }: Security) => (status === 'delisted' ? 3 : TYPE_ORDER[type]);
-  const demoted = (security: Security, rank: number) => rank > 0 && standing(security) > TYPE_ORDER.future;
+  const entries = Array.from(securities, entryOf).sort(
+    (a, b) => standing(a.security) - standing(b.security) || a.code.length - b.code.length,
+  );
 
   return (text) => {
-    const query = fold(text);
-    const words = query.split(' ').filter(Boolean);
-    if (words.length === 0) return [];
-    const symbol = normalizeSymbol(text);
-
-    const matches = [];
+    const matchers = matchersFor(text);
+    const byRank: Security[][] = [];
     for (const entry of entries) {
-      const rank = closeness(entry, symbol, query, words);
-      if (rank !== undefined) matches.push({ ...entry, rank: demoted(entry.security, rank) ? rank + 10 : rank });
+      const rank = matchers.findIndex((matches) => matches(entry));
+      if (rank < 0) continue;
+      // Warrants carry their underlying's name by the hundred, and must not crowd out other stocks.
+      const comesLast = rank > 0 && standing(entry.security) > TYPE_ORDER.future;
+      (byRank[comesLast ? rank + matchers.length : rank] ??= []).push(entry.security);
     }
-    return matches
-      .sort((a, b) => a.rank - b.rank || standing(a.security) - standing(b.security) || a.code.length - b.code.length)
-      .slice(0, MOST_MATCHES)
-      .map(({ security }) => security);
+    return byRank.flatMap((found) => found.slice(0, MOST_MATCHES)).slice(0, MOST_MATCHES);
   };
 }

@@ -12,7 +12,12 @@ export interface VenueStatus {
 /** A feed whose newest price is older than this, in the middle of a session, is down. */
 const LONGEST_SILENCE = 3 * MINUTE;
 
-export function venueStatus({ now, calendars, progress }: MarketSnapshot, venue: Venue): VenueStatus {
+/** Alerts rest on bars, so for them a feed that sends nothing but quotes is down too. */
+export function venueStatus(
+  { now, calendars, progress }: MarketSnapshot,
+  venue: Venue,
+  judgedBy: 'prices' | 'bars' = 'prices',
+): VenueStatus {
   const day = calendars[venue].latestDay(now);
   if (!day) return { phase: 'closed', nextOpen: null, feedDownSince: null };
 
@@ -26,7 +31,7 @@ export function venueStatus({ now, calendars, progress }: MarketSnapshot, venue:
   const isNight = session.open < day.ts;
   if (now >= session.close) return resting(isNight ? 'closed' : 'lunch');
 
-  const heard = Math.max(progress[venue].quotes, progress[venue].bars);
+  const heard = Math.max(progress[venue].bars, judgedBy === 'prices' ? progress[venue].quotes : 0);
   const silent = now - Math.max(heard, session.open) > LONGEST_SILENCE;
   if (silent && day.mayBeQuiet) return resting('closed');
   return { phase: 'open', nextOpen: null, feedDownSince: silent ? Math.max(heard, day.sessions[0].open) : null };
