@@ -23,6 +23,8 @@ export interface Indicator {
   /** Equal for equal rules. */
   key: string;
   params: IndicatorParams;
+  label: Bilingual;
+  /** The label with the parameters: MACD(12,26,9). */
   title: Bilingual;
   premium: boolean;
   needsBenchmark: boolean;
@@ -56,7 +58,7 @@ export function flagged<Rule>(flags: Series[], rules: readonly Rule[]): { index:
 }
 
 function build(declaration: Declaration, params: IndicatorParams, key: string): Indicator {
-  const { id, premium, unit, signals } = declaration;
+  const { id, label, premium, unit, signals } = declaration;
   const scope = new Scope(new Graph(), params);
   scope.add(declaration.formula);
   const names = [...scope.outputs.keys()];
@@ -70,6 +72,7 @@ function build(declaration: Declaration, params: IndicatorParams, key: string): 
     id,
     key,
     params,
+    label,
     title: titleOf(declaration, params),
     premium,
     needsBenchmark: fullPlan.reads('benchmark'),

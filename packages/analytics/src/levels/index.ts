@@ -33,9 +33,8 @@ const FAR_AWAY = 6;
 
 const usualRange = compileFormula('RANGE:SMA(TR,50,1)');
 
-function rate(bars: Bars, swings: Swing[], range: number): Level[] {
+function rate(bars: Bars, swings: Swing[], range: number, current: number): Level[] {
   const reach = ZONE_REACH * range;
-  const close = bars.close[bars.length - 1];
   const weightOf = ({ index, depth }: Swing) =>
     Math.min(1, depth / (FULL_SWING_DEPTH * range)) * 0.5 ** ((bars.length - 1 - index) / HALF_LIFE);
   // A level is always a price that really traded, so it lies on the security's own ticks.
@@ -50,7 +49,7 @@ function rate(bars: Bars, swings: Swing[], range: number): Level[] {
     const fromSwings = SWING_POINTS * (1 - 0.5 ** sum(touching.map(weightOf)));
     const latest = touching.at(-1);
     return {
-      kind: price <= close ? 'support' : 'resistance',
+      kind: price <= current ? 'support' : 'resistance',
       price: cleanPrice(price),
       strength: Math.round(fromSwings + ((100 - SWING_POINTS) * shares[at]) / busiest),
       touches: touching.length,
@@ -60,17 +59,16 @@ function rate(bars: Bars, swings: Swing[], range: number): Level[] {
   });
 }
 
-/** Support and resistance as of the last bar, highest first. */
-export function findLevels(history: Bars): Level[] {
+/** Support below the current price and resistance above it, highest first. */
+export function findLevels(history: Bars, current = history.close[history.length - 1]): Level[] {
   const bars = sliceBars(history, -LEVEL_BARS);
   const { range } = usualRange.latest({ bars });
   const swings = findSwings(bars);
   if (!(range > 0) || swings.length === 0) return [];
 
-  const close = bars.close[bars.length - 1];
-  const relevance = ({ strength, price }: Level) => strength / (1 + Math.abs(price - close) / (FAR_AWAY * range));
+  const relevance = ({ strength, price }: Level) => strength / (1 + Math.abs(price - current) / (FAR_AWAY * range));
   const chosen: Level[] = [];
-  for (const level of rate(bars, swings, range).sort((a, b) => relevance(b) - relevance(a))) {
+  for (const level of rate(bars, swings, range, current).sort((a, b) => relevance(b) - relevance(a))) {
     const isCrowded = chosen.some(({ price }) => Math.abs(price - level.price) < LEAST_SPACING * range);
     const hasRoom = chosen.filter(({ kind }) => kind === level.kind).length < LEVELS_EACH_SIDE;
     if (level.strength >= WEAKEST_SHOWN && hasRoom && !isCrowded) chosen.push(level);

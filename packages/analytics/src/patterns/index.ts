@@ -1,4 +1,4 @@
-import type { Bars } from '../bars';
+import { sliceBars, type Bars } from '../bars';
 import { Graph, Plan, Scope, type Term } from '../formula';
 import { flagged } from '../indicators';
 import { ANATOMY, ruleOf, type Pattern } from './declaration';
@@ -20,8 +20,11 @@ export function patternTerms(graph: Graph, patterns: readonly Pattern[]): Term[]
 
 let plan: Plan | undefined;
 
-/** Every pattern in these bars, oldest first, each at its closing candle. */
-export function findPatterns(bars: Bars): { index: number; pattern: Pattern }[] {
+/** Every pattern that closes at or after the bar `from`, oldest first, each at its closing candle. */
+export function findPatterns(bars: Bars, from = 0): { index: number; pattern: Pattern }[] {
   plan ??= new Plan('patterns', patternTerms(new Graph(), PATTERNS));
-  return flagged(plan.view({ bars }), PATTERNS).map(({ index, rule }) => ({ index, pattern: rule }));
+  const skipped = Math.max(0, from - plan.window);
+  return flagged(plan.view({ bars: sliceBars(bars, skipped) }), PATTERNS)
+    .map(({ index, rule }) => ({ index: skipped + index, pattern: rule }))
+    .filter(({ index }) => index >= from);
 }

@@ -1,4 +1,5 @@
 export * from './arithmetic';
+export * from './cycles';
 export * from './extremes';
 export * from './logic';
 export * from './primitive';

@@ -3,9 +3,9 @@ import type { Primitive } from './primitive';
 /** A recursive average has settled once its seed weighs less than this. */
 const SETTLED_WEIGHT = 1e-7;
 /** An average whose speed follows the market can be very slow for a long while. */
-export const ADAPTIVE_MEMORY = 1000;
+const ADAPTIVE_MEMORY = 1000;
 
-export const barsToSettle = (decay: number): number => Math.ceil(Math.log(SETTLED_WEIGHT) / Math.log(decay));
+const barsToSettle = (decay: number): number => Math.ceil(Math.log(SETTLED_WEIGHT) / Math.log(decay));
 
 interface Smoothing {
   /** Each value is `decay` times the last one, plus `gain` times the input. */
@@ -45,3 +45,40 @@ export const adaptive: Primitive = {
     for (let i = from; i < to; i++) out[i] = value += Math.min(1, Math.max(0, weight[i])) * (x[i] - value);
   },
 };
+
+/** McGinley's average, which speeds up when the price falls away from it. It never steps past the price. */
+export const mcGinley = (period: number): Primitive => ({
+  warmUp: 0,
+  memory: ADAPTIVE_MEMORY + barsToSettle(1 - 1 / period),
+  cost: 4,
+  run(out, [x], from, to) {
+    let value = x[from];
+    for (let i = from; i < to; i++) {
+      const squared = (x[i] / value) * (x[i] / value);
+      out[i] = value += (x[i] - value) / Math.max(1, period * squared * squared || 1);
+    }
+  },
+});
+
+/** How much of a disturbance a two-pole filter keeps from bar to bar: the size of its larger pole. */
+export function decayOf(first: number, second: number): number {
+  const discriminant = first * first + 4 * second;
+  return discriminant < 0 ? Math.sqrt(-second) : (Math.abs(first) + Math.sqrt(discriminant)) / 2;
+}
+
+/** The input, plus `first` times the last value and `second` times the one before. It sets out at rest. */
+export const twoPole = (first: number, second: number): Primitive => ({
+  warmUp: 0,
+  // Two poles together fade more slowly than either does alone.
+  memory: Math.ceil(1.5 * barsToSettle(decayOf(first, second))),
+  cost: 2,
+  run(out, [x], from, to) {
+    let last = x[from] / (1 - first - second);
+    let beforeLast = last;
+    for (let i = from; i < to; i++) {
+      const value = x[i] + second * beforeLast + first * last;
+      beforeLast = last;
+      out[i] = last = value;
+    }
+  },
+});

@@ -3,6 +3,7 @@ import { refuse } from '../rule-error';
 import { native, PERIOD, periodFrom, plain, readSetting, windowed, type NativeFunction } from './define';
 
 const FRACTION = { min: 0, max: 1 };
+const FEEDBACK = { min: -2, max: 2 };
 const SPEED = { min: 0.001, max: 1 };
 
 const math = (apply: (a: number, b: number) => number) => plain(apply.length, series.mapped(apply));
@@ -35,6 +36,12 @@ const skip: NativeFunction = {
 function tdxAverage(period: number, weight: number): series.Primitive {
   if (weight > period) refuse(['In SMA(X,N,M), M cannot be more than N', 'SMA(X,N,M) 的 M 不可大於 N']);
   return series.exponential(weight / period, 1);
+}
+
+function stableFilter(first: number, second: number): series.Primitive {
+  if (series.decayOf(first, second) >= 1)
+    refuse(['With these factors RECUR never settles', '這組系數會令 RECUR 無法收斂']);
+  return series.twoPole(first, second);
 }
 
 const gaussianAverage = (period: number, offset: number, sharpness: number) =>
@@ -94,6 +101,10 @@ export const NATIVE_FUNCTIONS = new Map<string, NativeFunction>(
       tdxAverage,
     ),
     WILDERSUM: native(1, [PERIOD], series.wilderSum),
+    RECUR: native(1, [FEEDBACK, FEEDBACK], stableFilter),
+    MCGINLEY: native(1, [PERIOD], series.mcGinley),
+    CYCLEPERIOD: plain(1, series.dominantCycle('period')),
+    CYCLEPHASE: plain(1, series.dominantCycle('phase')),
     ADAPT: plain(3, series.adaptive),
     WMA: native(1, [PERIOD], (period) => series.weighted(period, (place) => place + 1)),
     SINEMA: native(1, [PERIOD], (period) =>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineEndpoints } from '../../endpoint';
 import { instantSchema } from '../common';
 import { barPageQuery, symbolListSchema } from '../market';
-import { indicatorDefSchema, indicatorIdSchema, signalSchema } from './definitions';
+import { indicatorDefSchema, indicatorIdSchema, indicatorParamsSchema, signalSchema } from './definitions';
 
 export const indicatorSeriesSchema = z.object({
   ts: z.array(instantSchema).describe('The same bars as the same page of candles.'),
@@ -31,6 +31,21 @@ export type PriceLevel = z.infer<typeof priceLevelSchema>;
 export const signalBadgeSchema = signalSchema.extend({ indicatorLabel: z.string(), barsAgo: z.int() });
 export type SignalBadge = z.infer<typeof signalBadgeSchema>;
 
+const PARAMS_FORMS = 'numbers in order, such as 12,26,9, or JSON by name, such as {"fast":12}';
+
+const paramsText = z
+  .string()
+  .max(200)
+  .describe(`Either ${PARAMS_FORMS}.`)
+  .transform((text): unknown => {
+    try {
+      return JSON.parse(/^\s*[[{]/.test(text) ? text : `[${text}]`);
+    } catch {
+      return text;
+    }
+  })
+  .pipe(z.union([z.array(z.number()), indicatorParamsSchema], { error: `Expected ${PARAMS_FORMS}` }));
+
 export const indicatorEndpoints = defineEndpoints({
   list: {
     method: 'get',
@@ -45,9 +60,7 @@ export const indicatorEndpoints = defineEndpoints({
     summary: "An indicator's plots and signals for a page of candles",
     access: 'public',
     params: z.object({ id: indicatorIdSchema }),
-    query: barPageQuery.extend({
-      params: z.string().max(200).optional().describe('Numbers in order, `12,26,9`, or JSON by name, `{"fast":12}`.'),
-    }),
+    query: barPageQuery.extend({ params: paramsText.optional() }),
     response: indicatorSeriesSchema,
   },
   patterns: {

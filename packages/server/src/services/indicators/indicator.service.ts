@@ -1,0 +1,86 @@
+import { sliceBars, type Bars } from '@tidebell/analytics/bars';
+import { prepareIndicator } from '@tidebell/analytics/indicators';
+import { findLevels, LEVEL_BARS } from '@tidebell/analytics/levels';
+import { findPatterns } from '@tidebell/analytics/patterns';
+import {
+  BENCHMARKS,
+  inLocale,
+  type BarPage,
+  type IndicatorParams,
+  type IndicatorSeries,
+  type PatternSignal,
+  type PriceLevel,
+} from '@tidebell/shared';
+import { defineService } from '../../context';
+import { isoInstant } from '../../lib/time';
+import { candleService } from '../market/candle.service';
+import { snapshotService } from '../market/snapshot.service';
+import { requirePremium, type Viewer } from '../viewer';
+import { loadChartPage, markable, signalWording } from './chart-page';
+import { checkRule } from './rule-errors';
+
+const withNulls = (values: Float64Array) => Array.from(values, (value) => (Number.isFinite(value) ? value : null));
+
+export const indicatorService = defineService((context) => {
+  async function benchmarkOf(viewer: Viewer, { symbol, interval }: BarPage): Promise<Bars | undefined> {
+    const snapshot = await snapshotService(context).take();
+    const { market } = snapshot.security(symbol);
+    if (market === 'FUT' || !snapshot.securities.has(BENCHMARKS[market])) return undefined;
+    return (await candleService(context).history(viewer, BENCHMARKS[market], interval)).bars;
+  }
+
+  return {
+    async series(
+      viewer: Viewer,
+      id: string,
+      page: BarPage,
+      params?: IndicatorParams | number[],
+    ): Promise<IndicatorSeries> {
+      const indicator = checkRule(viewer.locale, () => prepareIndicator(id, params));
+      if (indicator.premium) requirePremium(viewer);
+      const [chart, benchmark] = await Promise.all([
+        loadChartPage(context, viewer, page),
+        indicator.needsBenchmark ? benchmarkOf(viewer, page) : undefined,
+      ]);
+      const { bars, first } = chart;
+      const { plots, signals } = indicator.compute({ bars, benchmark });
+      return {
+        ts: Array.from(bars.ts.subarray(first), (ts) => isoInstant(ts)),
+        plots: Object.fromEntries(
+          Object.entries(plots).map(([key, values]) => [key, withNulls(values.subarray(first))]),
+        ),
+        signals: markable(chart, signals).map(({ index, rule }) => ({
+          symbol: page.symbol,
+          indicatorId: indicator.id,
+          interval: page.interval,
+          ts: isoInstant(bars.ts[index]),
+          ...signalWording(rule, viewer.locale),
+        })),
+      };
+    },
+
+    async patterns(viewer: Viewer, page: BarPage): Promise<PatternSignal[]> {
+      const chart = await loadChartPage(context, viewer, page);
+      return markable(chart, findPatterns(chart.bars, chart.first)).map(({ index, pattern }) => ({
+        symbol: page.symbol,
+        indicatorId: 'patterns',
+        interval: page.interval,
+        ts: isoInstant(chart.bars.ts[index]),
+        kind: 'pattern',
+        direction: pattern.direction,
+        label: inLocale(pattern.name, viewer.locale),
+        patternId: pattern.id,
+        meaning: inLocale(pattern.meaning, viewer.locale),
+        candles: pattern.candles,
+      }));
+    },
+
+    async levels(viewer: Viewer, page: Omit<BarPage, 'limit'>): Promise<PriceLevel[]> {
+      const { bars, closed } = await loadChartPage(context, viewer, { ...page, limit: LEVEL_BARS });
+      return findLevels(sliceBars(bars, 0, closed), bars.close.at(-1)).map(({ lastTouch, ...level }) => ({
+        ...level,
+        lastTouch: lastTouch === null ? null : isoInstant(lastTouch),
+      }));
+    },
+  };
+});
