@@ -1,0 +1,109 @@
+import Check from 'lucide-react-native/icons/check';
+import Crown from 'lucide-react-native/icons/crown';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { themedStyles, useTheme } from '../../../theme';
+import { Chip, ChipRow, Divider, EmptyState, MenuRow, Pill, Row, SearchInput, SelectButton, Sheet } from '../../ui';
+
+export interface CatalogueEntry {
+  id: string;
+  name: string;
+  hint?: string;
+  /** In lower case. */
+  keywords: string;
+  groupName: string;
+  premium: boolean;
+}
+
+interface EntriesProps {
+  entries: CatalogueEntry[];
+  chosenId: string | undefined;
+  onPick(id: string): void;
+}
+
+function search(entries: CatalogueEntry[], text: string): CatalogueEntry[] {
+  const wanted = text.normalize('NFKC').trim().toLowerCase();
+  const words = wanted.split(/\s+/);
+  const rank = ({ id, name }: CatalogueEntry) =>
+    id.toLowerCase() === wanted ? 0 : name.toLowerCase().startsWith(wanted) ? 1 : 2;
+  return entries
+    .filter(({ keywords }) => words.every((word) => keywords.includes(word)))
+    .sort((a, b) => rank(a) - rank(b));
+}
+
+function Entries({ entries, chosenId, onPick }: EntriesProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const groups = [...new Set(entries.map((entry) => entry.groupName))];
+  const [text, setText] = useState('');
+  const [group, setGroup] = useState(entries.find(({ id }) => id === chosenId)?.groupName ?? groups[0]);
+  const searching = text.trim() !== '';
+
+  return (
+    <>
+      <SearchInput label={t('search')} value={text} onChangeText={setText} />
+      {!searching && groups.length > 1 && (
+        <ChipRow>
+          {groups.map((name) => (
+            <Chip key={name} label={name} selected={name === group} onPress={() => setGroup(name)} />
+          ))}
+        </ChipRow>
+      )}
+      <FlatList
+        key={searching ? '' : group}
+        data={searching ? search(entries, text) : entries.filter((entry) => entry.groupName === group)}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={14}
+        style={styles.list}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={<EmptyState icon={SearchX} tone="neutral" title={t('find.nothing', { text })} />}
+        renderItem={({ item }) => (
+          <MenuRow
+            role="radio"
+            aria-label={item.name}
+            aria-checked={item.id === chosenId}
+            title={item.name}
+            hint={item.hint ?? (searching ? item.groupName : undefined)}
+            onPress={() => onPick(item.id)}
+            trailing={
+              <Row>
+                {item.premium && <Pill tone="amber" icon={Crown} label={t('premium')} />}
+                {item.id === chosenId && <Check size={20} color={colors.accent.text} />}
+              </Row>
+            }
+          />
+        )}
+      />
+    </>
+  );
+}
+
+interface CatalogueSelectProps extends EntriesProps {
+  label: string;
+  text: string | undefined;
+  error?: string;
+}
+
+/** Chooses among hundreds of entries, by group or by search. */
+export function CatalogueSelect({ label, text, error, onPick, ...list }: CatalogueSelectProps) {
+  const [open, setOpen] = useState(false);
+
+  function pick(id: string): void {
+    setOpen(false);
+    onPick(id);
+  }
+
+  return (
+    <>
+      <SelectButton label={label} text={text} error={error} onPress={() => setOpen(true)} />
+      <Sheet tall scroll={false} title={label} visible={open} onClose={() => setOpen(false)}>
+        <Entries {...list} onPick={pick} />
+      </Sheet>
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({ list: { flex: 1, marginHorizontal: -space.gutter } }));

@@ -1,0 +1,79 @@
+import { CONDITION_OPS, type ConditionField, type ValueUnit } from '@tidebell/shared';
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../../store/preferences';
+import { Column, NumberInput, Row } from '../../ui';
+import { Choice } from './Choice';
+import type { ConditionDraft } from './condition-draft';
+import type { Catalogue } from './series';
+import { SeriesFields } from './SeriesFields';
+import { rescale, typingUnit } from './units';
+
+interface ComparisonFieldsProps {
+  draft: ConditionDraft;
+  unit: ValueUnit;
+  catalogue: Catalogue;
+  offered: ConditionField[];
+  onChange(change: Partial<ConditionDraft>): void;
+}
+
+const withSide = <Side,>([first, second]: [Side, Side], index: number, side: Side): [Side, Side] =>
+  index === 0 ? [side, second] : [first, side];
+
+export function ComparisonFields({ draft, unit, catalogue, offered, onChange }: ComparisonFieldsProps) {
+  const { t } = useTranslation(['conditions', 'common']);
+  const { suffix, size } = typingUnit(unit, useLocale());
+  const { op, against, numbers, series } = draft;
+  const labels = op === 'between' ? [t('from'), t('to')] : [t(against === 'number' ? 'value' : 'against.series')];
+
+  function problemAt(index: number): string | undefined {
+    const [lower, upper] = numbers;
+    if (Number.isNaN(numbers[index])) return t('common:invalid.number');
+    return index === 1 && lower !== null && upper !== null && upper < lower ? t('upperTooLow') : undefined;
+  }
+
+  return (
+    <>
+      <Choice
+        label={t('test')}
+        values={CONDITION_OPS}
+        nameOf={(name) => t(`op.${name}`)}
+        value={op}
+        onChange={(next) => onChange({ op: next })}
+      />
+      <Choice
+        label={t('against.label')}
+        values={['number', 'series'] as const}
+        nameOf={(name) => t(`against.${name}`)}
+        value={against}
+        onChange={(next) => onChange({ against: next })}
+      />
+      {against === 'number' ? (
+        <Row align="flex-start">
+          {labels.map((label, index) => (
+            <Column key={index} fill>
+              <NumberInput
+                signed
+                label={label}
+                suffix={suffix}
+                value={rescale(numbers[index], 1 / size)}
+                error={problemAt(index)}
+                onChange={(typed) => onChange({ numbers: withSide(numbers, index, rescale(typed, size)) })}
+              />
+            </Column>
+          ))}
+        </Row>
+      ) : (
+        labels.map((label, index) => (
+          <SeriesFields
+            key={index}
+            label={label}
+            catalogue={catalogue}
+            offered={offered.filter((field) => field.unit !== 'flag')}
+            value={series[index]}
+            onChange={(side) => onChange({ series: withSide(series, index, side) })}
+          />
+        ))
+      )}
+    </>
+  );
+}
