@@ -57,6 +57,8 @@ const WORDS = new Map<string, Bilingual>(
     volume: ['Volume', '成交量'],
     turnover: ['Turnover', '成交額'],
     average: ['Average', '平均'],
+    gap: ['Gaps', '裂口'],
+    session: ['Sessions', '盤中'],
     trend: ['Direction', '方向'],
     shortterm: ['Short trend', '短線'],
     midterm: ['Medium trend', '中線'],

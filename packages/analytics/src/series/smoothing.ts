@@ -1,7 +1,7 @@
 import type { Primitive } from './primitive';
 
 /** A recursive average has settled once its seed weighs less than this. */
-const SETTLED_WEIGHT = 1e-7;
+const SETTLED_WEIGHT = 1e-8;
 /** An average whose speed follows the market can be very slow for a long while. */
 const ADAPTIVE_MEMORY = 1000;
 

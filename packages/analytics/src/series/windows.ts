@@ -15,14 +15,14 @@ export const overWindow = (period: number, statistic: Statistic, cost = scanCost
 });
 
 /** A statistic whose period is a series. A period under one, or longer than the limit or the history, leaves a gap. */
-export const overVaryingWindow = (statistic: Statistic): Primitive => ({
-  warmUp: 0,
-  memory: FORMULA_LIMITS.varyingWindow,
+export const overVaryingWindow = (statistic: Statistic, warmUp: number): Primitive => ({
+  warmUp,
+  memory: warmUp + FORMULA_LIMITS.varyingWindow,
   cost: scanCost(FORMULA_LIMITS.varyingWindow),
   readsGaps: true,
   leavesGaps: true,
   run(out, [x, periods], from, to) {
-    for (let i = from; i < to; i++) {
+    for (let i = from + warmUp; i < to; i++) {
       const period = Math.floor(periods[i]);
       const fits = period >= 1 && period <= Math.min(FORMULA_LIMITS.varyingWindow, i - from + 1);
       out[i] = fits ? statistic(x, i - period + 1, i, x) : NaN;

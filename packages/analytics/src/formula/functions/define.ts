@@ -14,19 +14,20 @@ interface Setting {
   min: number;
   max: number;
   whole?: boolean;
+  mayBeMissing?: boolean;
 }
 
 export const periodFrom = (min: number): Setting => ({ min, max: FORMULA_LIMITS.window, whole: true });
 export const PERIOD = periodFrom(1);
 
-export function readSetting(name: string, { value }: Term, { min, max, whole }: Setting): number {
+export function readSetting(name: string, { value }: Term, { min, max, whole, mayBeMissing }: Setting): number {
   if (value === undefined) {
     refuse([
       `${name} needs a fixed number here, not one that changes by the bar`,
       `${name} 的參數須為固定數字，不可逐根K線變動`,
     ]);
   }
-  if (!(value >= min && value <= max)) {
+  if (value < min || value > max || (Number.isNaN(value) && !mayBeMissing)) {
     refuse([
       `${name} needs a number from ${min} to ${max}, not ${value}`,
       `${name} 的參數須介乎 ${min} 至 ${max}，不能是 ${value}`,
@@ -51,6 +52,15 @@ export const native = (
 export const plain = (seriesCount: number, primitive: Primitive): NativeFunction =>
   native(seriesCount, [], () => primitive);
 
+/** The window may reach back to where X starts, although the period itself starts later. */
+export function overVarying(graph: Graph, name: string, statistic: Statistic, x: Term, period: Term): Term {
+  const wait = Math.max(0, period.start - x.start);
+  return graph.apply(`${name} after ${wait}`, overVaryingWindow(statistic, wait), [
+    x,
+    { node: period.node, start: x.start },
+  ]);
+}
+
 /** NAME(X,N), where N is a number, a series or, if there is a `wholeHistory` form, zero. */
 export const windowed = (
   fixed: (period: number) => Primitive,
@@ -59,7 +69,7 @@ export const windowed = (
 ): NativeFunction => ({
   arity: 2,
   build(graph, name, [x, period]) {
-    if (period.value === undefined) return graph.apply(name, overVaryingWindow(varying), [x, period]);
+    if (period.value === undefined) return overVarying(graph, name, varying, x, period);
     if (period.value === 0 && wholeHistory) return graph.apply(name, wholeHistory, [x]);
     return native(1, [PERIOD], fixed).build(graph, name, [x, period]);
   },

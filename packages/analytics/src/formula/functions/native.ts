@@ -1,9 +1,10 @@
 import * as series from '../../series';
 import { refuse } from '../rule-error';
-import { native, PERIOD, periodFrom, plain, readSetting, windowed, type NativeFunction } from './define';
+import { native, overVarying, PERIOD, periodFrom, plain, readSetting, windowed, type NativeFunction } from './define';
 
 const FRACTION = { min: 0, max: 1 };
 const FEEDBACK = { min: -2, max: 2 };
+const ANY_VALUE = { min: -Infinity, max: Infinity, mayBeMissing: true };
 const SPEED = { min: 0.001, max: 1 };
 
 const math = (apply: (a: number, b: number) => number) => plain(apply.length, series.mapped(apply));
@@ -21,7 +22,7 @@ const reference: NativeFunction = {
   build(graph, name, [x, bars]) {
     if (bars.value === undefined) {
       const period = graph.apply('+()', series.add, [bars, graph.constant(1)]);
-      return graph.apply(name, series.overVaryingWindow(series.oldestOf), [x, period]);
+      return overVarying(graph, name, series.oldestOf, x, period);
     }
     if (bars.value < 0) refuse(['A negative REF would look into the future', '負數的 REF 會引用未來數據']);
     return native(1, [periodFrom(0)], series.lag).build(graph, name, [x, bars]);
@@ -60,7 +61,7 @@ export const NATIVE_FUNCTIONS = new Map<string, NativeFunction>(
     IF: plain(3, series.choose),
     CROSS: plain(2, series.cross),
     TICK: plain(1, series.tick),
-    DIV: native(2, [{ min: -1e9, max: 1e9 }], series.divide),
+    DIV: native(2, [ANY_VALUE], series.divide),
     MAX: plain(2, series.larger),
     MIN: plain(2, series.smaller),
     ABS: plain(1, series.absolute),

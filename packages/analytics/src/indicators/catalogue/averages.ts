@@ -80,7 +80,7 @@ export const AVERAGES = overlays('averages', [
     name: ['Double exponential moving average', '雙重指數移動平均線'],
     reading: ["Removes much of an EMA's lag, so it hugs a trending price.", '抵銷大部分 EMA 滯後，趨勢中更貼近股價。'],
     params: { period: 30 },
-    formula: 'DEMA:GDEMA(C,PERIOD,1)',
+    formula: 'DEMA:2*EMA(C,PERIOD)-EMA2(C,PERIOD,PERIOD)',
     signals: passes('C', 'DEMA'),
   },
   {

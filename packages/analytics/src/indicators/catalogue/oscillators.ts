@@ -93,8 +93,7 @@ export const OSCILLATORS = panels('momentum', [
       '結合短期 RSI、連升連跌及最新升跌幅，10 及 90 為極端水平。',
     ],
     params: { period: 3, fast: 2, lookback: 100 },
-    formula: `RUN:=BARSLASTCOUNT(RISING(C))-BARSLASTCOUNT(FALLING(C));
-      CRSI:(RSI(C,PERIOD)+RSI(RUN,FAST)+PERCENTRANK(RET,LOOKBACK))/3`,
+    formula: 'CRSI:(RSI(C,PERIOD)+RSI(STREAK(C,1),FAST)+PERCENTRANK(RET,LOOKBACK))/3',
     guides: [10, 90],
     signals: leavesZones('CRSI', 10, 90),
   },

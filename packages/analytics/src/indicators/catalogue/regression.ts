@@ -1,0 +1,135 @@
+import { panels } from '../declaration';
+import { histogram } from '../plots';
+import { passes } from '../signal-rules';
+
+export const REGRESSION = panels('statistics', [
+  {
+    id: 'slope',
+    label: ['Slope', '斜率'],
+    name: ['Regression slope', '線性回歸斜率'],
+    reading: ["The trend's rise or fall for each bar, in price.", '趨勢每期上升或下跌的價格幅度。'],
+    params: { period: 14 },
+    formula: 'SLOPE:SLOPE(C,PERIOD)',
+    precision: 4,
+    plots: [histogram('slope')],
+    signals: passes('SLOPE', 0),
+  },
+  {
+    id: 'r-squared',
+    label: 'R²',
+    name: ['R-squared', '決定系數'],
+    reading: [
+      'How much of recent movement a straight line explains. Above 0.3, there is a trend.',
+      '直線能解釋近期走勢的比例，高於 0.3 表示有趨勢。',
+    ],
+    params: { period: 14 },
+    formula: 'R2:POW(TRENDFIT(C,PERIOD),2)',
+    guides: [0.3],
+  },
+  {
+    id: 'cti',
+    name: ['Correlation trend indicator', '相關趨勢指標'],
+    reading: [
+      '1 is a perfectly steady rise and −1 a perfectly steady fall.',
+      '1 代表完全平穩的升勢，−1 代表完全平穩的跌勢。',
+    ],
+    params: { period: 20 },
+    formula: 'CTI:TRENDFIT(C,PERIOD)',
+    guides: [-0.5, 0.5],
+    signals: passes('CTI', 0.5, -0.5),
+  },
+  {
+    id: 'stderr',
+    label: 'SE',
+    name: ['Standard error', '標準誤差'],
+    reading: [
+      'How far closes scatter about their trend line. Low means a dependable trend.',
+      '收市價偏離趨勢線的程度，數值低表示趨勢可靠。',
+    ],
+    params: { period: { default: 14, min: 3 } },
+    formula: 'SE:STDERR(C,PERIOD)',
+    precision: 3,
+  },
+  {
+    id: 'fosc',
+    name: ['Forecast oscillator', '預測擺動指標'],
+    reading: ['The close against what its trend line forecast, in percent.', '收市價高於或低於趨勢線預測值的百分比。'],
+    params: { period: 14, signal: 3 },
+    formula: 'FOSC:100*(C-REF(FORCAST(C,PERIOD)+SLOPE(C,PERIOD),1))/C; SIGNAL:MA(FOSC,SIGNAL)',
+    unit: 'percent',
+    guides: [0],
+    signals: passes('SIGNAL', 0),
+  },
+  {
+    id: 'steady-growth',
+    label: 'SGR',
+    name: ['Steady growth rate', '穩定增長率'],
+    reading: [
+      "The trend's growth over 252 bars, marked down for how raggedly it came.",
+      '趨勢按 252 期換算的增長率，走勢越不規則，折扣越大。',
+    ],
+    params: { period: 90 },
+    formula: 'SGR:25200*SLOPE(LN(C),PERIOD)*POW(TRENDFIT(LN(C),PERIOD),2)',
+    unit: 'percent',
+    guides: [0],
+  },
+  {
+    id: 'autocorr',
+    label: 'AC1',
+    name: ['Return autocorrelation', '回報自相關系數'],
+    reading: [
+      'Above zero, moves tend to carry on the next bar. Below it, they tend to reverse.',
+      '正數表示升跌傾向延續至下一期，負數表示傾向逆轉。',
+    ],
+    params: { period: 60, shift: 1 },
+    formula: 'AC:RELATE(RET,REF(RET,SHIFT),PERIOD)',
+    guides: [0],
+  },
+  {
+    id: 'variance-ratio',
+    label: 'VRT',
+    name: ['Variance ratio', '方差比率'],
+    reading: [
+      'Above 1 the price trends, and below 1 it keeps returning to its mean.',
+      '高於 1 表示股價具趨勢性，低於 1 表示傾向回歸平均。',
+    ],
+    params: { period: 100, fast: 5 },
+    formula: 'VRT:DIV(VARP(SUM(LOGRET,FAST),PERIOD),FAST*VARP(LOGRET,PERIOD),1)',
+    guides: [1],
+  },
+  {
+    id: 'fdi',
+    name: ['Fractal dimension index', '分形維度指數'],
+    reading: [
+      'Under 1.5 the path is nearer a line, and over it nearer noise.',
+      '低於 1.5 表示走勢接近直線，高於 1.5 則接近雜訊。',
+    ],
+    params: { period: { default: 30, min: 4 } },
+    formula: 'FDI:1+LN(2*MAX(SUM(ABS(C-PREVC),PERIOD-1)/(HHV(C,PERIOD)-LLV(C,PERIOD)),1))/LN(2*(PERIOD-1))',
+    guides: [1.5],
+  },
+  {
+    id: 'hl-corr',
+    label: 'HLCORR',
+    name: ['High-low correlation', '高低價相關系數'],
+    reading: [
+      'Near 1, highs and lows move together. A drop shows ranges turning erratic.',
+      '接近 1 表示高低位同步移動，下降則表示波幅變得紊亂。',
+    ],
+    params: { period: 30 },
+    formula: 'CORR:RELATE(H,L,PERIOD)',
+    precision: 3,
+  },
+  {
+    id: 'rsrs',
+    name: ['Support-resistance relative strength', '阻力支撐相對強度'],
+    reading: [
+      'How far highs move for each step in the lows. Above 1, resistance is giving way.',
+      '最低價每變動一單位時最高價的變幅，高於 1 表示阻力減弱。',
+    ],
+    params: { period: 18 },
+    formula: 'RSRS:BETAEX(H,L,PERIOD)',
+    guides: [0.8, 1],
+    signals: passes('RSRS', 1, 0.8),
+  },
+]);
