@@ -17,6 +17,12 @@ interface Edit {
 export const useWatchlist = () => useApiQuery(watchlistEndpoints.list, {}, { offline: true });
 
 const without = (items: WatchItem[], symbol: string) => items.filter((item) => item.symbol !== symbol);
+
+export function placedAt(items: WatchItem[], item: WatchItem, position: number): WatchItem[] {
+  const others = without(items, item.symbol);
+  return [...others.slice(0, position), item, ...others.slice(position)];
+}
+
 const isLastEdit = () => queryClient.isMutating({ mutationKey: key }) === 1;
 
 export function useWatchlistEdits() {
@@ -49,10 +55,7 @@ export function useWatchlistEdits() {
     restore: (item: WatchItem, position: number) =>
       mutate({
         send: () => api.call(watchlistEndpoints.add, { body: { symbol: item.symbol, position } }),
-        preview(items) {
-          const others = without(items, item.symbol);
-          return [...others.slice(0, position), item, ...others.slice(position)];
-        },
+        preview: (items) => placedAt(items, item, position),
       }),
     remove: (symbol: string) =>
       mutate({

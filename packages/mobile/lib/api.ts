@@ -1,7 +1,7 @@
 import type { Endpoint, EndpointData, EndpointRequest } from '@tidebell/shared';
 import { ports } from '../ports';
 import { ApiFailure, type ApiRequest } from '../ports/api.port';
-import { useConnection } from '../store/connection';
+import { noteHeard, useConnection } from '../store/connection';
 import { usePreferences } from '../store/preferences';
 import { useSession } from '../store/session';
 import { failedWith } from './failures';
@@ -45,7 +45,7 @@ export async function callEndpoint<E extends Endpoint>(
 ): Promise<EndpointData<E>> {
   try {
     const data = await sendAsUser(endpoint, { ...request, ...options });
-    useConnection.setState({ reachable: true, heardAt: Date.now() });
+    noteHeard();
     return data;
   } catch (failure) {
     if (failure instanceof ApiFailure) {

@@ -7,4 +7,6 @@ export function describePage(locale: Locale, scheme: Scheme): void {
   if (Platform.OS !== 'web') return;
   document.documentElement.lang = locale === 'en' ? 'en' : 'zh-Hant-HK';
   document.documentElement.style.colorScheme = scheme;
+  // Each weight of Inter is a file of its own, which must not be made bolder still.
+  document.documentElement.style.fontSynthesis = 'none';
 }

@@ -1,13 +1,13 @@
 import type { ServerEvents } from '@tidebell/shared';
 import { ports } from '../ports';
 import type { SocketConnection } from '../ports/socket.port';
-import { useConnection } from '../store/connection';
+import { noteHeard, useConnection } from '../store/connection';
 import { createListeners } from './listeners';
 import { accessToken } from './tokens';
 
 export type EventPayload<Event extends keyof ServerEvents> = Parameters<ServerEvents[Event]>[0];
 
-const events = createListeners<{ event: keyof ServerEvents; payload: unknown }>();
+const events = createListeners<{ event: keyof ServerEvents; payload: unknown; acknowledge?(): void }>();
 const connects = createListeners();
 let connection: SocketConnection | undefined;
 
@@ -17,8 +17,13 @@ const emit: SocketConnection['emit'] = (event, ...payload) => connection?.emit(e
 export const realtime = {
   emit,
 
-  on: <Event extends keyof ServerEvents>(wanted: Event, listener: (payload: EventPayload<Event>) => void) =>
-    events.add(({ event, payload }) => event === wanted && listener(payload as EventPayload<Event>)),
+  on: <Event extends keyof ServerEvents>(
+    wanted: Event,
+    listener: (payload: EventPayload<Event>, acknowledge?: () => void) => void,
+  ) =>
+    events.add(
+      ({ event, payload, acknowledge }) => event === wanted && listener(payload as EventPayload<Event>, acknowledge),
+    ),
 
   /** The server forgets subscriptions with each connection, so this is where to make them again. */
   onConnect: connects.add,
@@ -32,7 +37,10 @@ export const realtime = {
         useConnection.setState({ socket: 'connected', reachable: true });
       },
       onDrop: () => useConnection.setState({ socket: 'dropped' }),
-      onEvent: (event, payload) => events.notify({ event, payload }),
+      onEvent(event, payload) {
+        noteHeard();
+        events.notify({ event, payload });
+      },
     });
   },
 

@@ -18,3 +18,10 @@ export const useConnection = create<Connection>(() => ({
 }));
 
 export const useOnline = (): boolean => useConnection(({ network, reachable }) => network && reachable);
+
+export function noteHeard(): void {
+  const { reachable, heardAt } = useConnection.getState();
+  const now = Date.now();
+  // Ticks come many times a second, and the time is shown to the minute.
+  if (!reachable || now - (heardAt ?? 0) >= 1000) useConnection.setState({ reachable: true, heardAt: now });
+}

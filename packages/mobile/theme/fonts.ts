@@ -2,7 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import { Platform } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const fontFiles = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, Inter_800ExtraBold };
 
@@ -25,3 +25,9 @@ const FALLBACKS = Platform.select({
 });
 
 export const fontFamily = (weight: FontWeight): string => FAMILIES[weight] + FALLBACKS;
+
+/** A browser's fallback face takes its weight from the style. On Android, naming a weight would lose Inter. */
+export const font = (weight: FontWeight): TextStyle => ({
+  fontFamily: fontFamily(weight),
+  ...(Platform.OS === 'web' && { fontWeight: weight }),
+});

@@ -1,7 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../components/layout';
-
-export default function MarketsTab() {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.markets')} />;
-}
+export { MarketsScreen as default } from '../../components/features/markets/MarketsScreen';

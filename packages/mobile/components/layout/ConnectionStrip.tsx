@@ -1,4 +1,3 @@
-import { isToday } from 'date-fns/isToday';
 import { useIsFocused } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -19,7 +18,7 @@ export function ConnectionStrip() {
   if (!useIsFocused() || !interrupted) return null;
 
   const state = t(online ? 'connection.reconnecting' : 'connection.offline');
-  const time = heardAt && format.time(heardAt, isToday(heardAt) ? 'time' : 'dayTime');
+  const time = heardAt && format.near(heardAt);
   return (
     <Pill
       role="status"

@@ -39,8 +39,7 @@ export function DelayBanner({ status }: StatusProps) {
   if (!useOnline() || !status) return null;
 
   if (status.feedDownSince) {
-    const sameDay = format.time(status.feedDownSince, 'date') === format.time(status.now, 'date');
-    const time = format.time(status.feedDownSince, sameDay ? 'time' : 'dayTime');
+    const time = format.near(status.feedDownSince, status.now);
     return (
       <Banner
         tone="amber"

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
-import { fontFamily, LARGEST_TEXT_SCALE, themedStyles, TOUCH_TARGET, useTheme, type Theme } from '../../theme';
+import { font, LARGEST_TEXT_SCALE, themedStyles, TOUCH_TARGET, useTheme, type Theme } from '../../theme';
 
 const looks = ({ colors }: Theme) =>
   ({
@@ -58,5 +58,5 @@ export function Button({
 const useStyles = themedStyles(({ radius, space }, compact: boolean, withIcon: boolean) => ({
   button: { borderRadius: compact ? radius.tile : radius.control },
   content: { minHeight: compact ? TOUCH_TARGET : 52, paddingHorizontal: compact ? space.xs : 0 },
-  label: { fontFamily: fontFamily(600), fontSize: compact ? 13 : 15, ...(compact && withIcon && { marginLeft: 6 }) },
+  label: { ...font(600), fontSize: compact ? 13 : 15, ...(compact && withIcon && { marginLeft: 6 }) },
 }));

@@ -3,6 +3,9 @@ import { themedStyles, TOUCH_TARGET } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** With more than this, each segment is as wide as its label needs. */
+const MOST_EQUAL_SEGMENTS = 2;
+
 interface SegmentedProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -38,7 +41,7 @@ export function Segmented<Value extends string | number>({
             feedback="dim"
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length <= MOST_EQUAL_SEGMENTS && styles.equal]}
           >
             <View style={[styles.segment, chosen && styles.chosen]}>
               <Text size={13} weight={600} tone={chosen ? 'accent' : 'secondary'} align="center">
@@ -61,6 +64,7 @@ const useStyles = themedStyles(({ colors, space }) => ({
     backgroundColor: colors.card,
   },
   target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, padding: 3 },
+  equal: { flexBasis: 0 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: 11 },
   chosen: { backgroundColor: colors.accent.tint },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import {
-  fontFamily,
+  font,
   LARGEST_TEXT_SCALE,
   LINE_HEIGHTS,
   themedStyles,
@@ -42,7 +42,7 @@ const useStyles = themedStyles(({ colors }, size: FontSize, weight: FontWeight, 
     tabular: { fontVariant: ['tabular-nums'] },
     text: {
       color: typeof color === 'string' ? color : color.text,
-      fontFamily: fontFamily(weight),
+      ...font(weight),
       fontSize: size,
       lineHeight: LINE_HEIGHTS[size],
       letterSpacing: size >= 20 ? -0.4 : 0,

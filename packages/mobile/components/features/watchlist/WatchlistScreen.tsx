@@ -1,0 +1,95 @@
+import { indicatorEndpoints, MARKETS, watchlistEndpoints } from '@tidebell/shared';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Star from 'lucide-react-native/icons/star';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { useMarketStatuses } from '../../../hooks/useMarketStatus';
+import { useWatchlist } from '../../../hooks/useWatchlist';
+import { invalidate } from '../../../lib/query-client';
+import { useUser } from '../../../store/session';
+import { TabScreen, useScrollProps } from '../../layout';
+import { DelayBanner, Disclaimer, GuestPrompt, QueryView, SourceLabel } from '../../shared';
+import { Button, Column, EmptyState, Text } from '../../ui';
+import { arrange, type MarketFilter, type Order } from './arrange';
+import { WatchlistToolbar } from './WatchlistToolbar';
+import { WatchRows } from './WatchRows';
+
+const openSearch = () => router.push('/search');
+
+/** One banner for several markets, in which an outage comes before a standing delay. */
+function Delays({ markets }: { markets: MarketFilter[] }) {
+  const statuses = useMarketStatuses()?.filter(({ market }) => markets.includes(market));
+  return (
+    <DelayBanner
+      status={statuses?.find((status) => status.feedDownSince) ?? statuses?.find((status) => !status.realtime)}
+    />
+  );
+}
+
+function OwnWatchlist() {
+  const { t } = useTranslation(['watchlist', 'common']);
+  const watchlist = useWatchlist();
+  const scroller = useAnimatedRef<ScrollView>();
+  const scrollProps = useScrollProps(() => invalidate(watchlistEndpoints.list, indicatorEndpoints.badges));
+  const [chosenMarket, setMarket] = useState<MarketFilter>('all');
+  const [order, setOrder] = useState<Order>('own');
+
+  const markets = MARKETS.filter((name) => watchlist.data?.some((item) => item.market === name));
+  const market = markets.find((name) => name === chosenMarket) ?? 'all';
+  const shown = useMemo(() => arrange(watchlist.data ?? [], market, order), [watchlist.data, market, order]);
+
+  return (
+    <TabScreen
+      scroll={false}
+      title={t('common:tabs.watchlist')}
+      toolbar={
+        markets.length > 0 && (
+          <WatchlistToolbar markets={markets} market={market} order={order} onMarket={setMarket} onOrder={setOrder} />
+        )
+      }
+    >
+      <ScrollView ref={scroller} {...scrollProps}>
+        <QueryView
+          query={watchlist}
+          empty={
+            <EmptyState
+              icon={Star}
+              title={t('empty.title')}
+              hint={t('empty.hint')}
+              action={{ label: t('empty.action'), icon: Search, onPress: openSearch }}
+            />
+          }
+        >
+          {(items) => (
+            <>
+              <Delays markets={market === 'all' ? markets : [market]} />
+              <WatchRows items={items} shown={shown} inOwnOrder={order === 'own'} scroller={scroller} />
+              <Button compact variant="tonal" icon={Plus} label={t('add')} onPress={openSearch} />
+              <Text size={11} tone="secondary" align="center">
+                {t('gestures')}
+              </Text>
+              <Column gap="xs">
+                <SourceLabel />
+                <Disclaimer />
+              </Column>
+            </>
+          )}
+        </QueryView>
+      </ScrollView>
+    </TabScreen>
+  );
+}
+
+export function WatchlistScreen() {
+  const { t } = useTranslation(['watchlist', 'common']);
+  if (useUser()) return <OwnWatchlist />;
+  return (
+    <TabScreen title={t('common:tabs.watchlist')}>
+      <GuestPrompt icon={Star} title={t('guest.title')} hint={t('guest.hint')} />
+    </TabScreen>
+  );
+}
