@@ -1,14 +1,11 @@
-import type { AlertEvent, Device, Locale, PushData } from '@tidebell/shared';
+import type { AlertEvent, Device, Locale, PushMessage } from '@tidebell/shared';
 
 /** One event's notification, for all of its owner's devices. `id` is the event's, and the same on every retry. */
-export interface Push {
+export interface Push extends PushMessage {
   id: string;
   userId: string;
   devices: Device[];
   locale: Locale;
-  title: string;
-  body: string;
-  data: PushData;
   event: AlertEvent;
 }
 

@@ -1,4 +1,4 @@
-import { DISCLAIMER, inLocale, isSignalKind, type Device } from '@tidebell/shared';
+import { pushMessageOf, type Device } from '@tidebell/shared';
 import { defineService } from '../../context';
 import type { Queue } from '../../ports/job-queue.port';
 import type { Push } from '../../ports/push.port';
@@ -20,18 +20,7 @@ export const pushQueue: Queue<{ eventId: string }> = {
 function composePush(row: events.EventRow, devices: Device[]): Push {
   const locale = row.ownerLocale;
   const event = presentEvent(row, locale);
-  const { id, alertId, symbol, bar } = event;
-  const disclaimer = bar && isSignalKind(event.rule.kind) && inLocale(DISCLAIMER, locale);
-  return {
-    id,
-    userId: row.userId,
-    devices,
-    locale,
-    title: event.title,
-    body: [event.message, event.note, disclaimer].filter(Boolean).join('\n'),
-    data: { eventId: id, alertId, symbol, interval: bar?.interval, ts: bar?.ts },
-    event,
-  };
+  return { id: row.id, userId: row.userId, devices, locale, ...pushMessageOf(event, locale), event };
 }
 
 export const pushService = defineService(({ db, push }) => ({

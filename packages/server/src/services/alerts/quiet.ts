@@ -29,7 +29,7 @@ export function whyQuiet(snapshot: MarketSnapshot, alert: AlertRow): AlertMonito
     if (!rearms || snapshot.now < rearms) return quiet('firedToday', { since: firedAt, until: rearms });
   }
 
-  const { phase, nextOpen, feedDownSince } = venueStatus(snapshot, venue);
+  const { phase, nextOpen, feedDownSince } = venueStatus(snapshot, venue, 'bars');
   if (phase === 'closed') return quiet('marketClosed', { until: nextOpen });
   if (phase === 'lunch') return quiet('lunch', { until: nextOpen });
   return feedDownSince ? quiet('feedDown', { since: feedDownSince }) : null;

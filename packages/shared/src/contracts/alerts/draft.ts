@@ -51,37 +51,44 @@ const fieldsIn = (locale: Locale) =>
     overrideQuietHours: z.boolean().optional(),
   });
 
+/** A form shows what is wrong with the rule even before a symbol has been chosen. */
+const hasReadableRule = ({ issues }: z.core.ParsePayload) =>
+  issues.every(({ path }) => path?.[0] === 'symbol' || path?.[0] === 'note');
+
 /** What makes an alert, with its problems worded in `locale`. Fields that the kind does not use are ignored. */
 export const alertDraftSchemaIn = (locale: Locale) =>
   fieldsIn(locale)
     .extend({ repeat: z.enum(ALERT_REPEATS).default('once') })
-    .superRefine((draft, context) => {
-      const need = (holds: unknown, field: keyof typeof draft, problem: Bilingual) => {
-        if (!holds) context.addIssue({ code: 'custom', path: [field], message: inLocale(problem, locale) });
-      };
-      const threshold = draft.threshold ?? 0;
-      switch (draft.kind) {
-        case 'priceAbove':
-        case 'priceBelow':
-          need(threshold > 0, 'threshold', PROBLEMS.price);
-          need(threshold <= ALERT_BOUNDS.price, 'threshold', PROBLEMS.hugePrice);
-          break;
-        case 'changePct':
-          need(
-            threshold >= ALERT_BOUNDS.leastChange && threshold <= ALERT_BOUNDS.mostChange,
-            'threshold',
-            PROBLEMS.change,
-          );
-          break;
-        case 'indicatorReversal':
-          need(draft.indicatorId, 'indicatorId', PROBLEMS.indicator);
-          need(draft.interval, 'interval', PROBLEMS.interval);
-          break;
-        case 'condition':
-          need(draft.conditions?.length, 'conditions', PROBLEMS.conditions);
-      }
-      need(draft.repeat !== 'everySignal' || isSignalKind(draft.kind), 'repeat', PROBLEMS.repeat);
-    });
+    .superRefine(
+      (draft, context) => {
+        const need = (holds: unknown, field: keyof typeof draft, problem: Bilingual) => {
+          if (!holds) context.addIssue({ code: 'custom', path: [field], message: inLocale(problem, locale) });
+        };
+        const threshold = draft.threshold ?? 0;
+        switch (draft.kind) {
+          case 'priceAbove':
+          case 'priceBelow':
+            need(threshold > 0, 'threshold', PROBLEMS.price);
+            need(threshold <= ALERT_BOUNDS.price, 'threshold', PROBLEMS.hugePrice);
+            break;
+          case 'changePct':
+            need(
+              threshold >= ALERT_BOUNDS.leastChange && threshold <= ALERT_BOUNDS.mostChange,
+              'threshold',
+              PROBLEMS.change,
+            );
+            break;
+          case 'indicatorReversal':
+            need(draft.indicatorId, 'indicatorId', PROBLEMS.indicator);
+            need(draft.interval, 'interval', PROBLEMS.interval);
+            break;
+          case 'condition':
+            need(draft.conditions?.length, 'conditions', PROBLEMS.conditions);
+        }
+        need(draft.repeat !== 'everySignal' || isSignalKind(draft.kind), 'repeat', PROBLEMS.repeat);
+      },
+      { when: hasReadableRule },
+    );
 
 export const alertDraftSchema = alertDraftSchemaIn('en');
 export type AlertDraft = z.output<typeof alertDraftSchema>;

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../../endpoint';
-import { instantSchema, intervalSchema } from '../common';
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -35,16 +34,6 @@ export const deviceSchema = z.object({
   platform: z.enum(['ios', 'android', 'web']),
 });
 export type Device = z.infer<typeof deviceSchema>;
-
-/** What a push carries for the app, so that a tap opens the chart at the bar. A notice has no bar. */
-export const pushDataSchema = z.object({
-  eventId: z.string(),
-  alertId: z.string(),
-  symbol: z.string(),
-  interval: intervalSchema.optional(),
-  ts: instantSchema.optional(),
-});
-export type PushData = z.infer<typeof pushDataSchema>;
 
 export const notificationEndpoints = defineEndpoints({
   settings: {
