@@ -1,21 +1,10 @@
-import { execFile } from 'node:child_process';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
+import { PROJECT, runAdmin } from '../../support/admin';
 import { startImportServer } from './support';
 
 const { server, folderOf, candlesOf } = await startImportServer();
-const PROJECT = path.resolve(import.meta.dirname, '../../..');
-
-/** Runs `npm run admin` as an operator whose shell is in `cwd`. */
-const admin = (words, cwd = PROJECT) =>
-  promisify(execFile)('npm', ['run', '--silent', '--prefix', PROJECT, 'admin', '--', ...words.split(' ')], {
-    cwd,
-    env: { ...process.env, DATABASE_URL: server.database.url },
-  }).then(
-    (output) => ({ code: 0, ...output }),
-    (failure) => failure,
-  );
+const admin = (words, cwd?) => runAdmin(server.database.url, words.split(' '), cwd);
 
 test('a folder is found from where npm was run, goes on past a bad file, and ends in failure', async () => {
   const HEADER = 'date,open,high,low,close,volume';
@@ -34,6 +23,20 @@ test('a folder is found from where npm was run, goes on past a bad file, and end
     '1 row imported from 1 file, 1 row skipped',
   ]);
   expect(await candlesOf('ACME')).toEqual([[new Date('2024-03-12T00:00-04:00'), 10, 11, 9, 10.5, 100]]);
+});
+
+test('a folder large enough to be shared between processes reports every file', async () => {
+  const padded = (close) => [
+    'date,open,high,low,close,remark',
+    ...Array(100).fill(`2024-03-12,1,9,1,${close},${'.'.repeat(30_000)}`),
+  ];
+  const folder = await folderOf({ '1.csv': padded(1), '2.csv': padded(2), '3.csv': padded(3), '4.csv': padded('') });
+  const { code, stdout, stderr } = await admin('import candles .', folder);
+
+  expect(code).toBe(1);
+  expect(stdout).toContain('3 rows imported from 3 files, 297 rows skipped');
+  expect(stderr).toContain('1 file failed: 4.csv');
+  for (const close of [1, 2, 3]) expect((await candlesOf(`${close}.HK`))[0][4]).toBe(close);
 });
 
 test('options reach the reader, and a running server sees the result', async () => {

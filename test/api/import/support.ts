@@ -1,6 +1,7 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { listFiles } from '@tidebell/server/services/import/files';
 import { importService } from '@tidebell/server/services/import/import.service';
 import { afterAll } from 'vitest';
 import { startTestServer } from '../../support/server';
@@ -24,7 +25,9 @@ export async function startImportServer() {
 
   async function importFile(kind, content, { name = 'export.csv', ...options }: Record<string, unknown> = {}) {
     const folder = await folderOf({ [String(name)]: content });
-    const [outcome] = await importService(server.context)[kind](path.join(folder, String(name)), options);
+    const files = await listFiles(path.join(folder, String(name)));
+    let outcome;
+    await importService(server.context).run({ kind, files, options }, (reported) => (outcome = reported));
     return { ...outcome, reasons: Object.fromEntries(outcome.notes.map(({ reason, rows }) => [reason, rows])) };
   }
 

@@ -1,22 +1,18 @@
 import path from 'node:path';
-import type { FileOutcome, ProgressListener } from '../services/import/import.service';
+import type { FileOutcome } from '../services/import/import.service';
 import { counted, describeNote } from '../services/import/notes';
 
 const NOTES_SHOWN = 10;
 
 const sum = (counts: number[]) => counts.reduce((total, count) => total + count, 0);
 
-/** Prints each file's outcome as it finishes, by its path below `location`. Failures go to standard error. */
-export const printProgress =
-  (location: string): ProgressListener =>
-  ({ file, imported, notes, failure }, { done, total }) => {
-    const print = failure ? console.error : console.log;
-    const name = path.relative(location, file) || path.basename(file);
-    const result = failure ? `nothing imported. ${failure}` : `${counted(imported, 'row')} imported`;
-    print(`${total > 1 ? `[${done}/${total}] ` : ''}${name}: ${result}`);
-    for (const note of notes.slice(0, NOTES_SHOWN)) print(`  ${describeNote(note)}`);
-    if (notes.length > NOTES_SHOWN) print(`  and ${counted(notes.length - NOTES_SHOWN, 'other reason')}`);
-  };
+/** Prints one file's outcome. A failure goes to standard error. */
+export function printOutcome(label: string, { imported, notes, failure }: FileOutcome): void {
+  const print = failure ? console.error : console.log;
+  print(`${label}: ${failure ? `nothing imported. ${failure}` : `${counted(imported, 'row')} imported`}`);
+  for (const note of notes.slice(0, NOTES_SHOWN)) print(`  ${describeNote(note)}`);
+  if (notes.length > NOTES_SHOWN) print(`  and ${counted(notes.length - NOTES_SHOWN, 'other reason')}`);
+}
 
 export function printTotals(outcomes: FileOutcome[]): void {
   const stored = outcomes.filter(({ failure }) => !failure);

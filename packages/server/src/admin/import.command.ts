@@ -1,12 +1,13 @@
 import path from 'node:path';
 import { Command } from 'commander';
-import { validate } from '../lib/errors';
-import { importService } from '../services/import/import.service';
+import { SetupError, validate } from '../lib/errors';
+import { listFiles } from '../services/import/files';
+import type { FileOutcome } from '../services/import/import.service';
+import type { ImportKind } from '../services/import/importers';
 import { importOptionsSchema } from '../services/import/options';
-import { printProgress, printTotals } from './import-report';
+import { importAcrossCores } from './import-across-cores';
+import { printOutcome, printTotals } from './import-report';
 import { withContext } from './with-context';
-
-type Kind = 'candles' | 'securities' | 'fundamentals' | 'actions' | 'calendar';
 
 const FILE_OPTIONS = {
   '--columns <names>': 'the columns in order, for a file with no header; - skips one',
@@ -16,17 +17,24 @@ const FILE_OPTIONS = {
 };
 const SYMBOL_OPTION = { '--symbol <symbol>': "the security, if neither a column nor the file's name gives it" };
 
-function kindCommand(kind: Kind, description: string, ownOptions: Record<string, string>): Command {
+function kindCommand(kind: ImportKind, description: string, ownOptions: Record<string, string>): Command {
   const command = new Command(kind).description(description).argument('<path>', 'a CSV file, or a folder of them');
   for (const [flags, help] of Object.entries({ ...ownOptions, ...FILE_OPTIONS })) command.option(flags, help);
 
-  return command.action((typedPath: string, given: object) => {
+  return command.action(async (typedPath: string, given: object) => {
     const options = validate(importOptionsSchema, given);
     // npm runs scripts from the project's root, and keeps the folder that the operator is in as INIT_CWD.
     const location = path.resolve(process.env.INIT_CWD ?? '', typedPath);
+    const files = await listFiles(location);
+    if (options.symbol && files.length > 1) throw new SetupError('--symbol is for one file, not for a folder');
 
-    return withContext(async (context) => {
-      const outcomes = await importService(context)[kind](location, options, printProgress(location));
+    await withContext(async (context) => {
+      const outcomes: FileOutcome[] = [];
+      await importAcrossCores(context, { kind, files, options }, (outcome) => {
+        outcomes.push(outcome);
+        const below = path.relative(location, outcome.file);
+        printOutcome(below ? `[${outcomes.length}/${files.length}] ${below}` : path.basename(location), outcome);
+      });
       if (outcomes.length > 1) printTotals(outcomes);
       if (outcomes.some(({ failure }) => failure)) process.exitCode = 1;
     });
@@ -39,7 +47,7 @@ const importCommand = new Command('import')
     kindCommand('candles', 'price history; creates the securities that are not known yet', {
       ...SYMBOL_OPTION,
       '--interval <interval>': '1m, 5m, 15m, 60m or day (default: day)',
-      '--stamp <end>': "whether a time is its bar's start or end (default: start)",
+      '--stamp <start|end>': "whether a time is its bar's start or end (default: start)",
       '--timezone <zone>': "of times that state none, such as UTC (default: the exchange's)",
       '--raw': 'the prices are as traded, not yet adjusted for splits and dividends',
     }),

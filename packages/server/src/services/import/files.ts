@@ -1,3 +1,4 @@
+import { statSync } from 'node:fs';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { normalizeSymbol } from '@tidebell/shared';
@@ -5,6 +6,7 @@ import { SetupError } from '../../lib/errors';
 
 export interface ImportFile {
   path: string;
+  size: number;
   inFolder: boolean;
 }
 
@@ -18,18 +20,22 @@ function refuseUnreadable(error: NodeJS.ErrnoException): never {
 
 /** The file at `location`, or every table in that folder and the folders below it. */
 export async function listFiles(location: string): Promise<ImportFile[]> {
-  if (!(await stat(location).catch(refuseUnreadable)).isDirectory()) return [{ path: location, inFolder: false }];
+  const found = await stat(location).catch(refuseUnreadable);
+  if (!found.isDirectory()) return [{ path: location, size: found.size, inFolder: false }];
 
   const names = await readdir(location, { recursive: true }).catch(refuseUnreadable);
   const tables = names.filter((name) => TABLE_FILE.test(path.basename(name))).sort();
   if (tables.length === 0) throw new SetupError(`${location} holds no .csv, .tsv or .txt file`);
-  return tables.map((name) => ({ path: path.join(location, name), inFolder: true }));
+  return tables.map((name) => {
+    const file = path.join(location, name);
+    // A broken link fails by itself when it is read.
+    return { path: file, size: statSync(file, { throwIfNoEntry: false })?.size ?? 0, inFolder: true };
+  });
 }
 
 export async function readBytes(file: ImportFile): Promise<Buffer> {
   if (WORKBOOK.test(file.path)) throw new SetupError('This is a workbook: save its sheet as CSV UTF-8 first');
-  const { size } = await stat(file.path).catch(refuseUnreadable);
-  if (size > LARGEST_FILE_MB * 1e6) throw new SetupError(`The file is over ${LARGEST_FILE_MB} MB: split it`);
+  if (file.size > LARGEST_FILE_MB * 1e6) throw new SetupError(`The file is over ${LARGEST_FILE_MB} MB: split it`);
   return readFile(file.path).catch(refuseUnreadable);
 }
 
@@ -38,9 +44,15 @@ const DOWNLOAD_SUFFIX = /( ?\(\d+\)|_\d{4}-\d\d-\d\d.*)$/;
 const EXCHANGE_SUFFIX = /\.(HK|IDX|FUT)$/;
 const SHORT_TICKER = /^[A-Z]{1,4}(\.[A-Z]{1,2})?$/;
 
+const bareName = (file: ImportFile) => path.parse(file.path).name.replace(DOWNLOAD_SUFFIX, '');
+
+/** Whether each file is named after a security of its own. */
+export const areNamedApart = (files: ImportFile[]): boolean =>
+  new Set(files.map(bareName).map(normalizeSymbol).filter(Boolean)).size === files.length;
+
 /** Almost any word could be a US ticker, so a name such as prices.csv must not create a security. */
 export function symbolOfFile(file: ImportFile, known: ReadonlyMap<string, unknown>): string {
-  const name = path.parse(file.path).name.replace(DOWNLOAD_SUFFIX, '');
+  const name = bareName(file);
   const symbol = normalizeSymbol(name);
   if (symbol) {
     const meantAsSymbol = name === name.toUpperCase() || (file.inFolder && SHORT_TICKER.test(symbol));

@@ -19,12 +19,26 @@ export function instantsIn(timeZone: string): (moment: Moment) => number {
   };
 }
 
+/** The files of a folder repeat the same few thousand dates. */
+const midnightsByDay = new WeakMap<TradingCalendar, Map<number, number>>();
+
+function midnightOn(calendar: TradingCalendar, { wallClock }: Moment): number {
+  const day = Math.floor(wallClock / DAY);
+  const midnights = midnightsByDay.get(calendar) ?? new Map<number, number>();
+  let midnight = midnights.get(day);
+  if (midnight === undefined) {
+    midnight = calendar.midnight(utcDate(wallClock));
+    midnightsByDay.set(calendar, midnights.set(day, midnight));
+  }
+  return midnight;
+}
+
 /**
  * The start of a day row's trade date. Midnight means the date as written, in whatever zone: converting
  * 2024-03-08T00:00Z to New York time would move the whole history back a day.
  */
 export function dayStart(calendar: TradingCalendar, moment: Moment): number {
-  if (moment.offset === undefined || !hasTimeOfDay(moment)) return calendar.midnight(utcDate(moment.wallClock));
+  if (moment.offset === undefined || !hasTimeOfDay(moment)) return midnightOn(calendar, moment);
   const instant = moment.wallClock - moment.offset;
   // A future's day is often stamped with its open, on the evening before.
   return calendar.midnight(calendar.periodOf('1m', instant)?.tradeDate ?? calendar.dateOf(instant));

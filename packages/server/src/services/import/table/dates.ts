@@ -16,6 +16,8 @@ const EXCEL_DAY_ZERO = Date.UTC(1899, 11, 30);
 const FIRST_SHORT_YEAR = 50;
 
 const WEEKDAY = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\b[.,]?|\(?(?:星期|[週周])[一二三四五六日天]\)?/;
+/** Most dates are of this form, which is worth a short cut. */
+const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 const YEAR_FIRST = /^(\d{4})(?:[-/.]|\s?年\s?)(\d\d?)(?:[-/.]|\s?月\s?)(\d\d?)(?!\d)(?:\s?日)?(.*)$/;
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:\.0+)?(|\d{4}|\d{6}|[t\s].*)$/;
 export const UNORDERED_DATE = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4}|\d\d?)(?!\d)(.*)$/;
@@ -27,7 +29,7 @@ const OFFSET = /^(?:utc|gmt)?([-+])(\d\d?)(?::?(\d\d))?$/;
 function midnightOf(yearText: string, monthText: string, dayText: string): number | undefined {
   let year = Number(yearText);
   if (yearText.length <= 2) year += year < FIRST_SHORT_YEAR ? 2000 : 1900;
-  const month = MONTHS.includes(monthText) ? MONTHS.indexOf(monthText) : Number(monthText) - 1;
+  const month = monthText.length > 2 ? MONTHS.indexOf(monthText) : Number(monthText) - 1;
   const midnight = Date.UTC(year, month, Number(dayText));
   return year >= 1900 && new Date(midnight).getUTCMonth() === month ? midnight : undefined;
 }
@@ -84,6 +86,10 @@ export const plainDateText = (text: string): string => text.normalize('NFKC').to
 
 /** `order` matters only for dates such as 01/02/2024. */
 export function parseMoment(text: string, order: DateOrder): Moment | undefined {
+  if (ISO_DATE.test(text)) {
+    const wallClock = midnightOf(text.slice(0, 4), text.slice(5, 7), text.slice(8));
+    return wallClock === undefined ? undefined : { wallClock };
+  }
   const plain = plainDateText(text);
   return parseWritten(plain, order) ?? parseCounted(plain);
 }

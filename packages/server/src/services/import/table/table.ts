@@ -68,6 +68,7 @@ export class Table<Field extends string> {
     refuseGarbled(header.cells.join(), header.number);
     this.positions = findColumns(header.cells);
     requireColumns(layout, this.positions, header.cells);
+    if (this.grid.rows.length === 0) throw new SetupError('No rows follow the header');
   }
 
   has(field: Field): boolean {
@@ -105,7 +106,7 @@ export class Table<Field extends string> {
     const text = this.text(row, field);
     if (!text) return undefined;
     const names = Object.keys(meanings) as Meaning[];
-    const meaning = names.find((name) => meanings[name].test(text));
+    const meaning = names.find((name) => meanings[name].test(text.normalize('NFKC')));
     if (!meaning) throw new RowProblem(`${quoted(this.heading(field))} is none of ${names.join(', ')}`, text);
     return meaning;
   }
