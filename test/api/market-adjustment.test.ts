@@ -51,6 +51,21 @@ test.each([
   },
 );
 
+test('a corrected split rescales an alert by the difference', async () => {
+  await market.list('0008.HK');
+  server.clock.set(hk('2026-11-03 15:00'));
+  await user.data('post', '/alerts', { symbol: '0008.HK', kind: 'priceBelow', threshold: 180, repeat: 'once' });
+  server.clock.set(hk('2026-11-04 10:00'));
+  for (const [ratio, threshold] of [
+    [2, 90],
+    [4, 45],
+    [4, 45],
+  ]) {
+    await market.feedAll('actions', [{ ...split('0008.HK'), ratio }]);
+    expect(await user.data('get', '/alerts')).toMatchObject([{ threshold }]);
+  }
+});
+
 test('an import is already adjusted up to its last date, unless it is raw', async () => {
   await market.importBars([day('0011.HK', '10-29', 50), day('0011.HK', '10-30', 52)]);
   await market.importBars([day('0012.HK', '10-29', 200), day('0012.HK', '10-30', 52)], { raw: true });
@@ -68,6 +83,8 @@ test('a dividend of 0.08 after a close of 24.96 scales by 0.9968, and compounds 
   expect(await closes('0005.HK')).toEqual([99.67949, 24.88]);
   await market.feedAll('actions', [split('0005.HK')]);
   expect((await candlesOf(user, '0005.HK', 'day')).at(-1)).toMatchObject({ close: 6.22, volume: 400 });
+  const { bars } = await candleService(server.context).history(user, '0005.HK', 'day');
+  expect([...bars.turnover]).toEqual([10_000, 2496]);
 });
 
 test('raw minutes line up with days that were imported again, adjusted', async () => {

@@ -108,7 +108,7 @@ describe('bars', () => {
     await fc.assert(agrees, { seed: 11, numRuns: 12, endOnFailure: true });
   });
 
-  test('pages go back without a gap or an overlap', async () => {
+  test('pages go back and forth without a gap or an overlap', async () => {
     await market.list('0005.HK');
     await market.play(minutes('0005.HK', hk('2026-11-03 10:30'), 23, (minute) => 10 + minute));
     const newest = await candles('0005.HK', '5m', 'limit=2');
@@ -118,6 +118,8 @@ describe('bars', () => {
     ]);
     const older = await candles('0005.HK', '5m', `limit=2&before=${newest[0].ts}`);
     expect(older.map(({ close }) => close)).toEqual([19, 24]);
+    expect(await candles('0005.HK', '5m', `limit=2&after=${OPEN}`)).toMatchObject([{ close: 14 }, { close: 19 }]);
+    expect(await candles('0005.HK', '5m', `limit=9&after=${older[1].ts}`)).toEqual(newest);
     expect(await candles('0005.HK', '5m', `before=${OPEN}`)).toEqual([]);
     expect((await user.get('/candles?symbol=0005.HK&limit=1001')).status).toBe(400);
     expect((await user.get('/candles?symbol=NOPE')).body.error).toBe('UNKNOWN_SYMBOL');
@@ -125,6 +127,26 @@ describe('bars', () => {
 });
 
 describe('quotes', () => {
+  test('shape the forming candle until its bar arrives', async () => {
+    await market.list('0016.HK');
+    await market.play([bar('0016.HK', hk('2026-11-03 10:55'), 80)]);
+    const tick = (time, last, volume) => ({ symbol: '16', ts: hk(`2026-11-03 ${time}`), last, volume });
+    await market.feedAll('quotes', [tick('10:55:59', 80, 100), tick('10:56:02', 84, 120), tick('10:56:01', 81, 110)]);
+    await market.feedAll('quotes', [tick('10:56:03', 79, 130), tick('10:56:40', 82, 150)]);
+    expect((await candles('0016.HK', '1m')).at(-1)).toMatchObject({
+      open: 81,
+      high: 84,
+      low: 79,
+      close: 82,
+      volume: 50,
+      closed: false,
+    });
+    expect((await candles('0016.HK', 'day')).map(ohlcv)).toEqual([[80, 84, 79, 82, 150]]);
+
+    await market.play([bar('0016.HK', hk('2026-11-03 10:56'), 83, 60)]);
+    expect((await candles('0016.HK', '5m')).map(ohlcv)).toEqual([[80, 83, 80, 83, 160]]);
+  });
+
   test('small prices keep every decimal', async () => {
     await market.list('8001.HK', '8002.HK');
     const ts = hk('2026-11-03 10:59');
@@ -169,12 +191,10 @@ describe('quotes', () => {
 });
 
 describe('imported history', () => {
-  test('end stamps move to the start, and the row stamped with the open is the auction', async () => {
-    const rows = ['09:30', '09:31', '12:00', '13:01', '16:00'].map((time, row) =>
-      bar('9988.HK', hk(`2022-04-11 ${time}`), 100 + row),
-    );
-    for (let run = 0; run < 2; run++)
-      expect(await market.importBars(rows, { stamp: 'end' })).toEqual({ accepted: 5, rejected: [] });
+  test('minutes roll up with their auctions, and a second run changes nothing', async () => {
+    const times = ['09:29', '09:30', '11:59', '13:00', '15:59'];
+    const rows = times.map((time, row) => bar('9988.HK', hk(`2022-04-11 ${time}`), 100 + row));
+    for (let run = 0; run < 2; run++) expect(await market.importBars(rows)).toEqual({ accepted: 5, rejected: [] });
     expect((await candles('9988.HK', '1m')).map(({ ts }) => ts)).toEqual(
       ['09:30', '11:59', '13:00', '15:59'].map((time) => hk(`2022-04-11 ${time}`)),
     );
@@ -200,6 +220,7 @@ describe('imported history', () => {
     await market.list('0011.HK');
     await market.play([bar('0011.HK', hk('2026-07-02 10:00'), 5), bar('0011.HK', hk('2026-10-02 10:00'), 6)]);
     expect(await minutesLeft('0011.HK', '2026-11-04')).toBe(1);
+    expect((await server.feed('bars', [bar('0011.HK', hk('2026-07-02 10:01'), 7)])).accepted).toBe(0);
     expect(await minutesLeft('9988.HK', '2027-01-30')).toBe(4);
     expect(await minutesLeft('9988.HK', '2027-02-02')).toBe(0);
     expect(await candlesOf(server.guest, '9988.HK', '5m')).toHaveLength(4);

@@ -10,7 +10,7 @@ const second = await startTestServer({ database: first.database, clock: first.cl
 afterAll(() => second.stop().then(first.stop));
 const [atFirst, atSecond] = [first, second].map(marketOf);
 const user = await first.signUp();
-await atFirst.list('0001.HK', '0002.HK', '0003.HK', '0004.HK', '0005.HK');
+await atFirst.list('0001.HK', '0002.HK', '0003.HK', '0004.HK', '0005.HK', '0006.HK');
 const OPEN = hk('2026-11-03 09:30');
 
 describe('quote sockets', () => {
@@ -27,7 +27,7 @@ describe('quote sockets', () => {
     expect(await socket.emitWithAck('subscribe', ['1', '00001', 'NOPE'])).toEqual({ ok: true, data: ['0001.HK'] });
 
     const next = tick('1', 12);
-    for (const quotes of [[next], [next], [stale], [tick('2', 50)]]) await atFirst.feedAll('quotes', quotes);
+    for (const quotes of [[next], [next], [stale], [tick('6', 50)]]) await atFirst.feedAll('quotes', quotes);
     await atFirst.play([bar('1', hk('2026-11-03 11:30'), 13)]);
     await expect.poll(() => heard(socket)).toEqual(['0001.HK 11', '0001.HK 12', '0001.HK 13']);
   });

@@ -54,7 +54,7 @@ CREATE TABLE open_periods (
 
 CREATE TABLE feed_progress (
   venue text NOT NULL,
-  kind text NOT NULL CHECK (kind IN ('quotes', 'bars', 'passed')),
+  kind text NOT NULL CHECK (kind IN ('quotes', 'bars', 'passed', 'pruned')),
   through bigint NOT NULL,
   PRIMARY KEY (venue, kind)
 );
@@ -70,6 +70,10 @@ CREATE TABLE quotes (
   low float8,
   volume float8,
   turnover float8,
+  -- The slot's own range of last prices, for the forming candle.
+  first_tick float8 NOT NULL,
+  highest_tick float8 NOT NULL,
+  lowest_tick float8 NOT NULL,
   symbol text COLLATE "C" NOT NULL,
   PRIMARY KEY (symbol, slot)
 ) WITH (fillfactor = 70);
@@ -82,6 +86,8 @@ CREATE TABLE corporate_actions (
   size float8 NOT NULL,
   -- Whether alerts and the security's status have been brought in line with it.
   applied boolean NOT NULL DEFAULT false,
+  -- What alerts have been scaled by so far, so that a corrected action makes up only the difference.
+  applied_factor float8 NOT NULL DEFAULT 1,
   PRIMARY KEY (symbol, ex_date, kind)
 );
 CREATE INDEX corporate_actions_waiting ON corporate_actions (ex_date) WHERE NOT applied;

@@ -11,7 +11,7 @@ export const weekdayOf = (date: string): number => (new Date(date).getUTCDay() +
 /** The instant at which a time zone's clocks show `time` (HH:mm) on `date`. */
 export function instantAt(timeZone: string, date: string, time: string): number {
   const wallClock = Date.parse(`${date}T${time}Z`);
-  const withOffsetAt = (instant: number) => wallClock - tzOffset(timeZone, new Date(instant)) * MINUTE;
+  const withOffsetAt = (instant: number) => wallClock - Math.round(tzOffset(timeZone, new Date(instant)) * MINUTE);
   // The first estimate can fall on the other side of a change of daylight saving.
   return withOffsetAt(withOffsetAt(wallClock));
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { ApiError } from '../lib/errors';
 import { SECOND } from '../lib/time';
+import { DELAYED_STEP } from '../services/market/delay';
 import { quoteService } from '../services/market/quote.service';
 import { snapshotService } from '../services/market/snapshot.service';
 import { barsArrived, quotesArrived } from '../services/market/topics';
@@ -14,7 +15,6 @@ import type { AppSocket } from './socket-server';
 const { symbolsPerSocket } = REQUEST_LIMITS;
 const symbolsSchema = z.array(symbolSchema).max(symbolsPerSocket);
 const MOST_WAITING_EVENTS = symbolsPerSocket;
-const DELAYED_STEP = 5 * SECOND;
 
 /** Delayed prices move because time passes, so they are looked up whenever the clock has gone a step further. */
 function followClock({ clock, log, onStop }: Context, refresh: () => Promise<void>): void {

@@ -52,6 +52,18 @@ export const listRanges = (sql: Sql, ranges: BarRange[], cutoff = Infinity) =>
     ],
   );
 
+/** The start of the bar that follows the first `limit` bars after `after`, if there is one. */
+export async function findStartBeyond(
+  sql: Sql,
+  { symbol, level, after, limit }: BarRange,
+): Promise<number | undefined> {
+  const bar = await sql.first<{ ts: number }>(
+    'SELECT ts FROM bars WHERE level = $1 AND symbol = $2 AND ts > $3 ORDER BY ts OFFSET $4 LIMIT 1',
+    [level, symbol, after, limit],
+  );
+  return bar?.ts;
+}
+
 /** The fewest bars finer than `level` that cover each symbol's trading from `since` to `cutoff`. */
 export function listPieces(sql: Sql, level: Level, starts: { symbol: string; since: number | null }[], cutoff: number) {
   const finer = LEVELS.slice(0, LEVELS.indexOf(level)).reverse();

@@ -4,8 +4,17 @@ import type { Venue } from '../../ports/market.port';
 import { columnsOf } from './columns';
 import { REVISION } from './revision.repository';
 
-/** How far a venue's feed has come: its newest quote, the end of its newest bar, and the time that it has passed. */
-export type FeedProgress = Record<'quotes' | 'bars' | 'passed', number>;
+/** How far a venue's feed has come. */
+export interface FeedProgress {
+  /** The time of its newest quote. */
+  quotes: number;
+  /** The end of its newest bar. */
+  bars: number;
+  /** Every period that ends by this time is closed. */
+  passed: number;
+  /** Minutes from before this time have been removed. */
+  pruned: number;
+}
 
 export interface ProgressMark {
   venue: Venue;

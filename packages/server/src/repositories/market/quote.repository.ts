@@ -8,21 +8,31 @@ export interface QuoteRow extends Record<'prevClose' | 'open' | 'high' | 'low' |
   last: number;
 }
 
+/** The last quote of a slot, with the range of all that fell in it. */
+export type QuoteSlot = QuoteRow & Record<'firstTick' | 'highestTick' | 'lowestTick', number>;
+
 /** One quote per symbol is kept from each slot, so delayed prices move this often. */
 export const QUOTE_SLOT = 10 * SECOND;
 
-/** Of quotes with the same time, the later in the list counts. */
+const COLUMNS = 'symbol, ts, last, prev_close AS "prevClose", open, high, low, volume, turnover';
+const LATEST = ['ts', 'last', 'prev_close', 'open', 'high', 'low', 'volume', 'turnover'];
+const keepLater = (column: string) =>
+  `${column} = CASE WHEN excluded.ts >= quotes.ts THEN excluded.${column} ELSE quotes.${column} END`;
+
+/** Takes quotes in time order. */
 export async function upsert(sql: Sql, quotes: QuoteRow[]): Promise<void> {
   await sql.query(
-    `INSERT INTO quotes (symbol, slot, ts, last, prev_close, open, high, low, volume, turnover)
-     SELECT DISTINCT ON (1, 2) symbol COLLATE "C", ts / ${QUOTE_SLOT}, ts, last, prev_close, open, high, low, volume, turnover
-     FROM unnest($1::text[], $2::bigint[], $3::float8[], $4::float8[], $5::float8[], $6::float8[], $7::float8[],
-       $8::float8[], $9::float8[]) WITH ORDINALITY
-       AS given (symbol, ts, last, prev_close, open, high, low, volume, turnover, place)
-     ORDER BY 1, 2, ts DESC, place DESC
-     ON CONFLICT (symbol, slot) DO UPDATE SET ts = excluded.ts, last = excluded.last, prev_close = excluded.prev_close,
-       open = excluded.open, high = excluded.high, low = excluded.low, volume = excluded.volume, turnover = excluded.turnover
-     WHERE excluded.ts >= quotes.ts`,
+    `INSERT INTO quotes (symbol, slot, ${LATEST.join()}, first_tick, highest_tick, lowest_tick)
+     SELECT DISTINCT ON (symbol, slot) symbol, slot, ${LATEST.join()},
+       last_value(last) OVER ticks, max(last) OVER ticks, min(last) OVER ticks
+     FROM unnest($1::text[] COLLATE "C", $2::bigint[], $3::float8[], $4::float8[], $5::float8[], $6::float8[],
+       $7::float8[], $8::float8[], $9::float8[]) WITH ORDINALITY AS given (symbol, ${LATEST.join()}, place),
+       LATERAL (SELECT ts / ${QUOTE_SLOT} AS slot) AS slots
+     WINDOW ticks AS (PARTITION BY symbol, slot ORDER BY place DESC ROWS BETWEEN UNBOUNDED PRECEDING AND UNBOUNDED FOLLOWING)
+     ORDER BY symbol, slot, place DESC
+     ON CONFLICT (symbol, slot) DO UPDATE SET ${LATEST.map(keepLater).join()},
+       highest_tick = greatest(quotes.highest_tick, excluded.highest_tick),
+       lowest_tick = least(quotes.lowest_tick, excluded.lowest_tick)`,
     columnsOf(quotes, 'symbol', 'ts', 'last', 'prevClose', 'open', 'high', 'low', 'volume', 'turnover'),
   );
 }
@@ -30,12 +40,22 @@ export async function upsert(sql: Sql, quotes: QuoteRow[]): Promise<void> {
 export async function mapNewest(sql: Sql, symbols: string[], cutoff = Infinity): Promise<Map<string, QuoteRow>> {
   const rows = await sql.query<QuoteRow>(
     `SELECT newest.* FROM unnest($1::text[]) AS wanted (symbol), LATERAL (
-       SELECT symbol, ts, last, prev_close AS "prevClose", open, high, low, volume, turnover FROM quotes
-       WHERE symbol = wanted.symbol AND slot <= $2::bigint / ${QUOTE_SLOT} AND ts <= $2 ORDER BY slot DESC LIMIT 1) AS newest`,
+       SELECT ${COLUMNS} FROM quotes WHERE symbol = wanted.symbol AND slot <= $2::bigint / ${QUOTE_SLOT} AND ts <= $2
+       ORDER BY slot DESC LIMIT 1) AS newest`,
     [symbols, Math.min(cutoff, Number.MAX_SAFE_INTEGER)],
   );
   return new Map(rows.map((row) => [row.symbol, row]));
 }
+
+/** The slots from `since` on, and the one before them. */
+export const listSlots = (sql: Sql, symbol: string, since: number) =>
+  sql.query<QuoteSlot>(
+    `SELECT ${COLUMNS}, first_tick AS "firstTick", highest_tick AS "highestTick", lowest_tick AS "lowestTick"
+     FROM quotes WHERE symbol = $1
+       AND slot >= (SELECT coalesce(max(slot), 0) FROM quotes WHERE symbol = $1 AND slot < $2::bigint / ${QUOTE_SLOT})
+     ORDER BY slot`,
+    [symbol, since],
+  );
 
 /** Keeps each symbol's newest quote up to `cutoff`, and all after it. */
 export async function prune(sql: Sql, cutoff: number): Promise<void> {

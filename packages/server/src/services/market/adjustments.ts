@@ -8,7 +8,7 @@ import type { MarketSnapshot } from './snapshot.service';
 export type Adjustment = Rescaling & { from: number };
 
 /** An ex-date on which the market is closed moves to the next trading day. */
-export function timeAction(market: MarketSnapshot, action: ActionRow) {
+export function timeAction<Action extends ActionRow>(market: MarketSnapshot, action: Action) {
   const calendar = market.calendarOf(action.symbol);
   const day = calendar.dayOn(action.exDate) ?? calendar.dayAfter(action.exDate);
   return { ...action, from: day?.from ?? Infinity, openAt: day?.open ?? Infinity };

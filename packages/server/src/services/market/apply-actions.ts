@@ -18,9 +18,6 @@ export async function applyDueActions(
   market: Market,
 ) {
   const due = (await actionStore.listWaiting(transaction, market, utcDate(snapshot.now + DAY)))
-    .filter(({ symbol, exDate, kind }) =>
-      snapshot.actions.get(symbol)?.some((known) => known.exDate === exDate && known.kind === kind),
-    )
     .map((action) => timeAction(snapshot, action))
     .filter(({ openAt }) => openAt <= snapshot.now);
   if (due.length === 0) return;
@@ -30,10 +27,14 @@ export async function applyDueActions(
     snapshot,
     due.map(({ symbol, from }) => ({ symbol, since: from })),
   );
-  const rescalings = due.flatMap((action, index) =>
-    adjustments[index].filter(
-      ({ exDate, kind, factor }) => exDate === action.exDate && kind === action.kind && factor !== 1,
-    ),
+  const applied = due.map((action, index) => {
+    const own = adjustments[index].find(({ exDate, kind }) => exDate === action.exDate && kind === action.kind);
+    return { ...action, factor: own?.factor ?? 1 };
+  });
+  const rescalings = applied.flatMap(({ symbol, kind, exDate, openAt, factor, appliedFactor }) =>
+    kind === 'delisting' || factor === appliedFactor
+      ? []
+      : { symbol, kind, exDate, openAt, factor: factor / appliedFactor },
   );
   const delisted = due.filter(({ kind }) => kind === 'delisting').map(({ symbol }) => symbol);
 
@@ -45,6 +46,6 @@ export async function applyDueActions(
     );
     await alertActionService(context).expire(transaction, delisted);
   }
-  await actionStore.markApplied(transaction, due);
+  await actionStore.markApplied(transaction, applied);
   transaction.afterCommit(() => context.bus.publish(barsArrived, [...new Set(due.map(({ symbol }) => symbol))]));
 }

@@ -1,4 +1,4 @@
-import { BAR_COLUMNS, barsFromRows, sliceBars, type Bar, type Bars } from '@tidebell/analytics/bars';
+import { BAR_COLUMNS, sliceBars, type Bars } from '@tidebell/analytics/bars';
 import { LRUCache } from 'lru-cache';
 import type { Sql, Transaction } from '../../ports/database.port';
 import type { Level } from '../../repositories/market/bar-levels';
@@ -6,7 +6,7 @@ import { listRanges } from '../../repositories/market/bar-read.repository';
 import * as revisions from '../../repositories/market/revision.repository';
 import { effectiveActions } from './adjustments';
 import type { MarketSnapshot } from './snapshot.service';
-import { asRows, copyBars, emptyBars, withAdjustments } from './stored-bars';
+import { asBars, copyBars, emptyBars, withAdjustments } from './stored-bars';
 import { venueOf } from './venues';
 
 interface Series {
@@ -54,7 +54,7 @@ const USUAL_HISTORY = 4000;
 
 const keyOf = ({ symbol, level }: Series) => `${symbol} ${level}`;
 
-function grow({ base, stamp }: Refresh, added: Bar[]): Entry {
+function grow({ base, stamp }: Refresh, added: Bars): Entry {
   if (base && added.length === 0) return { ...base, ...stamp };
   let room = base?.room;
   let kept = base?.bars.length ?? 0;
@@ -63,7 +63,7 @@ function grow({ base, stamp }: Refresh, added: Bar[]): Entry {
     room = emptyBars(kept + added.length + Math.min(SPARE_BARS, stamp.length - 1));
     if (base) copyBars(sliceBars(base.bars, base.bars.length - kept), room, 0);
   }
-  copyBars(barsFromRows(added), room, kept);
+  copyBars(added, room, kept);
   return { ...stamp, room, bars: sliceBars(room, 0, kept + added.length) };
 }
 
@@ -144,7 +144,7 @@ export function createBarCache(maxBytes: number) {
       }));
       const stored = await withAdjustments(sql, market, ranges, await listRanges(sql, ranges));
       batch.forEach((refresh, index) => {
-        const entry = grow(refresh, asRows(stored[index]));
+        const entry = grow(refresh, asBars(stored[index]));
         seen.set(keyOf(refresh.series), entry);
         results[refresh.place] = entry;
       });

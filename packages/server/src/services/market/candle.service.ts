@@ -2,21 +2,14 @@ import { barsFromRows, sliceBars, type Bar, type Bars } from '@tidebell/analytic
 import { cleanPrice, type BarPage, type Candle, type Interval } from '@tidebell/shared';
 import { defineService } from '../../context';
 import { DAY, isoInstant } from '../../lib/time';
-import { listPieces, listRanges } from '../../repositories/market/bar-read.repository';
+import { findStartBeyond, listRanges } from '../../repositories/market/bar-read.repository';
 import type { Viewer } from '../viewer';
 import { barWindowService, rowsOf } from './bar-window.service';
 import { cutoffFor } from './delay';
+import { loadForming, type View } from './forming-bars';
 import { daysForWeeks, isWeekClosed, mergeBars } from './merge-bars';
-import { snapshotService, type MarketSnapshot } from './snapshot.service';
+import { snapshotService } from './snapshot.service';
 import { asRows, copyBars, emptyBars, withAdjustments } from './stored-bars';
-
-/** One symbol's prices as far as a viewer may see them. */
-interface View {
-  market: MarketSnapshot;
-  symbol: string;
-  level: Exclude<Interval, 'week'>;
-  cutoff: number;
-}
 
 /** The first `closed` bars are final, and any after them are forming. */
 interface History<Series> {
@@ -41,33 +34,29 @@ export const candleService = defineService((context) => {
     return { market, symbol, level: interval === 'week' ? 'day' : interval, cutoff };
   }
 
-  async function loadForming({ market, symbol, level, cutoff }: View, since: number | null): Promise<Bar[]> {
-    const pieces = await listPieces(db, level, [{ symbol, since }], cutoff);
-    const [stored] = await withAdjustments(db, market, [{ symbol }], pieces);
-    return mergeBars(market.calendarOf(symbol), level, asRows(stored));
-  }
-
   async function loadPage(view: View, before: number | undefined, limit: number): Promise<History<Bar[]>> {
     const ranges = [{ symbol: view.symbol, level: view.level, before, limit }];
     const found = await listRanges(db, [...ranges, { ...ranges[0], before: undefined, limit: 1 }], view.cutoff);
     const [stored] = await withAdjustments(db, view.market, ranges, [found[0]]);
     const closed = asRows(stored);
-    const forming = found[0].end === found[1].end ? await loadForming(view, found[0].end) : [];
+    const forming = found[0].end === found[1].end ? await loadForming(db, view, found[0].end) : [];
     return { bars: [...closed, ...forming], closed: closed.length };
   }
 
   return {
-    async page(viewer: Viewer, { symbol, interval, limit, ...page }: BarPage): Promise<Candle[]> {
+    /** The newest `limit` candles before `before` or, given `after`, the oldest that follow it. */
+    async page(viewer: Viewer, { symbol, interval, limit, ...page }: BarPage & { after?: string }): Promise<Candle[]> {
       const view = await viewOf(viewer, symbol, interval);
-      const before = page.before ? Date.parse(page.before) : undefined;
-      const { bars, closed } =
-        interval === 'week'
-          ? asWeeks(view, await loadPage(view, before && before + 7 * DAY, daysForWeeks(limit)))
-          : await loadPage(view, before, limit);
+      const [after, before] = [page.after, page.before].map((time) => (time ? Date.parse(time) : undefined));
+      const size = interval === 'week' ? daysForWeeks(limit) : limit;
+      let until = interval === 'week' && before !== undefined ? before + 7 * DAY : before;
+      if (after !== undefined) until = await findStartBeyond(db, { ...view, after, limit: size });
+      const loaded = await loadPage(view, until, size);
+      const { bars, closed } = interval === 'week' ? asWeeks(view, loaded) : loaded;
 
-      const end = bars.findLastIndex(({ ts }) => ts < (before ?? Infinity)) + 1;
-      const start = Math.max(0, end - limit);
-      return bars.slice(start, end).map((bar, index) => ({
+      const inRange = bars.filter(({ ts }) => ts > (after ?? -Infinity) && ts < (before ?? Infinity));
+      const firstForming = bars.at(closed)?.ts ?? Infinity;
+      return (after === undefined ? inRange.slice(-limit) : inRange.slice(0, limit)).map((bar) => ({
         symbol,
         interval,
         ts: isoInstant(bar.ts),
@@ -77,7 +66,7 @@ export const candleService = defineService((context) => {
         close: cleanPrice(bar.close),
         volume: Math.round(bar.volume),
         turnover: bar.turnover ?? null,
-        closed: start + index < closed,
+        closed: bar.ts < firstForming,
       }));
     },
 
@@ -97,7 +86,7 @@ export const candleService = defineService((context) => {
 
       let closed = stored.length;
       while (closed > 0 && endOf(closed) > view.cutoff) closed--;
-      const forming = await loadForming(view, closed > 0 ? endOf(closed) : null);
+      const forming = await loadForming(db, view, closed > 0 ? endOf(closed) : null);
 
       let bars = sliceBars(stored, 0, closed);
       if (forming.length > 0) {

@@ -4,8 +4,7 @@ import { defineService } from '../../context';
 import { lastOfEach } from '../../lib/collections';
 import { groupBy } from '../../lib/group-by';
 import { MINUTE } from '../../lib/time';
-import type { Sql, Transaction } from '../../ports/database.port';
-import { VENUE_TIME_ZONES } from '../../ports/market.port';
+import type { Transaction } from '../../ports/database.port';
 import { noteMinuteImport } from '../../repositories/market/bar-retention.repository';
 import * as barStore from '../../repositories/market/bar-write.repository';
 import { addOpenPeriods } from '../../repositories/market/feed-state.repository';
@@ -22,13 +21,11 @@ export interface HistorySeries {
   symbol: string;
   interval: Interval;
   bars: readonly Bar[];
-  /** Which end of an intraday bar its time stands for. */
-  stamp?: 'start' | 'end';
   /** The prices are as traded. Otherwise they already allow for every action up to the last bar. */
   raw?: boolean;
 }
 
-/** A minute stamped with the open is the opening auction. The last period of a session can be short. */
+/** The start of a bar that is stamped with its end. A minute stamped with the open is the opening auction. */
 export function startOf(calendar: TradingCalendar, interval: Interval, end: number): number {
   if (interval === 'day') return end;
   if (interval === '1m') return end - MINUTE;
@@ -40,25 +37,14 @@ export function startOf(calendar: TradingCalendar, interval: Interval, end: numb
 /** Writes history in bulk. It never fires alerts. */
 export const historyService = defineService((context) => {
   return {
-    async timeZoneOf(sql: Sql, symbol: string): Promise<string> {
-      return VENUE_TIME_ZONES[venueOf((await securityStore.find(sql, symbol)) ?? impliedSecurity(symbol))];
-    },
-
-    async write(transaction: Transaction, { symbol, interval, bars, stamp, raw }: HistorySeries): Promise<FeedResult> {
+    async write(transaction: Transaction, { symbol, interval, bars, raw }: HistorySeries): Promise<FeedResult> {
       const now = Math.floor(context.clock.now());
       const security = await securityStore.find(transaction, symbol);
       const venue = venueOf(security ?? impliedSecurity(symbol));
       const calendar = (await snapshotService(context).calendars(transaction))[venue];
 
       const screened = screen(bars, (bar) => {
-        const row =
-          impossibleTime(calendar, bar.ts, now) ??
-          placeBar(
-            calendar,
-            symbol,
-            interval,
-            stamp === 'end' ? { ...bar, ts: startOf(calendar, interval, bar.ts) } : bar,
-          );
+        const row = impossibleTime(calendar, bar.ts, now) ?? placeBar(calendar, symbol, interval, bar);
         return typeof row !== 'string' && row.end > now ? 'The period has not ended yet' : row;
       });
       const rows = lastOfEach(screened.rows, ({ ts }) => ts).sort((a, b) => a.ts - b.ts);
@@ -70,7 +56,9 @@ export const historyService = defineService((context) => {
       for (const ofLevel of groupBy(rows, ({ level }) => level).values()) {
         await barStore.replace(transaction, ofLevel, raw ? null : span.end);
       }
-      const given = rows.map(({ level, ts, end, volume }) => ({ symbol, level, ts, end, volume, rewrote: true }));
+      // Days roll up into nothing that is stored, and only the newest can leave its week open.
+      const rolled = interval === 'day' ? rows.slice(-1) : rows;
+      const given = rolled.map(({ level, ts, end, volume }) => ({ symbol, level, ts, end, volume, rewrote: true }));
       const { changes, stillOpen } = await rollUp(transaction, { calendar, given, passed: now });
       await addOpenPeriods(
         transaction,

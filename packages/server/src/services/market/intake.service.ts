@@ -15,13 +15,18 @@ import { venueOf } from './venues';
 function toRow(market: MarketSnapshot, bar: z.output<typeof feedBarSchema>) {
   const { symbol, interval } = bar;
   if (!market.securities.has(symbol)) return unknownSymbol(symbol);
-  const calendar = market.calendarOf(symbol);
+  const venue = venueOf(market.security(symbol));
+  const calendar = market.calendars[venue];
   const ts = Date.parse(bar.ts);
   const row =
     impossibleTime(calendar, ts, market.now) ??
     placeBar(calendar, symbol, interval, { ...bar, ts, volume: bar.volume ?? 0 });
-  // A minute only has to have begun, which allows for a feed whose clock runs ahead of ours.
-  if (typeof row === 'string' || interval === '1m') return row;
+  if (typeof row === 'string') return row;
+  if (interval === '1m') {
+    // Its longer candles would be rebuilt from it alone.
+    const isPruned = ts < market.progress[venue].pruned;
+    return isPruned ? 'The minutes of that day are no longer kept: import the whole day instead' : row;
+  }
   return Math.min(row.end, calendar.dayAt(row.ts).close) > market.now ? 'The period has not ended yet' : row;
 }
 

@@ -1,4 +1,4 @@
-import { barsFromRows, sliceBars, type Bars } from '@tidebell/analytics/bars';
+import { sliceBars, type Bars } from '@tidebell/analytics/bars';
 import type { Interval, Market, Security, StockMarket } from '@tidebell/shared';
 import { LRUCache } from 'lru-cache';
 import { defineService } from '../../context';
@@ -10,7 +10,7 @@ import { effectiveActions } from './adjustments';
 import { barWindowService } from './bar-window.service';
 import { securitiesOf } from './security.service';
 import { snapshotService, type MarketSnapshot } from './snapshot.service';
-import { asRows, withAdjustments } from './stored-bars';
+import { asBars, withAdjustments } from './stored-bars';
 import { MARKET_OF } from './venues';
 
 /** `bars[n]` belongs to `securities[n]`. */
@@ -31,6 +31,7 @@ function revisionOf(snapshot: MarketSnapshot, market: Market, interval: Interval
   }
   return JSON.stringify([
     snapshot.revision('securities'),
+    snapshot.revision('calendar'),
     venues.map((venue) => snapshot.revision(`${venue} ${interval === 'week' ? 'day' : interval}`)),
     interval === 'week' && snapshot.openPeriods.filter((open) => open.interval === 'week'),
     adjustedAt,
@@ -81,7 +82,7 @@ export const marketBarsService = defineService((context) => {
         const queries = [...chunksOf(securities, HISTORIES_PER_QUERY)].map((some) => loadDays(some, Infinity));
         const stored = await withAdjustments(db, snapshot, securities, (await Promise.all(queries)).flat());
         for (const [index, security] of securities.entries()) {
-          const bars = barsFromRows(asRows(stored[index]));
+          const bars = asBars(stored[index]);
           if (bars.length > 0) yield { security, bars };
         }
       }

@@ -3,9 +3,8 @@ import { defineService } from '../../context';
 import { keepLatest } from '../../lib/latest';
 import { isoInstant, MINUTE } from '../../lib/time';
 import { LEVELS } from '../../repositories/market/bar-levels';
-import { QUOTE_SLOT } from '../../repositories/market/quote.repository';
 import { seesRealTime, type Viewer } from '../viewer';
-import { cutoffFor } from './delay';
+import { cutoffFor, DELAYED_STEP } from './delay';
 import { quoteService } from './quote.service';
 import { securitiesOf } from './security.service';
 import { snapshotService, type MarketSnapshot } from './snapshot.service';
@@ -35,7 +34,7 @@ export const moversService = defineService((context) => {
   });
 
   function boardFor(viewer: Viewer, snapshot: MarketSnapshot, market: StockMarket, symbols: string[]): Promise<Board> {
-    const lifetime = seesRealTime(viewer, market) ? MINUTE : QUOTE_SLOT;
+    const lifetime = seesRealTime(viewer, market) ? MINUTE : DELAYED_STEP;
     const name = `${market} ${lifetime}`;
     const keep = loaders.get(name) ?? keepLatest<Board>();
     loaders.set(name, keep);

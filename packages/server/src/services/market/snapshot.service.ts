@@ -60,7 +60,7 @@ export const snapshotService = defineService(({ db, clock, calendar }) => {
         groupBy(await actionStore.list(sql), ({ symbol }) => symbol),
       );
 
-      const progress = perVenue(() => ({ quotes: 0, bars: 0, passed: 0 }));
+      const progress = perVenue(() => ({ quotes: 0, bars: 0, passed: 0, pruned: 0 }));
       for (const { venue, kind, through } of marks) progress[venue][kind] = through;
 
       function security(symbol: string): Security {

@@ -27,11 +27,12 @@ export const statusService = defineService((context) => {
   function describe(viewer: Viewer, snapshot: MarketSnapshot, venue: Venue): MarketStatus {
     const { phase, nextOpen, feedDownSince } = venueStatus(snapshot, venue);
     const market = MARKET_OF[venue];
+    const isDown = feedDownSince !== null && securitiesOf(snapshot, market).length > 0;
     return {
       market,
       phase,
       nextOpen: nextOpen === null ? null : isoInstant(nextOpen),
-      feedDownSince: feedDownSince === null ? null : isoInstant(feedDownSince),
+      feedDownSince: isDown ? isoInstant(feedDownSince) : null,
       ...(!snapshot.calendars[venue].covers(snapshot.now) && { calendarEnded: true }),
       realtime: seesRealTime(viewer, market),
       source: context.feed.source,

@@ -1,4 +1,4 @@
-import { BAR_COLUMNS, barsFromColumns, type Bar, type Bars } from '@tidebell/analytics/bars';
+import { BAR_COLUMNS, barsFromColumns, barsFromRows, type Bar, type Bars } from '@tidebell/analytics/bars';
 import type { Sql } from '../../ports/database.port';
 import { PACKED_FIELDS, type PackedBars } from '../../repositories/market/bar-read.repository';
 import { factorAt, loadAdjustments, type Adjustment } from './adjustments';
@@ -56,28 +56,30 @@ export async function withAdjustments(
 }
 
 /** Prices follow splits and dividends, and volume follows splits. */
-function readerOf({ bytes, adjustments }: StoredBars) {
+function readRows({ bytes, adjustments }: StoredBars, estimateTurnover: boolean): Bar[] {
   const splits = adjustments.filter(({ kind }) => kind === 'split');
-  return (index: number): Bar => {
-    const at = index * BAR_BYTES;
+  const rows: Bar[] = [];
+  for (let at = 0; at < bytes.byteLength; at += BAR_BYTES) {
     const basis = bytes.getFloat64(at + BASIS);
     const factor = factorAt(adjustments, basis);
+    const close = bytes.getFloat64(at + CLOSE);
+    const volume = bytes.getFloat64(at + VOLUME);
     const turnover = bytes.getFloat64(at + TURNOVER);
-    return {
+    const ifUnknown = estimateTurnover ? close * volume : null;
+    rows.push({
       ts: bytes.getFloat64(at + TS),
       open: bytes.getFloat64(at + OPEN) * factor,
       high: bytes.getFloat64(at + HIGH) * factor,
       low: bytes.getFloat64(at + LOW) * factor,
-      close: bytes.getFloat64(at + CLOSE) * factor,
-      volume: bytes.getFloat64(at + VOLUME) / factorAt(splits, basis),
-      turnover: Number.isNaN(turnover) ? null : turnover,
-    };
-  };
-}
-
-export function asRows(stored: StoredBars): Bar[] {
-  const read = readerOf(stored);
-  const rows = [];
-  for (let index = 0; index < stored.bytes.byteLength / BAR_BYTES; index++) rows.push(read(index));
+      close: close * factor,
+      volume: volume / factorAt(splits, basis),
+      turnover: Number.isNaN(turnover) ? ifUnknown : turnover,
+    });
+  }
   return rows;
 }
+
+export const asRows = (stored: StoredBars): Bar[] => readRows(stored, false);
+
+/** An unknown turnover is estimated from the prices as stored, so that no later dividend changes it. */
+export const asBars = (stored: StoredBars): Bars => barsFromRows(readRows(stored, true));

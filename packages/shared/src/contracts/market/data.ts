@@ -144,7 +144,9 @@ export const marketEndpoints = defineEndpoints({
     path: '/candles',
     summary: 'Adjusted candles, oldest first',
     access: 'public',
-    query: barPageQuery,
+    query: barPageQuery.extend({
+      after: instantSchema.optional().describe('Asks for the oldest candles that start after this, not the newest.'),
+    }),
     response: z.array(candleSchema),
   },
   security: {

@@ -7,16 +7,17 @@ import { cbbcTermsSchema, SECURITY_STATUSES, SECURITY_TYPES } from './data';
 export const LARGEST_PRICE = 1e12;
 export const LARGEST_QUANTITY = 1e18;
 
-const price = z.number().positive().max(LARGEST_PRICE);
+const price = z.number().min(1e-6, 'Expected a price above zero').max(LARGEST_PRICE);
 const quantity = z.number().min(0).max(LARGEST_QUANTITY);
 /** Vendors send 0 for a price that does not exist yet, such as the open before the first trade. */
 const priceIfAny = z.number().min(0).max(LARGEST_PRICE).nullish();
 const label = z
   .string()
   .trim()
-  .min(1)
   .max(200)
-  .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'Expected text without control characters');
+  .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'Expected text without control characters')
+  .transform((text) => text || null);
+const likelyDate = dateSchema.regex(/^(19|20|21)/, 'Expected a date from 1900 to 2199');
 
 /** A field that is left out keeps its stored value. For a new security it follows from the symbol. */
 export const feedSecuritySchema = z.object({
@@ -64,7 +65,7 @@ export const feedBarSchema = z.object({
 });
 export type FeedBar = z.input<typeof feedBarSchema>;
 
-const action = z.object({ symbol: symbolSchema, exDate: dateSchema });
+const action = z.object({ symbol: symbolSchema, exDate: likelyDate });
 
 export const feedActionSchema = z.discriminatedUnion('kind', [
   action.extend({ kind: z.literal('split'), ratio: z.number().min(1e-6).max(1e6).describe('4 for a 4-for-1 split.') }),
@@ -76,7 +77,7 @@ export type FeedAction = z.infer<typeof feedActionSchema>;
 /** A day that departs from a market's usual week. `open` restores a full day. */
 export const calendarDaySchema = z.object({
   market: stockMarketSchema,
-  date: dateSchema,
+  date: likelyDate,
   kind: z.enum(['closed', 'half', 'open']),
   closeTime: z.iso.time({ precision: -1 }).nullish(),
 });
