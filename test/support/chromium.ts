@@ -9,6 +9,11 @@ export function chromiumOptions() {
   if (!executablePath) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH');
   return {
     executablePath,
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-background-networking'],
+    args: [
+      '--use-angle=swiftshader',
+      '--enable-unsafe-swiftshader',
+      '--disable-gpu-compositing',
+      '--disable-background-networking',
+    ],
   };
 }

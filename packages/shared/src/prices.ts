@@ -1,12 +1,14 @@
 const SIGNIFICANT_DIGITS = 7;
-const LARGE_PRICE = 100_000;
+const MOST_DECIMALS = 20;
 
 /**
  * The decimal that a price stands for. Vendors pass prices through 32-bit floats, which hold seven digits, so
  * 172.3699951 means 172.37. Past five whole digits, the cents are kept instead.
  */
 export function cleanPrice(price: number): number {
-  return Number(Math.abs(price) < LARGE_PRICE ? price.toPrecision(SIGNIFICANT_DIGITS) : price.toFixed(2));
+  const wholeDigits = Math.floor(Math.log10(Math.abs(price))) + 1;
+  const scale = 10 ** Math.min(MOST_DECIMALS, Math.max(2, SIGNIFICANT_DIGITS - wholeDigits));
+  return Math.round(price * scale) / scale;
 }
 
 /** How many decimals show a price in full: up to three in Hong Kong, and four in the US below a dollar. */

@@ -3,15 +3,16 @@ import { test as base, expect } from '@playwright/test';
 import { PASSWORD } from '../../support/callers';
 import { EXPORT_FOLDER, startSimulatedServer } from './simulated-server';
 
-const isAppFile = ({ pathname }) => !/^\/(api|socket\.io)\//.test(pathname);
+function fileOf(route) {
+  const { pathname, search } = new URL(route.request().url());
+  return route.request().isNavigationRequest() ? '/index.html' : pathname + search;
+}
+
+const passToBundler = (route) => route.continue({ url: process.env.BUNDLER_URL + fileOf(route) });
 
 async function serveAppFile(route) {
-  const { pathname, search } = new URL(route.request().url());
-  const isPage = route.request().isNavigationRequest();
-  if (!process.env.BUNDLER_URL)
-    return route.fulfill({ path: path.join(EXPORT_FOLDER, isPage ? 'index.html' : pathname) });
-  const response = await route.fetch({ url: process.env.BUNDLER_URL + (isPage ? '/' : pathname + search), timeout: 0 });
-  return route.fulfill({ response });
+  if (!process.env.BUNDLER_URL) return route.fulfill({ path: path.join(EXPORT_FOLDER, fileOf(route)) });
+  return route.fulfill({ response: await route.fetch({ url: process.env.BUNDLER_URL + fileOf(route), timeout: 0 }) });
 }
 
 /** Puts a store's state in place for the first start only, so that a restart finds what the app itself saved. */
@@ -23,15 +24,23 @@ const presetStore = (page, name, state) =>
 
 /** The app in one page, as on one phone. */
 export function appIn(page, server) {
+  const isOwnFile = ({ origin, pathname }) => origin === server.url && !/^\/(api|socket\.io)\//.test(pathname);
+  let installed = false;
+
   /** Keeps the app's own files at hand without a network, as they are on a phone. */
-  const install = () => page.context().route((url) => url.origin === server.url && isAppFile(url), serveAppFile);
+  async function install() {
+    // Chromium takes a page that came from no address for a public one, and keeps its socket off the loopback.
+    await page.context().grantPermissions(['local-network-access']);
+    await page.context().route(isOwnFile, serveAppFile);
+    installed = true;
+  }
 
   return {
     install,
 
     /** Starts the app at a route. `as` is an account from `server.signUp()`, 'guest', or null for a first start. */
     async open(route, { as = 'guest', ...preferences } = {}) {
-      if (process.env.BUNDLER_URL) await install();
+      if (process.env.BUNDLER_URL && !installed) await page.context().route(isOwnFile, passToBundler);
       if (as?.user)
         await page.request.post(`${server.url}/api/auth/sign-in`, {
           data: { email: as.user.email, password: PASSWORD },
