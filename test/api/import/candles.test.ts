@@ -103,7 +103,11 @@ describe('times', () => {
   });
 
   test("minutes without an offset are on the exchange's clock, on both sides of daylight saving", async () => {
-    const lines = ['<DATE>,<TIME>,<OPEN>,<HIGH>,<LOW>,<CLOSE>', '20240308,093000,1,1,1,1', '20240311,093000,1,1,1,1'];
+    const lines = [
+      '<DATE>,<TIME>,<OPEN>,<HIGH>,<LOW>,<CLOSE>',
+      '20240308,093000,1,1,1,1',
+      '2024-03-11 00:00:00,9:30,1,1,1,1',
+    ];
     await importFile('candles', lines, { symbol: 'MINS', interval: '1m' });
     expect((await candlesOf('MINS', '1m')).map(([ts]) => ts.toISOString())).toEqual([
       '2024-03-08T14:30:00.000Z',
@@ -196,6 +200,7 @@ describe('a file that could be misread', () => {
     ['does not fit --date-order mdy', rowsAt(['12/03/2024', '13/03/2024']), { dateOrder: 'mdy' }],
     ['No column for close', ['date,open,high,low,adj close', '2024-03-12,1,1,1,1'], {}],
     ['not valid CSV', [...CLEAN, '"2024-03-14,1,1,1,1,1'], {}],
+    ['in lots', ['日期,开盘,最高,最低,收盘,成交量(手)', CLEAN[1]], {}],
     ['workbook', CLEAN, { name: 'prices.xlsx' }],
     ['empty', [], {}],
     ['No row', [HEADER], {}],

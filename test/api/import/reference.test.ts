@@ -19,6 +19,7 @@ describe('securities', () => {
     '04001,HARBOUR N3006,Debt Securities,10,3,USD',
     '02499,HARBOUR W29,Equity Warrants (Main Board),500,1,HKD',
     '55001,XX#HSI RC2609A,Callable Bull/Bear Contracts,"10,000",1,HKD',
+    'Notes,,,,,',
   ];
   const INDUSTRIES_HEADER = 'Stock Code,Stock Name,Industry';
   const INDUSTRIES = [INDUSTRIES_HEADER, '21,HARBOUR EN-ERGY,Energy', INDUSTRIES_HEADER, '22,RICE,Consumer Sta-ples'];
@@ -80,10 +81,12 @@ describe('fundamentals', () => {
   });
 
   test('a rate that could be a fraction or a percentage needs --rates', async () => {
-    const lines = ['symbol,date,roe', 'EDGE,2026-03-20,1.2'];
+    const lines = ['symbol,date,roe,debt to equity', 'EDGE,2026-03-20,1.2,0.8'];
     expect((await importFile('fundamentals', lines)).failure).toContain('--rates');
     await importFile('fundamentals', lines, { rates: 'fraction' });
-    expect(await reportsOf('EDGE')).toMatchObject([{ roe: 120 }]);
+    expect(await reportsOf('EDGE')).toMatchObject([{ roe: 120, debtToEquity: 0.8 }]);
+    await importFile('fundamentals', lines, { rates: 'percent' });
+    expect(await reportsOf('EDGE')).toMatchObject([{ roe: 1.2, debtToEquity: 0.8 }]);
   });
 
   test('a file that fails takes back the companies that it created', async () => {

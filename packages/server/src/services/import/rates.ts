@@ -28,13 +28,20 @@ interface RateColumn {
   hasPercentSigns: boolean;
 }
 
-function unitOf({ doubtfulSizes: [least, most] }: Rate, column: RateColumn, given?: RateUnit): RateUnit | undefined {
+function unitOf(
+  { storedAs, doubtfulSizes: [least, most] }: Rate,
+  column: RateColumn,
+  given?: RateUnit,
+): RateUnit | undefined {
   if (column.hasPercentSigns || /[%％]|percent|pct/i.test(column.heading)) return 'percent';
   const sizes = column.values.filter(Boolean).map(Math.abs);
-  if (given || sizes.length === 0) return given;
+  if (sizes.length === 0) return undefined;
+  // A file with its rates in percent usually still has debt to equity as a multiple.
+  if (given && storedAs === 'percent') return given;
   const typical = median(sizes);
   if (typical < least) return 'fraction';
   if (typical > most) return 'percent';
+  if (given) return given;
   throw new SetupError(
     `${quoted(column.heading)} has values such as ${sizes[0]}, which could be a fraction or a percentage: ` +
       'give --rates fraction or --rates percent',

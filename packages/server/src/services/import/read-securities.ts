@@ -49,6 +49,8 @@ export function readSecurities(source: Source): Numbered<FeedSecurity>[] {
   const onlyClassifies = table.has('sector') && !table.has('lotSize') && !source.options.rename;
 
   return table.read((row) => {
+    // A word below the table, such as "Notes", would pass for a ticker.
+    if (table.has('name') && row.cells.filter(Boolean).length === 1) throw new RowProblem('Only one cell is filled');
     const type = table.choice(row, 'type', TYPES);
     if (type === 'bond') throw new RowProblem('Bonds are not carried');
     const currency = table.text(row, 'currency');

@@ -39,6 +39,11 @@ const FEWEST_TO_JUDGE = 5;
 export function readCandleRows(source: Source): CandleRow[] {
   const { notes } = source;
   const table = new Table(source, LAYOUT);
+  if (/手|\blots?\b/i.test(table.heading('volume'))) {
+    throw new SetupError(
+      'The volume is in lots, whose size varies: export it in shares, or leave it out with --columns',
+    );
+  }
   const symbolOf = symbolReader(table, source);
   const momentOf = table.has('date') ? table.moments('date', 'time') : table.moments('time');
   const number = table.numbers(['open', 'high', 'low', 'close', 'volume', 'turnover']);

@@ -131,7 +131,7 @@ export class Table<Field extends string> {
       const date = this.text(row, field);
       if (!date) throw new RowProblem('No date');
       const time = timeField && this.text(row, timeField);
-      const text = time ? `${date} ${time}` : date;
+      const text = time ? `${date.replace(/ 0?0:00(:00)?$/, '')} ${time}` : date;
       // The second column may repeat the date, or hold an epoch.
       const moment = parseMoment(text, order) ?? (time && time.length > 8 ? parseMoment(time, order) : undefined);
       if (!moment) throw new RowProblem('Not a date', text);
