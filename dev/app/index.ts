@@ -12,4 +12,4 @@ function localServerUrl(): string {
 
 const serverUrl = configuredServerUrl() ?? localServerUrl();
 
-registerApp({ ...createServerPorts(serverUrl), ...createPushStandIns(serverUrl), ...createAccountStandIns(serverUrl) });
+registerApp({ ...createServerPorts(serverUrl), ...createPushStandIns(), ...createAccountStandIns(serverUrl) });

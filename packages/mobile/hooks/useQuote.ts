@@ -10,7 +10,7 @@ import { latestQuote, newerQuote, watchQuote } from '../lib/quotes';
 export function useQuote(symbol: string, fetched?: Quote | null): Quote | undefined {
   const focused = useIsFocused();
   const subscribe = useCallback(
-    (onTick: () => void) => (focused ? watchQuote(symbol, onTick) : () => undefined),
+    (onTick: () => void) => (focused && symbol ? watchQuote(symbol, onTick) : () => undefined),
     [symbol, focused],
   );
   const ticked = useSyncExternalStore(subscribe, () => latestQuote(symbol));

@@ -6,7 +6,8 @@ export interface SocketClient {
   onConnect(): void;
   /** The connection was lost, or an attempt to make it failed. */
   onDrop(): void;
-  onEvent(event: keyof ServerEvents, payload: unknown): void;
+  /** `acknowledge` comes with the events for which the server awaits an answer. */
+  onEvent(event: keyof ServerEvents, payload: unknown, acknowledge?: () => void): void;
 }
 
 export interface SocketConnection {

@@ -1,7 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../components/layout';
-
-export default function AlertsTab() {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.alerts')} />;
-}
+export { AlertsScreen as default } from '../../components/features/alerts/AlertsScreen';

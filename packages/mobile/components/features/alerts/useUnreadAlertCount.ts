@@ -1,1 +1,4 @@
-export const useUnreadAlertCount = (): number => 0;
+import { alertEventEndpoints } from '@tidebell/shared';
+import { useApiQuery } from '../../../hooks/useApi';
+
+export const useUnreadAlertCount = (): number => useApiQuery(alertEventEndpoints.unread, {}).data?.count ?? 0;

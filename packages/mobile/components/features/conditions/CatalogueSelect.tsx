@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { searchCatalogue } from '../../../lib/search-catalogue';
 import { themedStyles, useTheme } from '../../../theme';
 import { Chip, ChipRow, Divider, EmptyState, MenuRow, Pill, Row, SearchInput, SelectButton, Sheet } from '../../ui';
 
@@ -21,16 +22,6 @@ interface EntriesProps {
   entries: CatalogueEntry[];
   chosenId: string | undefined;
   onPick(id: string): void;
-}
-
-function search(entries: CatalogueEntry[], text: string): CatalogueEntry[] {
-  const wanted = text.normalize('NFKC').trim().toLowerCase();
-  const words = wanted.split(/\s+/);
-  const rank = ({ id, name }: CatalogueEntry) =>
-    id.toLowerCase() === wanted ? 0 : name.toLowerCase().startsWith(wanted) ? 1 : 2;
-  return entries
-    .filter(({ keywords }) => words.every((word) => keywords.includes(word)))
-    .sort((a, b) => rank(a) - rank(b));
 }
 
 function Entries({ entries, chosenId, onPick }: EntriesProps) {
@@ -54,7 +45,7 @@ function Entries({ entries, chosenId, onPick }: EntriesProps) {
       )}
       <FlatList
         key={searching ? '' : group}
-        data={searching ? search(entries, text) : entries.filter((entry) => entry.groupName === group)}
+        data={searching ? searchCatalogue(entries, text) : entries.filter((entry) => entry.groupName === group)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
         style={styles.list}

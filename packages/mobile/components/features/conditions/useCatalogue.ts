@@ -5,7 +5,8 @@ import type { Catalogue } from './series';
 
 const UNTIL_RESTART = { staleTime: Infinity };
 
-export const useIndicatorDefs = () => useApiQuery(indicatorEndpoints.list, {}, UNTIL_RESTART);
+export const useIndicatorDefs = (enabled = true) =>
+  useApiQuery(indicatorEndpoints.list, {}, { ...UNTIL_RESTART, enabled });
 
 /** The fields and the indicators behind them, as one query. */
 export function useCatalogue() {

@@ -1,0 +1,1 @@
+export { EditAlertScreen as default } from '../../components/features/alerts/editor/EditAlertScreen';
