@@ -1,5 +1,5 @@
 import type { Market, TradeSide } from '@tidebell/shared';
-import type { Bars } from '../bars';
+import { countBefore, type Bars } from '../bars';
 
 /** Hong Kong's stamp duty is 0.1% each way; the rest allows for fees and the spread. */
 export const ROUND_TRIP_COST: Record<Market, number> = { HK: 0.003, US: 0.001, FUT: 0.0002 };
@@ -102,16 +102,7 @@ export function anyDayTrades(subject: Subject, rules: TradeRules): Trade[] {
 }
 
 /** The last bar that starts at or before `ts`, or -1. */
-export function barAt(bars: Bars, ts: number): number {
-  let low = 0;
-  let high = bars.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (bars.ts[middle] <= ts) low = middle + 1;
-    else high = middle;
-  }
-  return low - 1;
-}
+export const barAt = (bars: Bars, ts: number): number => countBefore(bars, ts + 1) - 1;
 
 /** The index over the dates of each trade, leaving out those for which it has no bars. */
 export function indexTrades(trades: readonly Trade[], rules: TradeRules): Trade[] {

@@ -1,1 +1,12 @@
+export { evaluateMarket, type Evaluation } from './evaluation';
+export type { FlowColumns, StockHistory } from './factor-series';
+export { FACTORS, YEAR_BARS, type Factor } from './factors';
+export { HOLD_DAYS, HORIZONS, perHorizon } from './horizons';
+export { buildPanel, type Panel } from './panel';
+export type { Reading } from './readings';
+export { bandOf, NO_SCORE, SCORE_BANDS } from './score-bands';
+export { similarDays, type ScoreHistory } from './similar-days';
+export { METHOD_VERSION, studyMarket, type FittedModel, type MarketStudy, type StockStudy } from './study';
+export { leanOf, stanceOf, tradePlan } from './trade-plan';
 export { trendsAt, type Trends } from './trend';
+export { FEWEST_STOCKS, PRESUMED_SHARE } from './walk-forward';

@@ -2,8 +2,8 @@ import { cleanPrice, type Trend } from '@tidebell/shared';
 import { mean } from 'simple-statistics';
 import type { Bars } from '../bars';
 
-export const SHORT_AVERAGE = 20;
-export const MID_AVERAGE = 60;
+const SHORT_AVERAGE = 20;
+const MID_AVERAGE = 60;
 
 export interface Trends {
   shortTrend: Trend | null;

@@ -1,3 +1,5 @@
-import type { RouteGroup } from './route-group';
+import { diagnosisEndpoints } from '@tidebell/shared';
+import { diagnosisController } from '../controllers/diagnosis.controller';
+import { routeGroup } from './route-group';
 
-export const diagnosisRoutes: RouteGroup[] = [];
+export const diagnosisRoutes = [routeGroup('Diagnosis and backtests', diagnosisEndpoints, diagnosisController)];

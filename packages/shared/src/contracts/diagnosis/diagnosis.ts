@@ -24,6 +24,7 @@ export const DIAGNOSIS_NOTES = [
   'shortHistory',
   'smallMarket',
   'modelPending',
+  'newerPrices',
   'notTrading',
   'thinlyTraded',
   'noEdge',

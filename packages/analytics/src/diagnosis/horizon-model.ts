@@ -1,0 +1,62 @@
+import { Calibration } from './calibration';
+import { spreadOf, weigh, type CrossSection } from './cross-section';
+import { outcomeOf, type Panel } from './panel';
+import { rankValues } from './ranks';
+import { Ridge } from './ridge';
+
+const FEWEST_TRAINING_DAYS = 60;
+
+interface OpenCase {
+  section: CrossSection;
+  products: Float64Array;
+  forecasts?: Float64Array;
+}
+
+export interface Forecast {
+  /** Scaled so that their weighted sum has a spread of one across the market. */
+  weights: number[];
+  slope: number;
+  chances: Float64Array;
+}
+
+/** The model of one holding period. A day's cases wait, unlearned, until that period has run out. */
+export class HorizonModel {
+  private readonly ridge = new Ridge();
+  private readonly calibration = new Calibration();
+  private readonly waiting: OpenCase[] = [];
+  private learnedDays = 0;
+
+  constructor(
+    private readonly panel: Panel,
+    private readonly holdDays: number,
+  ) {}
+
+  /** Moves on to the section's day, and forecasts from its first `used` factors once there is enough to go on. */
+  step(section: CrossSection, products: Float64Array, used: number): Forecast | undefined {
+    const today: OpenCase = { section, products };
+    this.waiting.push(today);
+    const finished = this.waiting.findIndex((open) => open.section.day + this.holdDays > section.day);
+    for (const open of this.waiting.splice(0, finished)) this.learn(open);
+    if (this.learnedDays < FEWEST_TRAINING_DAYS) return undefined;
+
+    const fitted = this.ridge.fit(used);
+    const sums = weigh(section, fitted);
+    const spread = spreadOf(section, sums);
+    today.forecasts = sums.map((sum) => sum / spread);
+    return {
+      weights: fitted.map((weight) => weight / spread),
+      slope: this.calibration.slope,
+      chances: this.calibration.chances(today.forecasts),
+    };
+  }
+
+  private learn({ section, products, forecasts }: OpenCase): void {
+    const outcomes = section.stocks
+      .slice(0, section.liquid)
+      .map((place) => outcomeOf(this.panel.stocks[place], section.day, this.holdDays));
+    const outcomeRanks = rankValues(outcomes).map((rank) => rank || 0);
+    this.ridge.learn(section, products, outcomeRanks);
+    if (forecasts) this.calibration.learn(forecasts, outcomeRanks);
+    this.learnedDays++;
+  }
+}

@@ -1,0 +1,61 @@
+import type { StockMarket } from '@tidebell/shared';
+import { defineService } from '../../context';
+import { SetupError } from '../../lib/errors';
+import type { Transaction } from '../../ports/database.port';
+import * as runs from '../../repositories/diagnosis/run.repository';
+import { DELAY } from '../market/delay';
+import { marketBarsService } from '../market/market-bars.service';
+import { snapshotService } from '../market/snapshot.service';
+import { modelService, type ModelOptions } from './model.service';
+import { publishStudy, type Publication } from './publish-study';
+
+export interface DailyOutcome {
+  date: string;
+  /** Null if the market has too few stocks or days to learn from. */
+  model: Publication | null;
+}
+
+/** The end-of-day work: the model, the diagnoses and the built-in screens. */
+export const dailyService = defineService((context) => {
+  const { db } = context;
+
+  /** `lock` holds the market's lock. Only a run that reaches its end is recorded, so a broken one is made again. */
+  async function work(
+    lock: Transaction,
+    market: StockMarket,
+    date: string,
+    options: ModelOptions = {},
+  ): Promise<DailyOutcome> {
+    const revision = (await snapshotService(context).take()).revision(`${market} day`);
+    const study = await modelService(context).study(market, { ...options, date });
+    const model = await publishStudy(context, market, study);
+    await runs.finish(lock, market, revision);
+    return { date, model };
+  }
+
+  return {
+    /** Runs for `date`, by default the last stored trading day. */
+    run: (market: StockMarket, options: ModelOptions = {}): Promise<DailyOutcome> =>
+      db.transaction(async (lock) => {
+        await runs.lock(lock, market);
+        const last = await marketBarsService(context).lastTradeDate(market);
+        if (!last) throw new SetupError(`No ${market} stock has daily bars yet: add them with "admin import candles"`);
+        const { date = last } = options;
+        if (date > last) throw new SetupError(`The ${market} daily bars end on ${last}, before ${date}`);
+        return work(lock, market, date, options);
+      }),
+
+    /** Runs if daily bars have come in since the last run, and no other server is at it. */
+    runIfDue: (market: StockMarket): Promise<DailyOutcome | undefined> =>
+      db.transaction(async (lock) => {
+        if (!(await runs.tryLock(lock, market))) return undefined;
+        const { now, calendars, revision } = await snapshotService(context).take(lock);
+        if (revision(`${market} day`) === (await runs.finishedRevision(lock, market))) return undefined;
+
+        const date = await marketBarsService(context).lastTradeDate(market);
+        // The wait lets the feed's own daily bars arrive, and keeps the close from reaching guests early.
+        if (!date || now < (calendars[market].dayOn(date)?.end ?? 0) + DELAY) return undefined;
+        return work(lock, market, date);
+      }),
+  };
+});
