@@ -1,6 +1,9 @@
 import { barWindowService } from '@tidebell/server/services/market/bar-window.service';
+import { candleService } from '@tidebell/server/services/market/candle.service';
 import { historyService } from '@tidebell/server/services/market/history.service';
 import { marketBarsService } from '@tidebell/server/services/market/market-bars.service';
+import { INTERVALS } from '@tidebell/shared';
+import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
 import { bar, candlesOf, hk, marketOf, minutes, ohlcv } from '../support/market';
 import { startTestServer } from '../support/server';
@@ -119,5 +122,35 @@ describe('bars in memory', () => {
     const streamed = [];
     for await (const { security, bars } of copies.stream('US')) streamed.push([security.symbol, ...bars.close]);
     expect(streamed).toEqual([['AAPL', 50, 51, 52]]);
+  });
+
+  test('equal the stored candles after every step of a random mix of bars, imports and actions', async () => {
+    const symbol = '0009.HK';
+    const dates = ['2026-11-05', '2026-11-06', '2026-11-09'];
+    const times = ['09:20', '09:30', '09:34', '09:35', '11:59', '13:00', '15:58', '15:59', '16:08'];
+    const instants = dates.flatMap((date) => times.map((time) => hk(`${date} ${time}`)));
+    const step = fc.record({
+      kind: fc.constantFrom('bar', 'bar', 'bar', 'bar', 'late', 'elsewhere', 'import', 'split'),
+      back: fc.nat(8),
+      price: fc.integer({ min: 1, max: 99 }),
+    });
+    await atFirst.list(symbol);
+
+    for (const [index, { kind, back, price }] of fc.sample(step, { seed: 5, numRuns: instants.length }).entries()) {
+      const earlier = bar(symbol, instants[Math.max(0, index - back)], price);
+      first.clock.set(Date.parse(instants[index]) + 60_000);
+      if (kind === 'import') await atFirst.importBars([earlier]);
+      else if (kind === 'split')
+        await atFirst.feedAll('actions', [{ symbol, kind, exDate: dates[back % 3], ratio: 2 }]);
+      else await atFirst.play([kind === 'late' ? earlier : bar(kind === 'bar' ? symbol : '1', instants[index], price)]);
+
+      for (const interval of INTERVALS) {
+        const { bars, closed } = await candleService(second.context).history(user, symbol, interval);
+        const stored = await candleService(first.context).page(user, { symbol, interval, limit: 100 });
+        expect(Array.from(bars.close, (close, at) => [bars.open[at], close, bars.volume[at], at < closed])).toEqual(
+          stored.map((candle) => [candle.open, candle.close, candle.volume, candle.closed]),
+        );
+      }
+    }
   });
 });

@@ -15,21 +15,30 @@ export interface BarWindow {
 
 const MEGABYTE = 1024 * 1024;
 
-export const rowsOf = (bars: Bars): Bar[] =>
-  Array.from(bars.ts, (ts, index) => ({
-    ts,
-    open: bars.open[index],
-    high: bars.high[index],
-    low: bars.low[index],
-    close: bars.close[index],
-    volume: bars.volume[index],
-    turnover: bars.turnover[index],
-  }));
+export function rowsOf({ length, ts, open, high, low, close, volume, turnover }: Bars): Bar[] {
+  const rows = [];
+  for (let at = 0; at < length; at++) {
+    rows.push({
+      ts: ts[at],
+      open: open[at],
+      high: high[at],
+      low: low[at],
+      close: close[at],
+      volume: volume[at],
+      turnover: turnover[at],
+    });
+  }
+  return rows;
+}
+
+const weeksOfDays = new WeakMap<Bars, Bars>();
 
 function closedWeeks(market: MarketSnapshot, { symbol, length }: BarWindow, days: Bars): Bars {
-  const weeks = mergeBars(market.calendarOf(symbol), 'week', rowsOf(days));
-  if (days.length > 0 && !isWeekClosed(market, symbol, days.ts[days.length - 1])) weeks.pop();
-  return barsFromRows(weeks.slice(-length));
+  const weeks = weeksOfDays.get(days) ?? barsFromRows(mergeBars(market.calendarOf(symbol), 'week', rowsOf(days)));
+  weeksOfDays.set(days, weeks);
+  const isForming = weeks.length > 0 && !isWeekClosed(market, symbol, days.ts[days.length - 1]);
+  const closed = weeks.length - Number(isForming);
+  return sliceBars(weeks, Math.max(0, closed - length), closed);
 }
 
 const seriesOf = ({ symbol, interval, length }: BarWindow) =>
