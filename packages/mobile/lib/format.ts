@@ -21,10 +21,13 @@ const UNITS: Record<Locale, [size: number, name: string][]> = {
   ],
 };
 
+export const compactUnit = (value: number, locale: Locale): [size: number, name: string] =>
+  UNITS[locale].find(([size]) => Math.abs(value) >= size) ?? [1, ''];
+
 /** A volume or an amount, as 23.45M or 2345萬. Hermes has no compact notation on iOS, so Intl cannot do it. */
 export function formatCompact(value: number, locale: Locale): string {
   const rounded = Number(value.toPrecision(4));
-  const [size, name] = UNITS[locale].find(([unit]) => Math.abs(rounded) >= unit) ?? [1, ''];
+  const [size, name] = compactUnit(rounded, locale);
   return `${Number((rounded / size).toFixed(2))}${name}`;
 }
 

@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { useConnection } from '../store/connection';
 import { usePreferences } from '../store/preferences';
 import { onUserSwitch, useSession } from '../store/session';
-import { api } from './api';
+import { api, onApiFailure } from './api';
 import { keepOfflineCache, restoreOfflineCache, saveOfflineCache } from './offline-cache';
 import { queryClient } from './query-client';
 import { forgetQuotes } from './quotes';
@@ -65,6 +65,7 @@ function followConnectivity(): (() => void)[] {
 
 async function clearLastViewer(user: User | null): Promise<void> {
   forgetQuotes();
+  useConnection.setState({ liveAt: {} });
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
   void queryClient.resetQueries();
   if (user) return;
@@ -86,6 +87,9 @@ export function runApp(): () => void {
     onUserSwitch(clearLastViewer),
     ...followConnectivity(),
     keepOfflineCache(),
+    onApiFailure(({ failure }) => {
+      if (failure.code === 'PREMIUM_REQUIRED' && useSession.getState().user?.plan === 'premium') syncProfile();
+    }),
     useSession.subscribe(({ user }, { user: before }) => {
       if (user && user.id === before?.id && entitlements(user) !== entitlements(before)) refetchAll();
     }),

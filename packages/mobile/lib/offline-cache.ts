@@ -19,7 +19,7 @@ type Answers = DehydratedState['queries'];
 
 interface SavedQuotes {
   quotes: Quote[];
-  heardAt: number | null;
+  liveAt: Partial<Record<string, number>>;
 }
 
 /** What was saved for another user or by another version of the app is not read. */
@@ -55,7 +55,7 @@ function answersToKeep(): Answers {
 }
 
 const saveQuotes = () =>
-  save(QUOTES_KEY, { quotes: latestQuotes(), heardAt: useConnection.getState().heardAt } satisfies SavedQuotes);
+  save(QUOTES_KEY, { quotes: latestQuotes(), liveAt: useConnection.getState().liveAt } satisfies SavedQuotes);
 
 export async function saveOfflineCache(): Promise<void> {
   await Promise.all([save(ANSWERS_KEY, answersToKeep()), saveQuotes()]);
@@ -65,7 +65,7 @@ export async function restoreOfflineCache(): Promise<void> {
   const [queries = [], saved] = await Promise.all([load<Answers>(ANSWERS_KEY), load<SavedQuotes>(QUOTES_KEY)]);
   hydrate(queryClient, { queries, mutations: [] }, { defaultOptions: { queries: { gcTime: Infinity } } });
   saved?.quotes.forEach(takeQuote);
-  useConnection.setState({ heardAt: saved?.heardAt ?? null });
+  useConnection.setState({ liveAt: saved?.liveAt ?? {} });
 }
 
 function throttled(work: () => unknown, delayMs: number) {

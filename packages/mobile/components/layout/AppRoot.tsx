@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -9,7 +9,7 @@ import { useMarketStatuses } from '../../hooks/useMarketStatus';
 import { i18n } from '../../i18n';
 import { restoreApp, runApp } from '../../lib/lifecycle';
 import { queryClient } from '../../lib/query-client';
-import { useOnline } from '../../store/connection';
+import { useConnection, useOnline } from '../../store/connection';
 import { fontFiles } from '../../theme';
 import { AlertsRoot } from '../features/alerts/AlertsRoot';
 import { SignInGate } from '../features/auth/SignInGate';
@@ -23,6 +23,12 @@ const OFFLINE_POLL_MS = 5000;
 /** Keeps the markets' status fresh, which also finds out when an unreachable server is back. */
 function StatusPoll() {
   useMarketStatuses(useOnline() ? POLL_MS : OFFLINE_POLL_MS);
+  return null;
+}
+
+function ScreenInFront() {
+  const screen = usePathname();
+  useEffect(() => useConnection.setState({ screen }), [screen]);
   return null;
 }
 
@@ -50,6 +56,7 @@ export function AppRoot() {
               <Stack screenOptions={{ headerShown: false, orientation: 'portrait_up' }} />
               <SignInGate />
               <StatusPoll />
+              <ScreenInFront />
               <AlertsRoot />
               <Overlays />
             </AccountRoot>

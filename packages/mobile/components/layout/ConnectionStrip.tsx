@@ -1,24 +1,30 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, usePathname } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
+import { queryClient } from '../../lib/query-client';
 import { useConnection, useOnline } from '../../store/connection';
 import { themedStyles } from '../../theme';
 import { Pill } from '../ui';
 
-/** Says that what is on screen has stopped moving, and since when. */
-export function ConnectionStrip() {
+/** For a screen that was never live: nothing on it is older than the oldest answer held. */
+function oldestAnswerTime(): number | undefined {
+  const times = queryClient
+    .getQueryCache()
+    .getAll()
+    .map(({ state }) => state.dataUpdatedAt)
+    .filter(Boolean);
+  return times.length > 0 ? Math.min(...times) : undefined;
+}
+
+function Strip({ online }: { online: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const online = useOnline();
-  const interrupted = useConnection(({ socket }) => !online || socket === 'dropped');
-  const heardAt = useConnection((connection) => (interrupted ? connection.heardAt : null));
-  if (!useIsFocused() || !interrupted) return null;
-
+  const path = usePathname();
+  const asOf = useConnection(({ liveAt }) => liveAt[path]) ?? oldestAnswerTime();
   const state = t(online ? 'connection.reconnecting' : 'connection.offline');
-  const time = heardAt && format.near(heardAt);
   return (
     <Pill
       role="status"
@@ -26,10 +32,17 @@ export function ConnectionStrip() {
       size={13}
       tone={online ? 'accent' : 'neutral'}
       icon={online ? RefreshCw : WifiOff}
-      label={time ? t('connection.asOf', { state, time }) : state}
+      label={asOf ? t('connection.asOf', { state, time: format.near(asOf) }) : state}
       style={styles.strip}
     />
   );
+}
+
+/** Says that what is on screen has stopped moving, and since when. */
+export function ConnectionStrip() {
+  const online = useOnline();
+  const dropped = useConnection(({ socket }) => socket === 'dropped');
+  return useIsFocused() && (dropped || !online) ? <Strip online={online} /> : null;
 }
 
 const useStyles = themedStyles(({ space }) => ({

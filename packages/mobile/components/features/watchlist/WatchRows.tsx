@@ -4,7 +4,7 @@ import { selectionAsync } from 'expo-haptics';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { useApiQuery } from '../../../hooks/useApi';
@@ -34,7 +34,7 @@ interface WatchRowsProps {
   items: WatchItem[];
   shown: WatchItem[];
   inOwnOrder: boolean;
-  scroller: AnimatedRef<ScrollView>;
+  scroller: AnimatedRef<Animated.ScrollView>;
 }
 
 export function WatchRows({ items, shown, inOwnOrder, scroller }: WatchRowsProps) {

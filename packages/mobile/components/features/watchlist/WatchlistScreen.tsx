@@ -5,8 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { useAnimatedRef } from 'react-native-reanimated';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useMarketStatuses } from '../../../hooks/useMarketStatus';
 import { useWatchlist } from '../../../hooks/useWatchlist';
 import { invalidate } from '../../../lib/query-client';
@@ -33,7 +32,7 @@ function Delays({ markets }: { markets: MarketFilter[] }) {
 function OwnWatchlist() {
   const { t } = useTranslation(['watchlist', 'common']);
   const watchlist = useWatchlist();
-  const scroller = useAnimatedRef<ScrollView>();
+  const scroller = useAnimatedRef<Animated.ScrollView>();
   const scrollProps = useScrollProps(() => invalidate(watchlistEndpoints.list, indicatorEndpoints.badges));
   const [chosenMarket, setMarket] = useState<MarketFilter>('all');
   const [order, setOrder] = useState<Order>('own');
@@ -52,7 +51,7 @@ function OwnWatchlist() {
         )
       }
     >
-      <ScrollView ref={scroller} {...scrollProps}>
+      <Animated.ScrollView ref={scroller} {...scrollProps}>
         <QueryView
           query={watchlist}
           empty={
@@ -79,7 +78,7 @@ function OwnWatchlist() {
             </>
           )}
         </QueryView>
-      </ScrollView>
+      </Animated.ScrollView>
     </TabScreen>
   );
 }

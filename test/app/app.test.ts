@@ -1,0 +1,2 @@
+// Loading the app costs more than testing it, and Jest would load it anew for each file.
+import './screens/shell';
