@@ -7,7 +7,7 @@ const { guest } = server;
 afterAll(server.stop);
 afterEach(() => vi.useRealTimers());
 
-const skipAhead = (ms) => vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + ms });
+const skipAhead = (ms) => vi.setSystemTime(Date.now() + ms);
 
 describe('sign-up and sign-in', () => {
   test('a new account is free, and signs in however its address is typed', async () => {
@@ -52,11 +52,13 @@ describe('sessions', () => {
     expect((await apiClient(server.url, next.accessToken).get('/me')).status).toBe(200);
   });
 
-  test('a retried refresh gets the same token; later reuse ends the session', async () => {
+  test('a refresh whose reply was lost can be repeated; reuse after it arrived ends the session', async () => {
     const { refreshToken } = await server.signUp();
     const first = await guest.data('post', '/auth/refresh', { refreshToken });
+    skipAhead(5 * 60_000);
     expect((await guest.data('post', '/auth/refresh', { refreshToken })).refreshToken).toBe(first.refreshToken);
 
+    await apiClient(server.url, first.accessToken).data('get', '/me');
     skipAhead(60_000);
     expect((await guest.post('/auth/refresh', { refreshToken })).status).toBe(401);
     expect((await guest.post('/auth/refresh', { refreshToken: first.refreshToken })).status).toBe(401);

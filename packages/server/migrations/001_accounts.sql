@@ -18,7 +18,9 @@ CREATE TABLE sessions (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   token_hash text NOT NULL UNIQUE,
   previous_hash text UNIQUE,
-  rotated_at timestamptz NOT NULL,
+  rotations integer NOT NULL DEFAULT 0,
+  -- When the app first showed that the latest tokens had reached it.
+  received_at timestamptz,
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_user ON sessions (user_id);

@@ -1,15 +1,24 @@
+import { EventEmitter, once } from 'node:events';
 import PgBoss from 'pg-boss';
 import type { Context } from '../context';
 import type { Job } from '../jobs/job';
 import type { Logger } from '../lib/logger';
+import { SECOND } from '../lib/time';
 import type { Sql } from '../ports/database.port';
 import type { JobQueue } from '../ports/job-queue.port';
 
+const POLL_INTERVAL = 2 * SECOND;
+
 export async function createPgBossQueue(db: PgBoss.Db, jobs: Job[], log: Logger) {
   const boss = new PgBoss({ db, maintenanceIntervalSeconds: 30 });
-  boss.on('error', (error) => log.warn('The job queue failed to reach the database', { error }));
+  const warn = (error: unknown) => log.warn('The job queue failed to reach the database', { error });
+  boss.on('error', warn);
   await boss.start();
-  const workers = new Map<string, string>();
+  const wakeUps = new EventEmitter();
+  const wakeAll = () => jobs.forEach(({ queue }) => wakeUps.emit(queue.name));
+  const poll = setInterval(wakeAll, POLL_INTERVAL);
+  let workers: Promise<void>[] = [];
+  let stopping = false;
 
   for (const { queue } of jobs) {
     const options = {
@@ -30,10 +39,7 @@ export async function createPgBossQueue(db: PgBoss.Db, jobs: Job[], log: Logger)
   const queue: JobQueue = {
     async enqueue({ name }, payloads, transaction) {
       if (payloads.length === 0) return;
-      const wakeWorker = () => {
-        const worker = workers.get(name);
-        if (worker) boss.notifyWorker(worker);
-      };
+      const wakeWorker = () => wakeUps.emit(name);
       await boss.insert(
         payloads.map((data) => ({ name, data })),
         { db: transaction ? within(transaction) : db },
@@ -43,26 +49,45 @@ export async function createPgBossQueue(db: PgBoss.Db, jobs: Job[], log: Logger)
     },
   };
 
-  async function work(context: Context, job: Job) {
-    const { name } = job.queue;
-    const batchSize = job.concurrency ?? 1;
-    const worker: string = await boss.work<object>(name, { batchSize }, async (batch) => {
-      const attempts = batch.map(({ id, data }) =>
-        job.run(context, data).catch((error: Error) => {
-          log.warn('A job failed', { queue: name, error });
-          return boss.fail(name, id, { message: error.message });
-        }),
-      );
-      await Promise.all(attempts);
-      if (batch.length === batchSize) boss.notifyWorker(worker);
+  /** Gives whether there was anything to do. */
+  async function workBatch(context: Context, { queue: { name }, concurrency = 1, run }: Job): Promise<boolean> {
+    const batch = await boss.fetch<object>(name, { batchSize: concurrency });
+    const done: string[] = [];
+    const attempts = batch.map(async ({ id, data }) => {
+      try {
+        await run(context, data);
+        done.push(id);
+      } catch (error) {
+        log.warn('A job failed', { queue: name, error });
+        await boss.fail(name, id, { message: String(error) }).catch(warn);
+      }
     });
-    workers.set(name, worker);
-    if (job.schedule) await boss.schedule(name, job.schedule, {});
+    await Promise.all(attempts);
+    if (done.length > 0) await boss.complete(name, done);
+    return batch.length > 0;
+  }
+
+  // pg-boss's own workers do not wait for a job's completion to be stored, so a cut connection would end the process.
+  async function work(context: Context, job: Job): Promise<void> {
+    while (!stopping) {
+      const woken = once(wakeUps, job.queue.name);
+      while (!stopping && (await workBatch(context, job).catch(warn)));
+      await woken;
+    }
   }
 
   return {
     queue,
-    startWorking: (context: Context) => Promise.all(jobs.map((job) => work(context, job))),
-    close: () => boss.stop({ graceful: workers.size > 0, wait: true }),
+    async startWorking(context: Context) {
+      for (const { queue, schedule } of jobs) if (schedule) await boss.schedule(queue.name, schedule, {});
+      workers = jobs.map((job) => work(context, job));
+    },
+    async close() {
+      stopping = true;
+      clearInterval(poll);
+      wakeAll();
+      await Promise.all(workers);
+      await boss.stop({ graceful: false });
+    },
   };
 }

@@ -7,31 +7,39 @@ export interface TokenTerms {
   expiresAt: Date;
 }
 
-type SessionUser = UserRow & { sessionId: string };
+/** What an access token says: its session, and how often that had been refreshed when it was issued. */
+export interface TokenClaims {
+  sessionId: string;
+  rotations: number;
+}
 
 const idsOf = (rows: { id: string }[]) => rows.map((row) => row.id);
 
 export async function insert(sql: Sql, userId: string, { tokenHash, now, expiresAt }: TokenTerms): Promise<string> {
   const [{ id }] = await sql.query<{ id: string }>(
-    'INSERT INTO sessions (user_id, token_hash, rotated_at, expires_at) VALUES ($1, $2, $3, $4) RETURNING id',
+    'INSERT INTO sessions (user_id, token_hash, received_at, expires_at) VALUES ($1, $2, $3, $4) RETURNING id',
     [userId, tokenHash, now, expiresAt],
   );
   return id;
 }
 
-export const findUser = (sql: Sql, sessionId: string) =>
-  sql.first<UserRow>(`SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1`, [
-    sessionId,
-  ]);
+/** Also notes the first use of the latest access token. */
+export const findUser = (sql: Sql, { sessionId, rotations }: TokenClaims, now: Date) =>
+  sql.first<UserRow>(
+    `WITH receipt AS (UPDATE sessions SET received_at = $3 WHERE id = $1 AND rotations = $2 AND received_at IS NULL)
+     SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1`,
+    [sessionId, rotations, now],
+  );
 
-/** Moves a session on to its next token. The token before it still finds the session if it was replaced after `graceFrom`. */
+/** Moves a session on to its next token. The one before still serves, unless the app had its successor by `graceFrom`. */
 export const rotate = (sql: Sql, presentedHash: string, next: TokenTerms, graceFrom: Date) =>
-  sql.first<SessionUser>(
+  sql.first<UserRow & TokenClaims>(
     `UPDATE sessions SET previous_hash = $1, token_hash = $2, expires_at = $4,
-       rotated_at = CASE WHEN token_hash = $1 THEN $3 ELSE rotated_at END
+       rotations = rotations + (token_hash = $1)::int, received_at = CASE WHEN token_hash <> $1 THEN received_at END
      FROM users
-     WHERE users.id = user_id AND expires_at > $3 AND (token_hash = $1 OR (previous_hash = $1 AND rotated_at > $5))
-     RETURNING sessions.id AS "sessionId", ${USER_COLUMNS}`,
+     WHERE users.id = user_id AND expires_at > $3
+       AND (token_hash = $1 OR (previous_hash = $1 AND (received_at IS NULL OR received_at > $5)))
+     RETURNING sessions.id AS "sessionId", rotations, ${USER_COLUMNS}`,
     [presentedHash, next.tokenHash, next.now, next.expiresAt, graceFrom],
   );
 

@@ -12,7 +12,10 @@ import type { Member } from './viewer';
 /** Long, because someone who only waits for a push may not open the app for months. Each refresh starts it anew. */
 export const SESSION_LIFETIME = 365 * DAY;
 const ACCESS_TOKEN_LIFETIME = '15 minutes';
-/** A retry or a second tab may present the token that was just replaced. Any later use of it ends the session. */
+/**
+ * A replaced token serves until its successor has reached the app, as the reply can be lost, and this much longer for
+ * a second tab. Any later use of it ends the session.
+ */
 const ROTATION_GRACE = 30 * SECOND;
 
 export const sessionsEnded = topic<string[]>('sessions-ended');
@@ -32,15 +35,15 @@ export const sessionService = defineService((context) => {
   const { withPlan } = userService(context);
   const key = createSecretKey(config.SESSION_SECRET, 'utf8');
 
-  const accessTokenFor = (sessionId: string) =>
-    new SignJWT({ sid: sessionId, jti: randomUUID() })
+  const accessTokenFor = (claims: sessions.TokenClaims) =>
+    new SignJWT({ ...claims, jti: randomUUID() })
       .setProtectedHeader({ alg: 'HS256' })
       .setExpirationTime(ACCESS_TOKEN_LIFETIME)
       .sign(key);
 
-  const sessionIdIn = (accessToken: string) =>
-    jwtVerify<{ sid: string }>(accessToken, key, { algorithms: ['HS256'] }).then(
-      ({ payload }) => payload.sid,
+  const claimsIn = (accessToken: string) =>
+    jwtVerify<sessions.TokenClaims>(accessToken, key, { algorithms: ['HS256'] }).then(
+      ({ payload }) => payload,
       () => undefined,
     );
 
@@ -52,7 +55,7 @@ export const sessionService = defineService((context) => {
     async open(user: User): Promise<Required<Session>> {
       const refreshToken = randomBytes(32).toString('base64url');
       const sessionId = await sessions.insert(db, user.id, termsOf(refreshToken));
-      return { accessToken: await accessTokenFor(sessionId), refreshToken, user };
+      return { accessToken: await accessTokenFor({ sessionId, rotations: 0 }), refreshToken, user };
     },
 
     async refresh(presented: string | undefined): Promise<Required<Session>> {
@@ -65,20 +68,20 @@ export const sessionService = defineService((context) => {
         announceEnded(await sessions.remove(db, { tokenHash: hashOf(presented) }));
         throw ended();
       }
-      const { sessionId, ...row } = found;
-      return { accessToken: await accessTokenFor(sessionId), refreshToken, user: withPlan(row) };
+      const { sessionId, rotations, ...row } = found;
+      return { accessToken: await accessTokenFor({ sessionId, rotations }), refreshToken, user: withPlan(row) };
     },
 
     /** Reads the session on every call, so that a sign-out, a deletion or a change of plan holds at once. */
     async authenticate(accessToken: string): Promise<Member> {
-      const sessionId = await sessionIdIn(accessToken);
-      const row = sessionId && (await sessions.findUser(db, sessionId));
-      if (!sessionId || !row) throw ended();
-      return { user: withPlan(row), sessionId, locale: row.locale };
+      const claims = await claimsIn(accessToken);
+      const row = claims && (await sessions.findUser(db, claims, new Date()));
+      if (!claims || !row) throw ended();
+      return { user: withPlan(row), sessionId: claims.sessionId, locale: row.locale };
     },
 
     async end({ accessToken, refreshToken }: { accessToken?: string; refreshToken?: string }): Promise<void> {
-      const id = accessToken && (await sessionIdIn(accessToken));
+      const id = accessToken && (await claimsIn(accessToken))?.sessionId;
       announceEnded(await sessions.remove(db, { id, tokenHash: refreshToken && hashOf(refreshToken) }));
     },
 

@@ -1,4 +1,4 @@
-import { barsFromRows, type Bar, type Bars } from '@tidebell/analytics/bars';
+import { barsFromRows, sliceBars, type Bar, type Bars } from '@tidebell/analytics/bars';
 import type { Interval } from '@tidebell/shared';
 import { defineService } from '../../context';
 import type { Sql } from '../../ports/database.port';
