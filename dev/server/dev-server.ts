@@ -2,6 +2,8 @@ import { productionPorts } from '@tidebell/server/adapters/production-ports';
 import type { Config } from '@tidebell/server/config';
 import { openRuntime } from '@tidebell/server/runtime';
 import { startServer } from '@tidebell/server/server';
+import { dailyService } from '@tidebell/server/services/diagnosis/daily.service';
+import { STOCK_MARKETS } from '@tidebell/shared';
 import { startAccountStandIns } from './account-stand-ins';
 import { startSampleContent } from './content';
 import type { DevMarket } from './dev-market';
@@ -12,7 +14,7 @@ export async function seedDevDatabase(config: Config, market: DevMarket): Promis
   const { context, close } = await openRuntime(config, { ...productionPorts(config), ...market.ports });
   try {
     await market.seed(context);
-    await seedLogins(context);
+    await Promise.all([seedLogins(context), ...STOCK_MARKETS.map((name) => dailyService(context).runIfDue(name))]);
   } finally {
     await close();
   }

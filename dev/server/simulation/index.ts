@@ -8,6 +8,8 @@ import { simulateFundamentals } from './fundamentals';
 import { fillHistory } from './history';
 import { simulateMarket } from './market';
 
+export const SIMULATION_SOURCE = 'Simulated data';
+
 /** The moment when this database's simulation began, which is now the first time. */
 async function startOfSimulation(databaseUrl: string, now: number): Promise<number> {
   const client = await connect(databaseUrl);
@@ -27,7 +29,7 @@ export async function simulatedMarket(databaseUrl: string, clock: Clock): Promis
       clock,
       calendar: market.calendar,
       feed: {
-        source: 'Simulated data',
+        source: SIMULATION_SOURCE,
         start: (intake) =>
           playTapes(intake, { tapes: market.tapes, from: clock.now(), pauseMs: SECOND, advance: () => clock.now() }),
       },

@@ -15,6 +15,7 @@ const settings = z.object({
   PORT: count(4000),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http', 'debug']).default('info'),
+  METRICS_KEY: z.string().optional(),
   TRUSTED_PROXIES: count(0),
   CORS_ORIGINS: list,
   RATE_LIMIT_GENERAL: count(1200),

@@ -4,6 +4,7 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Context } from './context';
+import { metricsController } from './controllers/metrics.controller';
 import { replyWithFailure, unknownRoute } from './middleware/failure.middleware';
 import { logRequests } from './middleware/request-log.middleware';
 import { apiRouter } from './routes';
@@ -28,6 +29,7 @@ export function createHttpApp(context: Context, webAppFolder?: string): Express 
   app.use(logRequests(context), securityHeaders, compression());
   app.use('/api', cors({ origin: context.config.CORS_ORIGINS, credentials: true, maxAge: 600 }), cookieParser());
   app.use('/api', apiRouter(context), unknownRoute);
+  app.get('/metrics', metricsController(context));
   if (webAppFolder) app.use(webAppRouter(webAppFolder));
   app.use(unknownRoute, replyWithFailure(context));
   return app;

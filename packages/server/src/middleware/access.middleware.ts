@@ -13,12 +13,17 @@ export const viewerOf = (response: Response): Viewer => response.locals.viewer a
 
 const digest = (text: string) => createHash('sha256').update(text).digest();
 
-async function identify(context: Context, access: Access, token: string | undefined): Promise<Viewer> {
-  if (access === 'open') return GUEST;
-  if (access === 'feed') {
-    if (token && timingSafeEqual(digest(token), digest(context.config.FEED_KEY))) return GUEST;
-    throw new ApiError('UNAUTHENTICATED', 'Send the feed key as a bearer token');
-  }
+/** For the operator's own systems. A key that is not set admits nobody. */
+export function requireKey({ config }: Context, request: Request, setting: 'FEED_KEY' | 'METRICS_KEY'): void {
+  const [token, key] = [bearerToken(request), config[setting]];
+  if (token && key && timingSafeEqual(digest(token), digest(key))) return;
+  throw new ApiError('UNAUTHENTICATED', `Send the server's ${setting} as a bearer token`);
+}
+
+async function identify(context: Context, access: Access, request: Request): Promise<Viewer> {
+  if (access === 'feed') requireKey(context, request, 'FEED_KEY');
+  if (access === 'feed' || access === 'open') return GUEST;
+  const token = bearerToken(request);
   const viewer = token ? await sessionService(context).authenticate(token) : GUEST;
   if (access === 'public') return viewer;
   if (!viewer.user) throw new ApiError('UNAUTHENTICATED', 'Sign in first');
@@ -29,7 +34,7 @@ async function identify(context: Context, access: Access, token: string | undefi
 /** Finds out who is calling and in which language, and turns away those whom the route is not for. */
 export function admit(context: Context, access: Access): RequestHandler {
   return async (request, response, next) => {
-    const viewer = await identify(context, access, bearerToken(request));
+    const viewer = await identify(context, access, request);
     const [language = '*'] = request.acceptsLanguages();
     response.locals.viewer = language === '*' ? viewer : { ...viewer, locale: localeOf(language) };
     next();
