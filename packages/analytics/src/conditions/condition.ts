@@ -81,6 +81,11 @@ export function compileCondition(condition: Condition, path: string): CompiledCo
   // Reports are dated by the day, so a test of them alone has no shorter period.
   const hasPeriod = plan.reads('bars') || !plan.reads('fundamentals');
   const interval = hasPeriod || condition.interval === 'week' ? condition.interval : 'day';
+  if (plan.reads('fundamentals') && interval !== 'day' && interval !== 'week') {
+    blaming(`${path}.interval`, () =>
+      refuse(['Fundamentals need a daily or weekly period', '基本面數據只適用於日線或週線']),
+    );
+  }
   const { unit, name } = left.field;
 
   function phraseOf(met: boolean, values?: number[]): Bilingual {

@@ -23,7 +23,8 @@ jsep.addIdentifierChar('%');
 // jsep keeps no positions, so each token is stamped with where it began.
 const tokenStarts: number[] = [];
 jsep.hooks.add('gobble-token', function () {
-  tokenStarts.push(this.index);
+  // It calls no hook after a number.
+  if (!/[\d.]/.test(this.char)) tokenStarts.push(this.index);
 });
 jsep.hooks.add('after-token', ({ node }) => {
   const start = tokenStarts.pop();
@@ -111,8 +112,8 @@ export function parseExpression(whole: Span): Expression {
   try {
     tokenStarts.length = 0;
     tree = jsep(source);
-  } catch {
-    throw unreadable(tokenStarts.at(-1));
+  } catch (error) {
+    throw unreadable(error instanceof Error && 'index' in error ? error.index : undefined);
   }
   return convert(tree, 0);
 }

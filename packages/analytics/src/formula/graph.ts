@@ -17,6 +17,8 @@ export interface Term {
   start: number;
   /** Set if it is the same on every bar. */
   value?: number;
+  /** Set if it is another term times a number. */
+  multiple?: { of: Term; factor: number };
 }
 
 /** The steps of one or more formulas. A step that is asked for twice is made once. */

@@ -12,7 +12,7 @@ const LOOK_ALIKES: Record<string, string> = {
   '÷': '/',
 };
 const COMMENT_OR_TEXT = /\{[^}]*\}?|\/\/.*|'[^'\n]*'?/g;
-const STRAY_CHARACTER = /[^\s\w\u0080-\uffff%.,;:()+\-*/<>=!&|]|[≥≤≠。、【】]/;
+const STRAY_CHARACTER = /[^\s\w\u0080-\uffff%'.,;:()+\-*/<>=!&|]|[≥≤≠。、【】]/;
 
 function plainCharacter(character: string): string {
   if (/[\s\p{Cf}]/u.test(character)) return ' ';

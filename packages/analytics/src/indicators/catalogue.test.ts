@@ -4,10 +4,10 @@ import { describe, expect, it } from 'vitest';
 import { barsOf, randomWalk, walkRows } from '../../../../test/support/made-up-bars';
 import { sliceBars } from '../bars';
 import { createCarry } from '../formula';
-import { CATALOGUE, describeIndicator, prepareIndicator } from '.';
+import { CATALOGUE, computePage, describeIndicator, prepareIndicator } from '.';
 
-const history = randomWalk(3000, 1);
-const benchmark = randomWalk(3000, 2, 20_000);
+const history = randomWalk(6300, 1);
+const benchmark = randomWalk(6300, 2, 20_000);
 const bars = sliceBars(history, 0, 600);
 
 /** Plots that are drawn only on some bars: a stop while in a trade, a squeeze's dots, the last swing once there is one. */
@@ -31,6 +31,14 @@ describe.each(CATALOGUE.map((declaration) => [declaration.id, declaration]))('%s
   const indicator = prepareIndicator(id);
   const whole = indicator.compute({ bars: history, benchmark });
   const fullTime = (plots) => Object.entries(plots).filter(([key]) => !PART_TIME_PLOTS.includes(`${id}.${key}`));
+
+  /** Equal to the whole history's value, to a millionth of the plot's recent size. */
+  function isCharted(key, index, value) {
+    const charted = whole.plots[key];
+    if (Object.is(value, charted[index])) return true;
+    const size = charted.subarray(-300).reduce((most, each) => Math.max(most, Math.abs(each) || 0), 0);
+    return Math.abs(value - charted[index]) <= 1e-6 * size;
+  }
 
   it('is described in both languages, and draws only what it computes', () => {
     const [english, chinese] = LOCALES.map((locale) =>
@@ -89,19 +97,27 @@ describe.each(CATALOGUE.map((declaration) => [declaration.id, declaration]))('%s
     }
   });
 
+  it('gives a bar the same value and signals on every page', () => {
+    const pageOf = (first, end) => computePage(indicator, { bars: sliceBars(history, 0, end), benchmark }, first);
+    const [wide, narrow] = [pageOf(6000, 6300), pageOf(6200, 6250)];
+    expect(wide.signals).toEqual(whole.signals.filter(({ index }) => index >= 6000));
+    expect(narrow.signals).toEqual(wide.signals.filter(({ index }) => index >= 6200 && index < 6250));
+    for (const [key, values] of Object.entries(narrow.plots)) {
+      expect(firstDifference(values, wide.plots[key].subarray(200)), key).toBe(-1);
+      expect(
+        wide.plots[key].findIndex((value, at) => !isCharted(key, 6000 + at, value)),
+        key,
+      ).toBe(-1);
+    }
+  });
+
   it('agrees with the chart from a sliding window of the length that it asks for', () => {
     const carry = createCarry();
-    const sizes = Object.values(whole.plots).map((values) =>
-      Math.max(...values.subarray(-300).filter(Number.isFinite).map(Math.abs)),
-    );
     for (let end = history.length - 40; end <= history.length; end++) {
       const source = { bars: sliceBars(history, end - indicator.window, end), benchmark, carry };
       if (end === history.length - 40 && indicator.lacksHistory(source)) source.bars = sliceBars(history, 0, end);
       const { values, signals } = indicator.latest(source);
-      const astray = Object.entries(values).filter(([key, value], at) => {
-        const charted = whole.plots[key][end - 1];
-        return !Object.is(value, charted) && !(Math.abs(value - charted) <= 1e-6 * sizes[at]);
-      });
+      const astray = Object.entries(values).filter(([key, value]) => !isCharted(key, end - 1, value));
       expect([astray, signals.map(({ kind }) => kind)]).toEqual([[], kindsAt(whole.signals, end - 1)]);
     }
   });
@@ -120,20 +136,18 @@ describe('the catalogue', () => {
     ['their defaults', {}],
     ['equal periods', { period: 20, fast: 10, slow: 30, signal: 5, smooth: 5, lookback: 40, atr: 20, width: 2 }],
   ])('has no two indicators alike, with %s', (_, shared) => {
-    const shapeOf = (values) => {
-      const tail = Array.from(values.subarray(-250), (value) => value || 0);
-      const [centre, spread] = [mean(tail), standardDeviation(tail)];
-      return tail.map((value) => (value - centre) / spread);
-    };
     const shapes = CATALOGUE.map(({ id, params }) => {
       const given = Object.fromEntries(Object.entries(shared).filter(([name]) => name in params));
-      return Object.values(prepareIndicator(id, given).compute({ bars, benchmark }).plots).map(shapeOf);
+      const { plots } = prepareIndicator(id, given).compute({ bars, benchmark });
+      const tails = Object.values(plots).map((values) => Array.from(values.subarray(-250), (value) => value || 0));
+      const [centre, spread] = [mean(tails[0]), standardDeviation(tails[0])];
+      return tails.map((tail) => tail.map((value) => Math.abs(value - centre) / spread));
     });
-    const isSameShape = (a, b) => Math.abs(a.reduce((sum, value, at) => sum + value * b[at], 0) / a.length) > 1 - 1e-9;
-    const addsNothing = (a, b) => a.every((plot) => b.some((other) => isSameShape(plot, other)));
+    const isSame = (a, b) => a.every((value, at) => Math.abs(value - b[at]) < 1e-4);
+    const addsNothing = (a, b) => a.every((plot) => b.some((other) => isSame(plot, other)));
     const alike = shapes.flatMap((a, i) =>
       shapes.flatMap((b, j) =>
-        i < j && addsNothing(a, b) && addsNothing(b, a) ? `${CATALOGUE[i].id} repeats ${CATALOGUE[j].id}` : [],
+        i < j && addsNothing(a, b) && addsNothing(b, a) ? [[CATALOGUE[i].id, CATALOGUE[j].id]] : [],
       ),
     );
     expect(alike).toEqual([]);

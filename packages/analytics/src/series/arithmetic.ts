@@ -1,23 +1,31 @@
-import { difference, type Primitive } from './primitive';
+import { difference, type Primitive, type Series } from './primitive';
 
 export const pointwise = (run: Primitive['run']): Primitive => ({ warmUp: 0, readsGaps: true, run });
 
 // The common operators each have a loop of their own: one loop that calls them in turn is several times slower.
 
 export const constant = (value: number): Primitive => ({
-  ...pointwise((out, _inputs, from, to) => {
-    for (let i = from; i < to; i++) out[i] = value;
-  }),
+  ...pointwise((out, _inputs, from, to) => void out.fill(value, from, to)),
   leavesGaps: Number.isNaN(value),
 });
 
-export const add = pointwise((out, [a, b], from, to) => {
-  for (let i = from; i < to; i++) out[i] = a[i] + b[i];
-});
+/** Four bars to a turn, because V8 checks each array and imported function again on every turn of a loop. */
+function subtractScaled(out: Series, a: Series, b: Series, factor: number, from: number, to: number): void {
+  const scale = +factor;
+  const minus = difference;
+  let i = from;
+  for (; i + 3 < to; i += 4) {
+    out[i] = minus(a[i], scale * b[i]);
+    out[i + 1] = minus(a[i + 1], scale * b[i + 1]);
+    out[i + 2] = minus(a[i + 2], scale * b[i + 2]);
+    out[i + 3] = minus(a[i + 3], scale * b[i + 3]);
+  }
+  for (; i < to; i++) out[i] = minus(a[i], scale * b[i]);
+}
 
-export const subtract = pointwise((out, [a, b], from, to) => {
-  for (let i = from; i < to; i++) out[i] = difference(a[i], b[i]);
-});
+/** a + factor × b in one pass: every sum, difference and band. */
+export const addScaled = (factor: number): Primitive =>
+  pointwise((out, [a, b], from, to) => subtractScaled(out, a, b, -factor, from, to));
 
 export const multiply = pointwise((out, [a, b], from, to) => {
   for (let i = from; i < to; i++) out[i] = a[i] * b[i];
@@ -31,17 +39,23 @@ export const divide = (fallback: number): Primitive => ({
   leavesGaps: Number.isNaN(fallback),
 });
 
-export const larger = pointwise((out, [a, b], from, to) => {
-  for (let i = from; i < to; i++) out[i] = Math.max(a[i], b[i]);
-});
-
-export const smaller = pointwise((out, [a, b], from, to) => {
-  for (let i = from; i < to; i++) out[i] = Math.min(a[i], b[i]);
-});
-
 export const absolute = pointwise((out, [x], from, to) => {
   for (let i = from; i < to; i++) out[i] = Math.abs(x[i]);
 });
+
+/** The range from low to high, stretched to take in the last close. */
+export const trueRange: Primitive = {
+  warmUp: 1,
+  run(out, [high, low, close], from, to) {
+    for (let i = from + 1; i < to; i++) {
+      const top = high[i];
+      const bottom = low[i];
+      const last = close[i - 1];
+      // Half the distances between three points is the span of them, with no branch to mispredict.
+      out[i] = (top - bottom + Math.abs(top - last) + Math.abs(bottom - last)) / 2;
+    }
+  },
+};
 
 /** Any rarer function of one or two values. Outside its domain it leaves a gap. */
 export const mapped = (apply: (a: number, b: number) => number): Primitive => ({

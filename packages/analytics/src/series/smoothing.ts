@@ -1,4 +1,4 @@
-import type { Primitive } from './primitive';
+import type { Primitive, Series } from './primitive';
 
 /** A recursive average has settled once its seed weighs less than this. */
 const SETTLED_WEIGHT = 1e-8;
@@ -16,6 +16,20 @@ interface Smoothing {
   seedScale: number;
 }
 
+/** Takes two bars at a time, which halves the chain of multiplications that each must wait for the last. */
+function smooth(out: Series, x: Series, from: number, to: number, seed: number, decay: number, gain: number): void {
+  const twice = decay * decay;
+  let value = +seed;
+  let i = from;
+  for (; i + 1 < to; i += 2) {
+    const first = gain * x[i];
+    const second = gain * x[i + 1];
+    out[i] = decay * value + first;
+    out[i + 1] = value = twice * value + (decay * first + second);
+  }
+  if (i < to) out[i] = decay * value + gain * x[i];
+}
+
 const recursive = ({ decay, gain, seedBars, seedScale }: Smoothing): Primitive => ({
   warmUp: seedBars - 1,
   memory: seedBars - 1 + barsToSettle(decay),
@@ -24,7 +38,7 @@ const recursive = ({ decay, gain, seedBars, seedScale }: Smoothing): Primitive =
     for (let i = from; i < from + seedBars; i++) value += x[i];
     value *= seedScale;
     out[from + seedBars - 1] = value;
-    for (let i = from + seedBars; i < to; i++) out[i] = value = decay * value + gain * x[i];
+    smooth(out, x, from + seedBars, to, value, decay, gain);
   },
 });
 
@@ -35,6 +49,31 @@ export const exponential = (weight: number, seedBars: number): Primitive =>
 /** Wilder's running sum, as in his directional movement. */
 export const wilderSum = (period: number): Primitive =>
   recursive({ decay: 1 - 1 / period, gain: 1, seedBars: Math.max(1, period - 1), seedScale: 1 });
+
+/** A price whose smoothed moves have faded to this share of itself has stopped moving. */
+const STILL = 1e-10;
+
+/** Wilder's RSI, as the smoothed move over the smoothed size of moves. It is 50 where the price is still. */
+export const relativeStrength = (period: number): Primitive => ({
+  warmUp: period,
+  memory: period + barsToSettle(1 - 1 / period),
+  cost: 2,
+  run(out, [x], from, to) {
+    const decay = 1 - 1 / period;
+    const seeded = from + period;
+    let net = 0;
+    let size = 0;
+    let last = x[from];
+    for (let i = from + 1; i < to; i++) {
+      const value = x[i];
+      const kept = i > seeded ? decay : 1;
+      net = kept * net + (value - last);
+      size = kept * size + Math.abs(value - last);
+      out[i] = size > STILL * Math.abs(value) ? 50 + (50 * net) / size : 50;
+      last = value;
+    }
+  },
+});
 
 /** An exponential average whose weight, held between 0 and 1, is a series. It sets out from `seed`. */
 export const adaptive: Primitive = {

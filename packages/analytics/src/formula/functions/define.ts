@@ -20,17 +20,14 @@ interface Setting {
 export const periodFrom = (min: number): Setting => ({ min, max: FORMULA_LIMITS.window, whole: true });
 export const PERIOD = periodFrom(1);
 
-export function readSetting(name: string, { value }: Term, { min, max, whole, mayBeMissing }: Setting): number {
+export function readSetting({ value }: Term, { min, max, whole, mayBeMissing }: Setting): number {
   if (value === undefined) {
-    refuse([
-      `${name} needs a fixed number here, not one that changes by the bar`,
-      `${name} 的參數須為固定數字，不可逐根K線變動`,
-    ]);
+    refuse(['This needs a fixed number, not one that changes by the bar', '這個參數須為固定數字，不可逐根K線變動']);
   }
   if (value < min || value > max || (Number.isNaN(value) && !mayBeMissing)) {
     refuse([
-      `${name} needs a number from ${min} to ${max}, not ${value}`,
-      `${name} 的參數須介乎 ${min} 至 ${max}，不能是 ${value}`,
+      `This needs a number from ${min} to ${max}, not ${value}`,
+      `這個參數須介乎 ${min} 至 ${max}，不能是 ${value}`,
     ]);
   }
   return whole ? Math.floor(value) : value;
@@ -44,7 +41,7 @@ export const native = (
 ): NativeFunction => ({
   arity: seriesCount + settings.length,
   build(graph, name, terms) {
-    const values = settings.map((setting, index) => readSetting(name, terms[seriesCount + index], setting));
+    const values = settings.map((setting, index) => readSetting(terms[seriesCount + index], setting));
     return graph.apply(`${name}(${values.join()})`, primitive(...values), terms.slice(0, seriesCount));
   },
 });

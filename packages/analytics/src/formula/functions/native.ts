@@ -1,6 +1,7 @@
 import * as series from '../../series';
 import { refuse } from '../rule-error';
 import { native, overVarying, PERIOD, periodFrom, plain, readSetting, windowed, type NativeFunction } from './define';
+import { OPERATORS } from './operators';
 
 const FRACTION = { min: 0, max: 1 };
 const FEEDBACK = { min: -2, max: 2 };
@@ -10,18 +11,23 @@ const SPEED = { min: 0.001, max: 1 };
 const math = (apply: (a: number, b: number) => number) => plain(apply.length, series.mapped(apply));
 const statistic = (inputs: number, of: series.Statistic) =>
   native(inputs, [PERIOD], (period) => series.overWindow(period, of));
-const extreme = (side: series.Side, report: 'value' | 'age') =>
+const extreme = (side: series.Side) =>
   windowed(
-    (period) => series.movingExtreme(period, side, report),
-    series.extremeOf(side, report),
-    report === 'value' ? series.runningExtreme(side) : undefined,
+    (period) => series.movingRange(period, side > 0 ? 'top' : 'bottom'),
+    series.extremeOf(side, 'value'),
+    series.runningExtreme(side),
   );
+
+function barsSinceExtreme(side: series.Side): NativeFunction {
+  const ageOf = series.extremeOf(side, 'age');
+  return windowed((period) => series.overWindow(period, ageOf), ageOf);
+}
 
 const reference: NativeFunction = {
   arity: 2,
   build(graph, name, [x, bars]) {
     if (bars.value === undefined) {
-      const period = graph.apply('+()', series.add, [bars, graph.constant(1)]);
+      const period = OPERATORS['+'].build(graph, '+', [bars, graph.constant(1)]);
       return overVarying(graph, name, series.oldestOf, x, period);
     }
     if (bars.value < 0) refuse(['A negative REF would look into the future', '負數的 REF 會引用未來數據']);
@@ -31,7 +37,7 @@ const reference: NativeFunction = {
 
 const skip: NativeFunction = {
   arity: 2,
-  build: (_graph, name, [x, bars]) => ({ node: x.node, start: x.start + readSetting(name, bars, periodFrom(0)) }),
+  build: (_graph, _name, [x, bars]) => ({ node: x.node, start: x.start + readSetting(bars, periodFrom(0)) }),
 };
 
 function tdxAverage(period: number, weight: number): series.Primitive {
@@ -50,14 +56,7 @@ const gaussianAverage = (period: number, offset: number, sharpness: number) =>
 
 export const NATIVE_FUNCTIONS = new Map<string, NativeFunction>(
   Object.entries({
-    '+': plain(2, series.add),
-    '-': plain(2, series.subtract),
-    '*': plain(2, series.multiply),
-    '>': plain(2, series.greater),
-    '=': plain(2, series.equal),
-    AND: plain(2, series.both),
-    OR: plain(2, series.either),
-    NOT: plain(1, series.not),
+    ...OPERATORS,
     IF: plain(3, series.choose),
     CROSS: plain(2, series.cross),
     TICK: plain(1, series.tick),
@@ -86,10 +85,13 @@ export const NATIVE_FUNCTIONS = new Map<string, NativeFunction>(
     SKIP: skip,
     SUM: windowed(series.movingSum, series.sumOf, series.runningSum),
     MA: windowed((period) => series.movingSum(period, 1 / period), series.meanOf),
-    HHV: extreme(1, 'value'),
-    LLV: extreme(-1, 'value'),
-    HHVBARS: extreme(1, 'age'),
-    LLVBARS: extreme(-1, 'age'),
+    HHV: extreme(1),
+    LLV: extreme(-1),
+    HHVBARS: barsSinceExtreme(1),
+    LLVBARS: barsSinceExtreme(-1),
+    PLACE: native(3, [PERIOD], (period) => series.movingRange(period, 'place')),
+    TRUERANGE: plain(3, series.trueRange),
+    RSI: native(1, [PERIOD], series.relativeStrength),
 
     EMA: native(1, [PERIOD], (period) => series.exponential(2 / (period + 1), period)),
     RMA: native(1, [PERIOD], (period) => series.exponential(1 / period, period)),
@@ -113,7 +115,7 @@ export const NATIVE_FUNCTIONS = new Map<string, NativeFunction>(
     ),
     ALMA: native(1, [PERIOD, FRACTION, { min: 1, max: 20 }], gaussianAverage),
 
-    VARP: native(1, [PERIOD], series.movingVariance),
+    STDP: native(1, [PERIOD], series.movingDeviation),
     AVEDEV: statistic(1, series.meanDeviationOf),
     MOMENT3: statistic(1, series.momentOf(3)),
     MOMENT4: statistic(1, series.momentOf(4)),

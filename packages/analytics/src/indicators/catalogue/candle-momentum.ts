@@ -59,7 +59,7 @@ export const CANDLE_MOMENTUM = panels('momentum', [
       '收市價在該K線高低之間的位置，收於最低位附近後常有反彈。',
     ],
     params: { smooth: 3 },
-    formula: 'IBS:MA(PLACE(C,L,H),SMOOTH)',
+    formula: 'IBS:MA(RSV(1),SMOOTH)',
     guides: [20, 80],
     signals: leavesZones('IBS', 20, 80),
   },

@@ -27,17 +27,19 @@ export const TRADING_KING = [
       label: ['Trading King', '操盤王'],
       name: ['Trading King main line', '操盤王主線'],
       reading: [
-        'The line takes the up colour from entry, turns neutral after a reduce, and takes the down colour from exit. Dots mark the stop.',
-        '入市後主線顯示升色，減持後轉為中性色，離場後顯示跌色。圓點為止蝕位。',
+        'The line takes the up colour from entry, is neutral while strength fades, and takes the down colour from exit. Dots mark the stop.',
+        '入市後主線顯示升色，轉弱期間為中性色，離場後顯示跌色。圓點為止蝕位。',
       ],
       premium: true,
       params: { period, width: { default: 3, min: 1, max: 6 } },
       formula: `${SIX_READINGS}
         GUARD:=TRAIL(C,C-WIDTH*NOISE,C+NOISE);
-        STAGE:=STAGES(NET>=4 AND D1>0 AND C>PREVC, NET<=1 AND C<BASE, GUARD<0 OR NET<=-3);
+        STRONG:=NET>=4 AND D1>0 AND C>PREVC;
+        FADING:=NET<=1 AND C<BASE;
+        STAGE:=STAGES(STRONG, FADING, GUARD<0 OR NET<=-3);
         MAIN:BASE;
         STOP:IF(STAGE>0,GUARD,DRAWNULL);
-        TREND:STAGE-1`,
+        TREND:IF(STAGE=0,-1,TOGGLE(STRONG,FADING)>0)`,
       plots: [twoColour('main'), dots('stop', { tone: 'neutral' })],
       signals: [
         signal(

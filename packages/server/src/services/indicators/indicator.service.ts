@@ -1,5 +1,5 @@
 import { sliceBars, type Bars } from '@tidebell/analytics/bars';
-import { prepareIndicator } from '@tidebell/analytics/indicators';
+import { computePage, prepareIndicator } from '@tidebell/analytics/indicators';
 import { findLevels, LEVEL_BARS } from '@tidebell/analytics/levels';
 import { findPatterns } from '@tidebell/analytics/patterns';
 import {
@@ -22,7 +22,10 @@ import { checkRule } from './rule-errors';
 const withNulls = (values: Float64Array) => Array.from(values, (value) => (Number.isFinite(value) ? value : null));
 
 export const indicatorService = defineService((context) => {
-  async function benchmarkOf(viewer: Viewer, { symbol, interval }: BarPage): Promise<Bars | undefined> {
+  async function benchmarkOf(
+    viewer: Viewer,
+    { symbol, interval }: Pick<BarPage, 'symbol' | 'interval'>,
+  ): Promise<Bars | undefined> {
     const snapshot = await snapshotService(context).take();
     const { market } = snapshot.security(symbol);
     if (market === 'FUT' || !snapshot.securities.has(BENCHMARKS[market])) return undefined;
@@ -30,6 +33,8 @@ export const indicatorService = defineService((context) => {
   }
 
   return {
+    benchmarkOf,
+
     async series(
       viewer: Viewer,
       id: string,
@@ -43,12 +48,10 @@ export const indicatorService = defineService((context) => {
         indicator.needsBenchmark ? benchmarkOf(viewer, page) : undefined,
       ]);
       const { bars, first } = chart;
-      const { plots, signals } = indicator.compute({ bars, benchmark });
+      const { plots, signals } = computePage(indicator, { bars, benchmark }, first);
       return {
         ts: Array.from(bars.ts.subarray(first), (ts) => isoInstant(ts)),
-        plots: Object.fromEntries(
-          Object.entries(plots).map(([key, values]) => [key, withNulls(values.subarray(first))]),
-        ),
+        plots: Object.fromEntries(Object.entries(plots).map(([key, values]) => [key, withNulls(values)])),
         signals: markable(chart, signals).map(({ index, rule }) => ({
           symbol: page.symbol,
           indicatorId: indicator.id,
