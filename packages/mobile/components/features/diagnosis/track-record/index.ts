@@ -1,0 +1,3 @@
+export { SignalTrackRecord } from './SignalTrackRecord';
+export { TrackRecordLine } from './TrackRecordLine';
+export { TrackRecordView } from './TrackRecordView';
