@@ -49,7 +49,6 @@ CREATE TABLE alert_events (
   UNIQUE (alert_id, bar_key)
 );
 CREATE INDEX alert_events_history ON alert_events (user_id, position);
-CREATE INDEX alert_events_unread ON alert_events (user_id) WHERE NOT read;
 CREATE INDEX alert_events_pending ON alert_events (queued_at) WHERE delivery = 'pending';
 
 CREATE TABLE notification_settings (

@@ -22,6 +22,8 @@ export interface SignalWatch {
   /** The indicator's title, or one phrase for each condition. */
   phrases: Bilingual[];
   canFire: boolean;
+  /** Only such a rule ever lacks history. */
+  hasRunningTotal: boolean;
   /** True of a state such as "RSI above 70", where only the first bar of a run is a signal. */
   lasting: boolean;
   holds(source: ConditionSource): boolean;
@@ -52,6 +54,7 @@ function watchIndicator(id: string, interval: Interval, { params, direction }: A
     needsFundamentals: false,
     phrases: [indicator.title],
     canFire: indicator.signals.some(wanted),
+    hasRunningTotal: indicator.lacksHistory({ bars: NO_BARS }),
     lasting: false,
     holds: (source) => indicator.latest(seriesOf(source)).signals.some(wanted),
     read(source) {
@@ -89,6 +92,7 @@ function watchConditions(conditions: Condition[]): SignalWatch {
     needsFundamentals: set.needsFundamentals,
     phrases: set.phrases,
     canFire: true,
+    hasRunningTotal: set.lacksHistory({ bars: () => NO_BARS }),
     lasting: !conditions.some(isMomentary),
     holds: (source) => set.matches(source),
     read(source) {

@@ -5,7 +5,7 @@ import { defineJob } from './job';
 export const alertJobs = [
   defineJob({
     queue: pushQueue,
-    concurrency: 50,
+    concurrency: 100,
     run: (context, { eventId }) => pushService(context).deliver(eventId),
   }),
   defineJob({

@@ -1,4 +1,5 @@
 import { alertEventService, eventsRecorded } from '../services/alerts/event.service';
+import { pushService } from '../services/alerts/push.service';
 import type { Gateway } from './gateway';
 import { userRoom } from './socket-server';
 
@@ -7,7 +8,9 @@ export const alertGateway: Gateway = (context, io) => {
   const socketIdsOf = (userId: string) => io.sockets.adapter.rooms.get(userRoom(userId));
 
   const markShown = (eventId: string) =>
-    events.markShown(eventId).catch((error: unknown) => context.log.warn('A delivery was not recorded', { error }));
+    pushService(context)
+      .markShown(eventId)
+      .catch((error: unknown) => context.log.warn('A delivery was not recorded', { error }));
 
   context.bus.subscribe(eventsRecorded, async (recorded) => {
     const awaited = recorded.filter(([, userId]) => socketIdsOf(userId)).map(([eventId]) => eventId);

@@ -49,7 +49,7 @@ export const insert = (
     [JSON.stringify(events), firedAt],
   );
 
-export const listByIds = (sql: Sql, ids: string[]) =>
+export const listByIds = (sql: Sql, ids: readonly string[]) =>
   sql.query<EventRow>(`${EVENTS} WHERE event.id = ANY ($1) ORDER BY position`, [ids]);
 
 const positionOf = (id: string) => `(SELECT position FROM alert_events WHERE id = ${id} AND user_id = $1)`;
@@ -72,10 +72,11 @@ export async function countUnread(sql: Sql, userId: string): Promise<{ count: nu
   return unread;
 }
 
+/** Statements that change several events lock them in one order, so that they cannot deadlock. */
+export const lockedEvents = (condition: string): string =>
+  `SELECT id FROM alert_events WHERE ${condition} ORDER BY position FOR NO KEY UPDATE`;
+
 export async function markRead(sql: Sql, userId: string, upTo?: string): Promise<void> {
-  await sql.query(
-    `UPDATE alert_events SET read = true
-     WHERE user_id = $1 AND NOT read AND (position <= ${positionOf('$2')} OR $2 IS NULL)`,
-    [userId, upTo],
-  );
+  const unread = `user_id = $1 AND NOT read AND (position <= ${positionOf('$2')} OR $2 IS NULL)`;
+  await sql.query(`UPDATE alert_events SET read = true WHERE id IN (${lockedEvents(unread)})`, [userId, upTo]);
 }

@@ -48,9 +48,11 @@ export interface WatchedSeries {
 /** One signal rule on one series, which any number of alerts may share. */
 export type WatchedRule = WatchedSeries & { ruleKey: string };
 
+export type SeriesRules = WatchedSeries & { ruleKeys: string[] };
+
 /** The distinct signal rules that are active on each series. A series without any is left out. */
 export const listRuleKeys = (sql: Sql, series: WatchedSeries[]) =>
-  sql.query<WatchedSeries & { ruleKeys: string[] }>(
+  sql.query<SeriesRules>(
     `SELECT series.symbol, series.period AS "interval", found.keys AS "ruleKeys"
      FROM unnest($1::text[], $2::text[]) AS series (symbol, period),
      LATERAL (

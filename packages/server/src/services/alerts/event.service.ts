@@ -4,7 +4,6 @@ import { isoInstant } from '../../lib/time';
 import { topic } from '../../ports/bus.port';
 import type { Transaction } from '../../ports/database.port';
 import type { AlertRow } from '../../repositories/alerts/alert.repository';
-import { setDelivery } from '../../repositories/alerts/delivery.repository';
 import * as events from '../../repositories/alerts/event.repository';
 import { listSettings } from '../../repositories/alerts/owner.repository';
 import type { Member } from '../viewer';
@@ -67,6 +66,4 @@ export const alertEventService = defineService(({ db, clock, bus, jobs }) => ({
     await events.markRead(db, userId, upTo);
     return events.countUnread(db, userId);
   },
-
-  markShown: (eventId: string) => setDelivery(db, eventId, 'delivered'),
 }));

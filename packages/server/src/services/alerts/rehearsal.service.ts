@@ -61,7 +61,9 @@ export const alertRehearsalService = defineService((context) => ({
 
     async function hits() {
       if (!watch) return levelHistory(rule, bars, first, periodAt);
-      const sourceAt = await signalSourceService(context).gather(db, snapshot, [{ symbol, watch, barsBack: Infinity }]);
+      const sourceAt = await signalSourceService(context).gather(db, snapshot, [
+        { symbol, watches: [watch], barsBack: Infinity },
+      ]);
       return signalHistory(watch, await sourceAt(symbol, watch, periodAt(bars.length - 1).end), first, periodAt);
     }
     const repeat = draft.repeat === 'once' ? 'daily' : draft.repeat;

@@ -13,15 +13,15 @@ import type { MarketSnapshot } from '../market/snapshot.service';
 
 export interface SourceNeed {
   symbol: string;
-  watch: SignalWatch;
-  /** How many bars before the newest it may be judged. Infinity asks for the whole history. */
+  watches: SignalWatch[];
+  /** How many bars before the newest they may be judged. Infinity asks for the whole history. */
   barsBack: number;
 }
 
 /** What a rule reads of one symbol: its fundamentals, and the bars that had closed by `time`. */
 export type SourceAt = (symbol: string, watch: SignalWatch, time: number) => Promise<ConditionSource>;
 
-const keyOf = (symbol: string, interval: Interval) => `${symbol} ${interval}`;
+type PerInterval<Value> = Partial<Record<Interval, Value>>;
 
 export function benchmarkOf(snapshot: MarketSnapshot, symbol: string): string | undefined {
   const { market } = snapshot.security(symbol);
@@ -31,26 +31,29 @@ export function benchmarkOf(snapshot: MarketSnapshot, symbol: string): string | 
 export const closeTimeOf = (snapshot: MarketSnapshot, symbol: string, interval: Interval, ts: number): number =>
   snapshot.calendarOf(symbol).periodOf(interval, ts)?.end ?? ts;
 
+/** One window for each symbol and period, as long as the longest that any rule needs. */
 function windowsFor(snapshot: MarketSnapshot, needs: SourceNeed[]): BarWindow[] {
-  const windows = new Map<string, BarWindow>();
-  const want = (symbol: string, interval: Interval, length: number) => {
-    const known = windows.get(keyOf(symbol, interval));
-    if (known) known.length = Math.max(known.length, length);
-    else windows.set(keyOf(symbol, interval), { symbol, interval, length });
-  };
-  for (const { symbol, watch, barsBack } of needs) {
-    const benchmark = watch.needsBenchmark && benchmarkOf(snapshot, symbol);
-    for (const { interval, bars } of watch.windows) {
-      want(symbol, interval, bars + barsBack);
-      if (benchmark) want(benchmark, interval, bars + barsBack);
+  const windows = new Map<string, PerInterval<BarWindow>>();
+  function want(symbol: string, interval: Interval, length: number): void {
+    const own = windows.get(symbol) ?? {};
+    if (length > (own[interval]?.length ?? 0))
+      windows.set(symbol, Object.assign(own, { [interval]: { symbol, interval, length } }));
+  }
+  for (const { symbol, watches, barsBack } of needs) {
+    for (const watch of watches) {
+      const benchmark = watch.needsBenchmark && benchmarkOf(snapshot, symbol);
+      for (const { interval, bars } of watch.windows) {
+        want(symbol, interval, bars + barsBack);
+        if (benchmark) want(benchmark, interval, bars + barsBack);
+      }
     }
   }
-  return [...windows.values()];
+  return [...windows.values()].flatMap((own) => Object.values(own));
 }
 
 /** Gathers, from the windows kept in memory, what signal rules are judged on. */
 export const signalSourceService = defineService((context) => {
-  const carries = new WeakMap<object, Partial<Record<Interval, Carry>>>();
+  const carries = new WeakMap<object, PerInterval<Carry>>();
   const reports = new LRUCache<StockMarket, Map<string, Fundamentals[]>>({
     max: 2,
     ttl: 30 * MINUTE,
@@ -68,30 +71,33 @@ export const signalSourceService = defineService((context) => {
   async function load(sql: Sql, snapshot: MarketSnapshot, needs: SourceNeed[]) {
     const windows = windowsFor(snapshot, needs);
     const read = await barWindowService(context).readWithLineage(sql, windows, snapshot);
-    const series = new Map(windows.map(({ symbol, interval }, place) => [keyOf(symbol, interval), read[place]]));
+    const series = new Map<string | undefined, PerInterval<{ bars: Bars; carry: Carry }>>();
+    windows.forEach(({ symbol, interval }, place) => {
+      const own = series.get(symbol) ?? {};
+      own[interval] = { bars: read[place].bars, carry: carryOn(read[place].lineage, interval) };
+      series.set(symbol, own);
+    });
 
     const fundamentals = new Map<string, Fundamentals[] | undefined>();
-    for (const { symbol } of needs.filter(({ watch }) => watch.needsFundamentals)) {
+    for (const { symbol } of needs.filter(({ watches }) => watches.some((watch) => watch.needsFundamentals))) {
       const { market } = snapshot.security(symbol);
       if (market !== 'FUT') fundamentals.set(symbol, (await reports.fetch(market))?.get(symbol));
     }
 
     function closedBy(time: number, symbol: string | undefined, interval: Interval): Bars | undefined {
-      const bars = symbol && series.get(keyOf(symbol, interval))?.bars;
-      if (!bars) return undefined;
+      const bars = series.get(symbol)?.[interval]?.bars;
+      if (!symbol || !bars) return undefined;
       const count = bars.ts.findLastIndex((ts) => closeTimeOf(snapshot, symbol, interval, ts) <= time) + 1;
       return count === bars.length ? bars : sliceBars(bars, 0, count);
     }
 
     return (symbol: string, time: number): ConditionSource => {
-      const cut: Partial<Record<Interval, Bars>> = {};
+      const own = series.get(symbol);
+      const cut: PerInterval<Bars> = {};
       return {
         bars: (interval) => (cut[interval] ??= closedBy(time, symbol, interval)),
         benchmark: (interval) => closedBy(time, benchmarkOf(snapshot, symbol), interval),
-        carry(interval) {
-          const lineage = series.get(keyOf(symbol, interval))?.lineage;
-          return lineage && carryOn(lineage, interval);
-        },
+        carry: (interval) => own?.[interval]?.carry,
         fundamentals: fundamentals.get(symbol),
         closeTime: (interval, ts) => closeTimeOf(snapshot, symbol, interval, ts),
       };
@@ -101,12 +107,14 @@ export const signalSourceService = defineService((context) => {
   return {
     async gather(sql: Sql, snapshot: MarketSnapshot, needs: SourceNeed[]): Promise<SourceAt> {
       const recent = await load(sql, snapshot, needs);
+      let last: { symbol: string; time: number; source: ConditionSource } | undefined;
 
       return async (symbol, watch, time) => {
-        const source = recent(symbol, time);
-        if (!watch.lacksHistory(source)) return source;
+        if (last?.symbol !== symbol || last.time !== time) last = { symbol, time, source: recent(symbol, time) };
+        const { source } = last;
+        if (!watch.hasRunningTotal || !watch.lacksHistory(source)) return source;
         // One reading of the whole history leaves a running total's level in the carry, for the window to go on from.
-        const whole = await load(sql, snapshot, [{ symbol, watch, barsBack: Infinity }]);
+        const whole = await load(sql, snapshot, [{ symbol, watches: [watch], barsBack: Infinity }]);
         const deep = { ...whole(symbol, time), carry: source.carry };
         watch.read(deep);
         return deep;

@@ -51,7 +51,9 @@ export const alertStandingService = defineService((context) => ({
       const covered = seesRealTime(member, snapshot.security(symbol).market) && (isPremium(member) || !watch?.premium);
       return covered ? watch : undefined;
     });
-    const needs = watches.flatMap((watch, place) => (watch ? { symbol: symbols[place], watch, barsBack: 0 } : []));
+    const needs = watches.flatMap((watch, place) =>
+      watch ? { symbol: symbols[place], watches: [watch], barsBack: 0 } : [],
+    );
     const sourceAt = await signalSourceService(context).gather(context.db, snapshot, needs);
 
     async function measureSignal(symbol: string, watch: (typeof watches)[number]): Promise<Measure> {

@@ -1,25 +1,22 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { firingsAmong, type SignalWatch } from '@tidebell/analytics/alerts';
+import { firingsAmong } from '@tidebell/analytics/alerts';
 import { LRUCache } from 'lru-cache';
 import { defineService } from '../../context';
-import { chunksOf, lastOfEach } from '../../lib/collections';
 import { groupBy } from '../../lib/group-by';
-import { DAY, isoInstant } from '../../lib/time';
+import { DAY } from '../../lib/time';
 import type { Sql } from '../../ports/database.port';
 import * as armed from '../../repositories/alerts/sweep.repository';
 import type { ClosedPeriod } from '../market/hand-off';
 import { snapshotService, type MarketSnapshot } from '../market/snapshot.service';
 import { INTRADAY_LENGTHS } from '../market/trading-calendar';
 import { venueOf } from '../market/venues';
-import type { BarHit, Firings } from './firing';
-import { closeTimeOf, signalSourceService, type SourceAt } from './signal-source.service';
+import type { Firings } from './firing';
+import { judgeSignals, type KeyedWatch, type RuleHit } from './judge-signals';
+import { signalSourceService } from './signal-source.service';
 import { watchOf } from './watches';
 
 const PERIOD_LENGTHS = { ...INTRADAY_LENGTHS, day: DAY, week: 7 * DAY };
 /** Windows are asked for in steps of this many bars, as one that has to grow is loaded afresh. */
 const WINDOW_STEP = 16;
-/** Between turns, the other markets and the sockets are served. */
-const RULES_PER_TURN = 500;
 
 const seriesKey = ({ symbol, interval }: armed.WatchedSeries) => `${symbol} ${interval}`;
 
@@ -30,83 +27,62 @@ function barsBackTo(snapshot: MarketSnapshot, { symbol, interval, end }: ClosedP
   return Math.ceil(bars / WINDOW_STEP) * WINDOW_STEP;
 }
 
-async function judge(snapshot: MarketSnapshot, sourceAt: SourceAt, watch: SignalWatch, period: ClosedPeriod) {
-  const { symbol, interval, ts, end, tradeDate } = period;
-  const source = await sourceAt(symbol, watch, end);
-  const bars = source.bars(interval);
-  if (bars?.ts.at(-1) !== ts || !watch.holds(source)) return undefined;
-
-  const last = bars.length - 1;
-  const prices = { open: bars.open[last], high: bars.high[last], low: bars.low[last], close: bars.close[last] };
-  const hit: BarHit = {
-    end,
-    tradeDate,
-    barKey: `${interval} ${ts}`,
-    facts: {
-      kind: 'fired',
-      price: prices.close,
-      bar: { interval, ts: isoInstant(ts), ...prices },
-      ...watch.read(source),
-    },
-  };
-  if (watch.lasting && last > 0) {
-    const before = closeTimeOf(snapshot, symbol, interval, bars.ts[last - 1]);
-    if (watch.holds(await sourceAt(symbol, watch, before))) hit.heldSince = before;
-  }
-  return hit;
+async function firingsFrom(sql: Sql, hits: RuleHit[]): Promise<Firings[]> {
+  if (hits.length === 0) return [];
+  const byRule = [...groupBy(hits, ({ symbol, ruleKey }) => symbol + ruleKey).values()];
+  const alerts = await armed.listWatching(
+    sql,
+    byRule.map(([first]) => first),
+  );
+  return alerts.map((alert) => ({ alert, hits: firingsAmong(byRule[alert.place], alert) }));
 }
 
-/** Indicator and condition alerts: each distinct rule is judged once per symbol, as things stood at each bar's close. */
+/** Indicator and condition alerts: each distinct rule is judged once per symbol, however many alerts share it. */
 export const signalSweepService = defineService((context) => {
-  const byRuleKey = new LRUCache<string, SignalWatch>({ max: 50_000 });
+  const byRuleKey = new LRUCache<string, KeyedWatch>({ max: 20_000 });
 
-  async function compile(sql: Sql, rules: armed.WatchedRule[]): Promise<Map<string, SignalWatch | undefined>> {
-    const distinct = lastOfEach(rules, ({ ruleKey }) => ruleKey);
-    const watches = new Map(distinct.map(({ ruleKey }) => [ruleKey, byRuleKey.get(ruleKey)]));
-    const unknown = distinct.filter(({ ruleKey }) => !watches.get(ruleKey));
+  async function compile(sql: Sql, watched: armed.SeriesRules[]): Promise<Map<string, KeyedWatch | undefined>> {
+    const watches = new Map<string, KeyedWatch | undefined>();
+    const unknown: armed.WatchedRule[] = [];
+    for (const { symbol, interval, ruleKeys } of watched) {
+      for (const ruleKey of ruleKeys.filter((key) => !watches.has(key))) {
+        watches.set(ruleKey, byRuleKey.get(ruleKey));
+        if (!byRuleKey.has(ruleKey)) unknown.push({ symbol, interval, ruleKey });
+      }
+    }
     for (const { ruleKey, rule } of unknown.length > 0 ? await armed.listRules(sql, unknown) : []) {
       const watch = watchOf(rule);
-      if (!watch) context.log.error('An alert has a rule that cannot be compiled', { ruleKey });
-      watches.set(ruleKey, watch);
-      byRuleKey.set(ruleKey, watch);
+      if (watch) byRuleKey.set(ruleKey, { ...watch, ruleKey });
+      else context.log.error('An alert has a rule that cannot be compiled', { ruleKey });
+      watches.set(ruleKey, byRuleKey.get(ruleKey));
     }
     return watches;
   }
 
   return {
-    async sweep(sql: Sql, closed: ClosedPeriod[]): Promise<Firings[]> {
-      const watched = closed.length > 0 ? await armed.listRuleKeys(sql, lastOfEach(closed, seriesKey)) : [];
-      if (watched.length === 0) return [];
+    /** `meanwhile` has the connection to itself while the rules that need no query are being judged. */
+    async sweep(sql: Sql, closed: ClosedPeriod[], meanwhile: () => Promise<void>): Promise<Firings[]> {
+      const periodsOf = groupBy(closed, seriesKey);
+      const watched = await armed.listRuleKeys(
+        sql,
+        Array.from(periodsOf.values(), ([first]) => first),
+      );
+      if (watched.length === 0) return meanwhile().then(() => []);
 
       const snapshot = await snapshotService(context).take(sql);
-      const periodsOf = groupBy(closed, seriesKey);
-      const rules = watched.flatMap(({ symbol, interval, ruleKeys }) => {
+      const compiled = await compile(sql, watched);
+      const dockets = watched.map(({ symbol, interval, ruleKeys }) => {
         const periods = periodsOf.get(seriesKey({ symbol, interval })) ?? [];
-        const barsBack = barsBackTo(snapshot, periods[0]);
-        return ruleKeys.map((ruleKey) => ({ symbol, interval, ruleKey, periods, barsBack }));
+        const watches = ruleKeys.map((key) => compiled.get(key)).filter((watch) => watch !== undefined);
+        return { symbol, interval, periods, watches, barsBack: barsBackTo(snapshot, periods[0]) };
       });
-      const watches = await compile(sql, rules);
-      const needs = rules.flatMap((rule) => {
-        const watch = watches.get(rule.ruleKey);
-        return watch ? Object.assign(rule, { watch }) : [];
-      });
-      const sourceAt = await signalSourceService(context).gather(sql, snapshot, needs);
+      const sourceAt = await signalSourceService(context).gather(sql, snapshot, dockets);
 
-      const found: (armed.WatchedRule & { hits: BarHit[] })[] = [];
-      for (const turn of chunksOf(needs, RULES_PER_TURN)) {
-        for (const rule of turn) {
-          const hits = [];
-          for (const period of rule.periods) {
-            const hit = await judge(snapshot, sourceAt, rule.watch, period);
-            if (hit) hits.push(hit);
-          }
-          if (hits.length > 0) found.push({ ...rule, hits });
-        }
-        await nextTurn();
-      }
-
-      const alerts = found.length > 0 ? await armed.listWatching(sql, found) : [];
-      return alerts.map((alert) => ({ alert, hits: firingsAmong(found[alert.place].hits, alert) }));
+      const together = [judgeSignals(dockets, sourceAt, (watch) => !watch.hasRunningTotal), meanwhile()] as const;
+      // Should one fail, the other must not go on using the connection after the rollback.
+      await Promise.allSettled(together);
+      const [hits] = await Promise.all(together);
+      return firingsFrom(sql, hits.concat(await judgeSignals(dockets, sourceAt, (watch) => watch.hasRunningTotal)));
     },
   };
 });

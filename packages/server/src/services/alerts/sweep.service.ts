@@ -22,20 +22,22 @@ export const alertSweepService = defineService((context) => {
     );
   }
 
+  async function fire(transaction: Transaction, firings: Firings[]): Promise<void> {
+    let due = firings.filter(({ hits }) => hits.length > 0);
+    if (due.length > 0) await alertPlanService(context).enforceIn(transaction, ownersOf(due.map(({ alert }) => alert)));
+    for (let round = 0; due.length > 0; round++) {
+      await fireRound(transaction, due, round);
+      due = due.filter(({ hits }) => hits.length > round + 1);
+    }
+  }
+
   return {
     /** Runs in the transaction that stores the bars, so that a bar is never kept without its events. */
     async sweep(transaction: Transaction, { market, minutes, closed }: SweepBatch): Promise<void> {
       transaction.afterCommit(alertMetricsService(context).timeSweep(market));
-      const levels = await sweepLevels(transaction, minutes);
-      const signals = await signalSweepService(context).sweep(transaction, closed);
-
-      let firings = [...levels, ...signals].filter(({ hits }) => hits.length > 0);
-      if (firings.length === 0) return;
-      await alertPlanService(context).enforceIn(transaction, ownersOf(firings.map(({ alert }) => alert)));
-      for (let round = 0; firings.length > 0; round++) {
-        await fireRound(transaction, firings, round);
-        firings = firings.filter(({ hits }) => hits.length > round + 1);
-      }
+      // Levels are mostly the database's work and signals mostly this process's, so the two run side by side.
+      const fireLevels = async () => fire(transaction, await sweepLevels(transaction, minutes));
+      await fire(transaction, await signalSweepService(context).sweep(transaction, closed, fireLevels));
     },
   };
 });
