@@ -76,6 +76,10 @@ describe('sliding windows', () => {
     fc.assert(property, { seed: 1, numRuns: 40 });
   });
 
+  it('takes values that cancel for zero', () => {
+    expect(valuesOf('SUM(C,3)>0', [0.1, 0.2, -0.3]).at(-1)).toBe(0);
+  });
+
   it('leaves no trace of huge values in a window of zeros', () => {
     expect(valuesOf('SUM(C,3)>0', [1e12 + 0.1, 0.7, 1e9 / 3, 0, 0, 0]).at(-1)).toBe(0);
   });

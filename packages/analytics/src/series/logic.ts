@@ -5,16 +5,21 @@ import { difference, type Primitive } from './primitive';
 
 export const isTrue = (value: number): boolean => Math.abs(value) > 0;
 
+/** What a sum of gains and losses that should cancel can be left with. It has no size to be judged against. */
+const LEFTOVER = 1e-13;
+
+const excess = (a: number, b: number): number => (Math.abs(a - b) < LEFTOVER ? 0 : difference(a, b));
+
 export const greater = pointwise((out, [a, b], from, to) => {
   for (let i = from; i < to; i++) {
-    const gap = difference(a[i], b[i]);
+    const gap = excess(a[i], b[i]);
     out[i] = Number.isNaN(gap) ? NaN : +(gap > 0);
   }
 });
 
 export const equal = pointwise((out, [a, b], from, to) => {
   for (let i = from; i < to; i++) {
-    const gap = difference(a[i], b[i]);
+    const gap = excess(a[i], b[i]);
     out[i] = Number.isNaN(gap) ? NaN : +(gap === 0);
   }
 });
@@ -48,9 +53,9 @@ export const choose = pointwise((out, [test, yes, no], from, to) => {
 export const cross: Primitive = {
   warmUp: 1,
   run(out, [a, b], from, to) {
-    let wasAbove = +(difference(a[from], b[from]) > 0);
+    let wasAbove = +(excess(a[from], b[from]) > 0);
     for (let i = from + 1; i < to; i++) {
-      const isAbove = +(difference(a[i], b[i]) > 0);
+      const isAbove = +(excess(a[i], b[i]) > 0);
       out[i] = isAbove & ~wasAbove;
       wasAbove = isAbove;
     }

@@ -4,21 +4,21 @@ import { instantSchema } from '../common';
 import { barPageQuery, symbolListSchema } from '../market';
 import { indicatorDefSchema, indicatorIdSchema, indicatorParamsSchema, signalSchema } from './definitions';
 
-export const indicatorSeriesSchema = z.object({
+const indicatorSeriesSchema = z.object({
   ts: z.array(instantSchema).describe('The same bars as the same page of candles.'),
   plots: z.record(z.string(), z.array(z.number().nullable())),
   signals: z.array(signalSchema).describe('On closed bars only.'),
 });
 export type IndicatorSeries = z.infer<typeof indicatorSeriesSchema>;
 
-export const patternSignalSchema = signalSchema.extend({
+const patternSignalSchema = signalSchema.extend({
   patternId: z.string(),
   meaning: z.string(),
   candles: z.int().describe('How many candles make it. `ts` is the last of them.'),
 });
 export type PatternSignal = z.infer<typeof patternSignalSchema>;
 
-export const priceLevelSchema = z.object({
+const priceLevelSchema = z.object({
   kind: z.enum(['support', 'resistance']),
   price: z.number(),
   strength: z.int().min(1).max(100),
@@ -28,7 +28,7 @@ export const priceLevelSchema = z.object({
 });
 export type PriceLevel = z.infer<typeof priceLevelSchema>;
 
-export const signalBadgeSchema = signalSchema.extend({ indicatorLabel: z.string(), barsAgo: z.int() });
+const signalBadgeSchema = signalSchema.extend({ indicatorLabel: z.string(), barsAgo: z.int() });
 export type SignalBadge = z.infer<typeof signalBadgeSchema>;
 
 const PARAMS_FORMS = 'numbers in order, such as 12,26,9, or JSON by name, such as {"fast":12}';

@@ -61,7 +61,7 @@ export const conditionFieldSchema = z.object({
 });
 export type ConditionField = z.infer<typeof conditionFieldSchema>;
 
-export const formulaProblemSchema = z.object({
+const formulaProblemSchema = z.object({
   message: z.string(),
   position: z.int().describe('Where in the text, from 0.'),
   length: z.int(),
@@ -70,7 +70,7 @@ export const formulaProblemSchema = z.object({
 });
 export type FormulaProblem = z.infer<typeof formulaProblemSchema>;
 
-export const formulaCheckSchema = z.object({ valid: z.boolean(), problem: formulaProblemSchema.nullable() });
+const formulaCheckSchema = z.object({ valid: z.boolean(), problem: formulaProblemSchema.nullable() });
 export type FormulaCheck = z.infer<typeof formulaCheckSchema>;
 
 export const conditionEndpoints = defineEndpoints({

@@ -14,11 +14,11 @@ export const INDICATOR_FAMILIES = [
 ] as const;
 export type IndicatorFamily = (typeof INDICATOR_FAMILIES)[number];
 
-export const SIGNAL_KINDS = ['buy', 'sell', 'reduce', 'reversalUp', 'reversalDown', 'pattern'] as const;
+const SIGNAL_KINDS = ['buy', 'sell', 'reduce', 'reversalUp', 'reversalDown', 'pattern'] as const;
 export const signalKindSchema = z.enum(SIGNAL_KINDS);
 export type SignalKind = z.infer<typeof signalKindSchema>;
 
-export const signalDirectionSchema = z.enum(['up', 'down']);
+const signalDirectionSchema = z.enum(['up', 'down']);
 export type SignalDirection = z.infer<typeof signalDirectionSchema>;
 
 /** How to write a value. A `flag` is 1 on the bars where something happens, and 0 on the rest. */
@@ -31,7 +31,7 @@ export const indicatorIdSchema = z.string().trim().toLowerCase().min(1).max(40);
 export const indicatorParamsSchema = z.record(z.string().max(20), z.number());
 export type IndicatorParams = z.infer<typeof indicatorParamsSchema>;
 
-export const paramDefSchema = z.object({
+const paramDefSchema = z.object({
   name: z.string(),
   label: z.string(),
   default: z.number(),
@@ -46,7 +46,7 @@ const labelledKey = z.object({ key: plotKey, label: z.string() });
 const toneSchema = z.enum(['up', 'down', 'neutral']);
 const tone = toneSchema.optional().describe('A fixed colour. Without one, the chart takes the next of its own.');
 
-export const plotDefSchema = z.discriminatedUnion('kind', [
+const plotDefSchema = z.discriminatedUnion('kind', [
   labelledKey.extend({
     kind: z.literal('line'),
     tone,
@@ -66,7 +66,7 @@ export const plotDefSchema = z.discriminatedUnion('kind', [
 ]);
 export type PlotDef = z.infer<typeof plotDefSchema>;
 
-export const signalDefSchema = z.object({
+const signalDefSchema = z.object({
   kind: signalKindSchema,
   direction: signalDirectionSchema,
   label: z.string(),
