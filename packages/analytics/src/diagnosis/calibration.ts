@@ -1,38 +1,51 @@
+import { YEAR_BARS } from './factors';
+
 /** Days of "no edge" that the evidence has to outweigh, so that a young model's chances stay near one half. */
 const DOUBTING_DAYS = 120;
-/** Keeps the chances in the model's order where it has no edge: they then lie within 0.3 points of one half. */
+/** Older forecasts came from a model that had learned less, so their weight halves every three years. */
+const DAILY_FADE = 0.5 ** (1 / (3 * YEAR_BARS));
+/** Keeps the chances in the model's order where it has no edge: they then lie within half a point of one half. */
 const LEAST_SLOPE = 0.001;
 const FURTHEST = 3;
 
-const bounded = (forecast: number) => Math.max(-FURTHEST, Math.min(FURTHEST, forecast));
+const bounded = (value: number, limit = FURTHEST) => Math.max(-limit, Math.min(limit, value));
 
 /**
  * Turns a forecast, in standard deviations, into the chance of beating the median stock. It learns only from
- * forecasts that were made before their outcomes were known.
+ * forecasts that were made before their outcomes were known. The curve may bend, as the worst stocks can be easier to
+ * pick than the best.
  */
 export class Calibration {
   private slopes = 0;
-  private days = 0;
+  private bends = 0;
+  private days = DOUBTING_DAYS;
 
   learn(forecasts: Float64Array, outcomeRanks: Float64Array): void {
-    let payoff = 0;
-    let size = 0;
+    let slope = 0;
+    let bend = 0;
     for (let row = 0; row < outcomeRanks.length; row++) {
       const forecast = bounded(forecasts[row]);
-      payoff += (forecast * Math.sign(outcomeRanks[row])) / 2;
-      size += forecast * forecast;
+      const surprise = Math.sign(outcomeRanks[row]) / 2;
+      // For standard forecasts, z and z² − 1 are uncorrelated, with variances of 1 and 2.
+      slope += surprise * forecast;
+      bend += (surprise * (forecast ** 2 - 1)) / 2;
     }
-    this.slopes += payoff / (size || 1);
-    this.days++;
+    this.slopes = DAILY_FADE * this.slopes + slope / outcomeRanks.length;
+    this.bends = DAILY_FADE * this.bends + bend / outcomeRanks.length;
+    this.days = DAILY_FADE * this.days + 1;
   }
 
-  /** The gain in chance for each standard deviation, near one half. */
-  get slope(): number {
-    return Math.max(LEAST_SLOPE, this.slopes / (this.days + DOUBTING_DAYS));
+  /** `slope` is the gain in chance for each standard deviation. `bend` is held to where the curve still only rises. */
+  get curve(): { slope: number; bend: number } {
+    const slope = Math.max(LEAST_SLOPE, this.slopes / this.days);
+    return { slope, bend: bounded(this.bends / this.days, slope / (2 * FURTHEST)) };
   }
 
   chances(forecasts: Float64Array): Float64Array {
-    const steepness = 4 * this.slope;
-    return forecasts.map((forecast) => 1 / (1 + Math.exp(-steepness * bounded(forecast))));
+    const { slope, bend } = this.curve;
+    return forecasts.map((forecast) => {
+      const z = bounded(forecast);
+      return 1 / (1 + Math.exp(-4 * (slope * z + bend * (z ** 2 - 1))));
+    });
   }
 }

@@ -1,8 +1,9 @@
 import { FACTORS, FIRST_FUNDAMENTAL } from './factors';
 import { Standing, type Panel } from './panel';
 import { rankKeys } from './ranks';
+import { termScales } from './terms';
 
-/** The market on one day. Every array has a row for each entry of `stocks`. */
+/** The market on one day. Every typed array has a row for each entry of `stocks`. */
 export interface CrossSection {
   day: number;
   /** Places in the panel: first the `liquid` stocks, which set the scale, then the thinly traded. */
@@ -13,6 +14,8 @@ export interface CrossSection {
   /** For each factor, 1 where the rank stands for a real value. */
   known: Uint8Array[];
   hasFundamentals: Uint8Array;
+  /** The state of the market, as a multiplier for each term of the model. */
+  scales: number[];
 }
 
 function rowsBySector({ stocks }: Panel, places: readonly number[]): number[][] {
@@ -54,7 +57,15 @@ export function crossSection(panel: Panel, day: number): CrossSection {
 
   const allRanks = new Float64Array(width * size);
   const allKnown = new Uint8Array(width * size);
-  const section: CrossSection = { day, stocks, liquid, ranks: [], known: [], hasFundamentals: new Uint8Array(size) };
+  const section: CrossSection = {
+    day,
+    stocks,
+    liquid,
+    ranks: [],
+    known: [],
+    hasFundamentals: new Uint8Array(size),
+    scales: termScales(panel.state, day),
+  };
   let sectors;
   for (let factor = 0; factor < width; factor++) {
     const [from, to] = [factor * size, (factor + 1) * size];

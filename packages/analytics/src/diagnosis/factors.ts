@@ -39,21 +39,22 @@ export const COMMON_TERMS = `Y:=${YEAR_BARS}; NIGHT:=100*LN(O/PREVC); SESSION:=1
 
 export const FACTORS: readonly Factor[] = [
   technical('return1', ["Last day's move", '單日升跌'], 'change', 'RET'),
+  technical('return3', ['3-day return', '3日回報'], 'change', 'ROC(C,3)'),
   technical('return5', ['5-day return', '5日回報'], 'change', 'ROC(C,5)'),
   technical('return20', ['20-day return', '20日回報'], 'change', 'ROC(C,20)'),
   technical('return60', ['60-day return', '60日回報'], 'change', 'ROC(C,60)'),
-  technical(
-    'stretch',
-    ['5-day move against its usual size', '5日升跌相對平常波幅'],
-    'number',
-    'ROC(C,5)/(STDP(RET,60)*SQRT(5))',
-  ),
   technical('momentum', ['12-month momentum', '12個月動量'], 'change', 'REF(ROC(C,Y-20),20)'),
   technical(
     'ownMomentum',
     ['Momentum apart from the market', '撇除大市後的動量'],
     'number',
     '(REF(SUM(100*LOGRET,Y-20),20)-SENSITIVITY*REF(SUM(INDEXRET,Y-20),20))/(STDP(RET,Y)*SQRT(Y))',
+  ),
+  technical(
+    'steadyGain',
+    ['Typical daily gain over the market', '日常跑贏大市幅度'],
+    'change',
+    'EMA(CLAMP(100*LOGRET-INDEXRET,-2,2),Y)',
   ),
   technical('yearHigh', ['Distance from the 1-year high', '距一年高位'], 'change', 'PERCENT(C,HHV(H,Y))'),
   technical('yearLow', ['Rise from the 1-year low', '較一年低位升幅'], 'change', 'PERCENT(C,LLV(L,Y))'),
@@ -69,7 +70,18 @@ export const FACTORS: readonly Factor[] = [
   technical('nightYear', ['Average opening gap over a year', '一年平均開市裂口'], 'change', 'MA(NIGHT,Y)'),
   technical('session1', ["Last day's open to close", '單日開市至收市升跌'], 'change', 'PERCENT(C,O)'),
   technical('session5', ['Open to close over 5 days', '5日開市至收市合計'], 'change', 'SUM(SESSION,5)'),
-  technical('sessionYear', ['Average open to close over a year', '一年平均開市至收市升跌'], 'change', 'MA(SESSION,Y)'),
+  technical(
+    'sessionYear',
+    ['Typical open to close over a year', '一年日常開市至收市升跌'],
+    'change',
+    'EMA(CLAMP(SESSION,-2,2),Y)',
+  ),
+  technical(
+    'fadedOpens',
+    ['Days that opened higher and then fell', '高開低走的日子比例'],
+    'percent',
+    '100*MA(O>PREVC AND C<O,60)',
+  ),
 
   flow('inflow5', ['5-day net inflow to turnover', '5日淨流入佔成交額'], 'change', '100*SUM(V,5)/SUM(AMO,5)', {
     flow: 'net',
@@ -92,6 +104,12 @@ export const FACTORS: readonly Factor[] = [
   ),
   flow('surge1', ["Last day's volume against usual", '單日量比'], 'multiple', 'VOLRATIO(20)'),
   flow('surge5', ['5-day volume against usual', '5日量比'], 'multiple', 'MA(V,5)/MA(V,60)'),
+  flow(
+    'averageCost',
+    ["Distance from 5-day buyers' average cost", '偏離5日平均成交價'],
+    'change',
+    'PERCENT(C,VWMA(HLC3,5))',
+  ),
   flow('priceVolume', ['Price and volume moving together', '量價相關度'], 'number', 'RELATE(H,V,10)'),
   flow('turnover', ['Average daily turnover', '平均每日成交額'], 'millions', 'MA(AMO,60)/1000000'),
 
@@ -107,5 +125,7 @@ export const FACTORS: readonly Factor[] = [
   fundamental('dividendYield', ['Dividend yield', '股息率'], 'percent', 'DIVIDENDYIELD'),
 ];
 
-/** The fundamentals come last, so that a model without them is a leading part of the whole. */
+export const placeOf = (id: string): number => FACTORS.findIndex((factor) => factor.id === id);
+
+/** The fundamentals come last. */
 export const FIRST_FUNDAMENTAL = FACTORS.findIndex(({ group }) => group === 'fundamental');

@@ -15,7 +15,7 @@ interface OpenCase {
 export interface Forecast {
   /** Scaled so that their weighted sum has a spread of one across the market. */
   weights: number[];
-  slope: number;
+  calibration: Calibration['curve'];
   chances: Float64Array;
 }
 
@@ -31,21 +31,21 @@ export class HorizonModel {
     private readonly holdDays: number,
   ) {}
 
-  /** Moves on to the section's day, and forecasts from its first `used` factors once there is enough to go on. */
-  step(section: CrossSection, products: Float64Array, used: number): Forecast | undefined {
+  /** Moves on to the section's day, and forecasts once there is enough to go on. */
+  step(section: CrossSection, products: Float64Array, withFundamentals: boolean): Forecast | undefined {
     const today: OpenCase = { section, products };
     this.waiting.push(today);
     const finished = this.waiting.findIndex((open) => open.section.day + this.holdDays > section.day);
     for (const open of this.waiting.splice(0, finished)) this.learn(open);
     if (this.learnedDays < FEWEST_TRAINING_DAYS) return undefined;
 
-    const fitted = this.ridge.fit(used);
+    const fitted = this.ridge.fit(section, withFundamentals);
     const sums = weigh(section, fitted);
     const spread = spreadOf(section, sums);
     today.forecasts = sums.map((sum) => sum / spread);
     return {
       weights: fitted.map((weight) => weight / spread),
-      slope: this.calibration.slope,
+      calibration: this.calibration.curve,
       chances: this.calibration.chances(today.forecasts),
     };
   }

@@ -2,6 +2,7 @@ import { hasTraded } from '../backtest';
 import { barsFromColumns, type Bars } from '../bars';
 import { factorSeries, type StockHistory } from './factor-series';
 import { FACTORS, YEAR_BARS } from './factors';
+import { marketState, type MarketState } from './market-state';
 import { keyOf } from './ranks';
 
 /** The median daily turnover above which a stock is learned from and measured. */
@@ -27,6 +28,7 @@ export interface PanelStock {
 /** A market's stocks on one calendar. */
 export interface Panel {
   days: Float64Array;
+  state: MarketState;
   stocks: PanelStock[];
 }
 
@@ -92,7 +94,7 @@ export function buildPanel(histories: StockHistory[]): Panel {
   const stocks = [];
   for (let history = histories.shift(); history; history = histories.shift())
     stocks.push(panelStock(history, market, dayOf));
-  return { days, stocks };
+  return { days, state: marketState(market), stocks };
 }
 
 /**

@@ -1,9 +1,9 @@
 import type { CrossSection } from './cross-section';
-import { FACTORS, YEAR_BARS } from './factors';
+import { placeOf, YEAR_BARS } from './factors';
 import type { Panel } from './panel';
 
 const PEERS = 8;
-const [VOLATILITY, TURNOVER] = ['volatility', 'turnover'].map((id) => FACTORS.findIndex((factor) => factor.id === id));
+const [VOLATILITY, TURNOVER] = ['volatility', 'turnover'].map(placeOf);
 
 /** Ranks differ by at most 1 each, so these put the same sector first, and a year of scores before that. */
 const OTHER_SECTOR = 2;

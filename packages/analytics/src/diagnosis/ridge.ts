@@ -1,18 +1,31 @@
 import { CholeskyDecomposition, Matrix } from 'ml-matrix';
 import { dot, type CrossSection } from './cross-section';
 import { FACTORS } from './factors';
+import { PRICE_TERM_COUNT, TERMS } from './terms';
 
-/** The penalty, as a share of a factor's own variance. Results barely move between 0.01 and 2. */
-const PENALTY = 0.1;
+/** The penalty, as a share of a factor's own variance. Results barely move between 0.1 and 1.5. */
+const PENALTY = 0.5;
 const RANK_VARIANCE = 1 / 12;
-const WIDTH = FACTORS.length;
+const WIDTH = TERMS.length;
+const FACTOR_OF = Int32Array.from(TERMS, ({ factor }) => factor);
 
 /** The lower triangle of XᵀX for one day's liquid stocks. Both horizons learn from the same one. */
-export function productsOf({ ranks, liquid }: CrossSection): Float64Array {
+export function productsOf({ ranks, scales, liquid }: CrossSection): Float64Array {
+  const count = ranks.length;
+  const ofFactors = new Float64Array(count * count);
+  for (let one = 0; one < count; one++) {
+    if (dot(ranks[one], ranks[one], liquid) === 0) continue;
+    for (let other = 0; other <= one; other++) {
+      ofFactors[one * count + other] = ofFactors[other * count + one] = dot(ranks[one], ranks[other], liquid);
+    }
+  }
+
   const products = new Float64Array(WIDTH * WIDTH);
   for (let one = 0; one < WIDTH; one++) {
-    if (dot(ranks[one], ranks[one], liquid) === 0) continue;
-    for (let other = 0; other <= one; other++) products[one * WIDTH + other] = dot(ranks[one], ranks[other], liquid);
+    for (let other = 0; other <= one; other++) {
+      products[one * WIDTH + other] =
+        scales[one] * scales[other] * ofFactors[FACTOR_OF[one] * count + FACTOR_OF[other]];
+    }
   }
   return products;
 }
@@ -23,14 +36,16 @@ export class Ridge {
   private readonly payoffs = new Float64Array(WIDTH);
   private cases = 0;
 
-  learn({ ranks, liquid }: CrossSection, products: Float64Array, outcomeRanks: Float64Array): void {
+  learn({ ranks, scales, liquid }: CrossSection, products: Float64Array, outcomeRanks: Float64Array): void {
     for (let cell = 0; cell < products.length; cell++) this.products[cell] += products[cell];
-    for (let factor = 0; factor < WIDTH; factor++) this.payoffs[factor] += dot(ranks[factor], outcomeRanks, liquid);
+    const payoffs = ranks.map((ofFactor) => dot(ofFactor, outcomeRanks, liquid));
+    for (let term = 0; term < WIDTH; term++) this.payoffs[term] += scales[term] * payoffs[FACTOR_OF[term]];
     this.cases += liquid;
   }
 
-  /** A weight for every factor, of which only the first `used` may differ from zero. */
-  fit(used: number): number[] {
+  /** The weight of each factor in the market of the section's day. */
+  fit({ scales }: CrossSection, withFundamentals: boolean): number[] {
+    const used = withFundamentals ? WIDTH : PRICE_TERM_COUNT;
     const system = new Matrix(used, used);
     for (let one = 0; one < used; one++) {
       for (let other = 0; other < one; other++) {
@@ -39,7 +54,10 @@ export class Ridge {
       }
       system.set(one, one, this.products[one * WIDTH + one] + PENALTY * RANK_VARIANCE * this.cases);
     }
-    const weights = new CholeskyDecomposition(system).solve(Matrix.columnVector(this.payoffs.subarray(0, used)));
-    return FACTORS.map((_, factor) => (factor < used ? weights.get(factor, 0) : 0));
+    const solution = new CholeskyDecomposition(system).solve(Matrix.columnVector(this.payoffs.subarray(0, used)));
+
+    const weights = FACTORS.map(() => 0);
+    for (let term = 0; term < used; term++) weights[FACTOR_OF[term]] += scales[term] * solution.get(term, 0);
+    return weights;
   }
 }

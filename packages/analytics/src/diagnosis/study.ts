@@ -1,5 +1,6 @@
 import type { ScoreRecord } from '@tidebell/shared';
 import { FACTORS } from './factors';
+import type { Forecast } from './horizon-model';
 import { HOLD_DAYS, HORIZONS, perHorizon, type Horizon } from './horizons';
 import type { Panel } from './panel';
 import { createPeerFinder } from './peers';
@@ -19,7 +20,7 @@ export interface IssuedScores {
 }
 
 export interface FittedModel {
-  horizons: Record<Horizon, { weights: Record<string, number>; slope: number }>;
+  horizons: Record<Horizon, { weights: Record<string, number>; calibration: Forecast['calibration'] }>;
   fundamentalsLearned: boolean;
   outOfSample: ScoreRecord;
   issued: ScoreRecord;
@@ -99,7 +100,7 @@ export function studyMarket(
     model: {
       horizons: perHorizon((horizon) => ({
         weights: Object.fromEntries(FACTORS.map(({ id }, factor) => [id, forecasts[horizon].weights[factor]])),
-        slope: forecasts[horizon].slope,
+        calibration: forecasts[horizon].calibration,
       })),
       fundamentalsLearned,
       outOfSample: outOfSample.record(),

@@ -9,7 +9,8 @@ import { productsOf } from './ridge';
 /** The fewest liquid stocks that make a market to learn from. */
 export const FEWEST_STOCKS = 10;
 
-const SHORT_SHARE = 2 / 3;
+/** The 5-day model has four times as many separate periods to learn from, and so four times the say in the score. */
+const SHORT_SHARE = 0.8;
 /** Fundamentals are learned once most of the market has had them for this many days. */
 const FUNDAMENTAL_DAYS = 2 * YEAR_BARS;
 /** Until then they make this share of the score, in equal parts. */
@@ -54,8 +55,7 @@ export function* walkForward(panel: Panel): Generator<ScoredDay> {
     const fundamentalsLearned = daysWithFundamentals > FUNDAMENTAL_DAYS;
 
     const products = productsOf(section);
-    const used = fundamentalsLearned ? FACTORS.length : FIRST_FUNDAMENTAL;
-    const { short, mid } = perHorizon((horizon) => models[horizon].step(section, products, used));
+    const { short, mid } = perHorizon((horizon) => models[horizon].step(section, products, fundamentalsLearned));
     if (!short || !mid) continue;
 
     const weights = scoreWeights({ short, mid }, fundamentalsLearned);

@@ -20,7 +20,10 @@ const STOCKS_PER_INSERT = 100;
 
 /** The digest of the weights tells apart two fits of one day on corrected data. */
 function versionOf(market: StockMarket, { date, model }: MarketStudy): string {
-  const digest = createHash('sha256').update(JSON.stringify(model.horizons)).digest('hex');
+  const weights = Object.values(model.horizons).flatMap((horizon) => Object.values(horizon.weights));
+  const digest = createHash('sha256')
+    .update(weights.map((weight) => weight.toFixed(6)).join())
+    .digest('hex');
   return `${market}-${METHOD_VERSION}-${date.replaceAll('-', '')}-${digest.slice(0, 6)}`;
 }
 
