@@ -6,7 +6,7 @@ import { difference, type Primitive } from './primitive';
 export const isTrue = (value: number): boolean => Math.abs(value) > 0;
 
 /** What a sum of gains and losses that should cancel can be left with. It has no size to be judged against. */
-const LEFTOVER = 1e-13;
+const LEFTOVER = 1e-11;
 
 const excess = (a: number, b: number): number => (Math.abs(a - b) < LEFTOVER ? 0 : difference(a, b));
 
