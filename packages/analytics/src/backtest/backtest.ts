@@ -1,79 +1,97 @@
 import type { Backtest, BacktestCase } from '@tidebell/shared';
-import { quantile } from 'simple-statistics';
-import { isoInstant, replay, spanOf, summarise, type Replay } from './track-record';
-import { barAt, type Subject, type TradeRules } from './trades';
+import { barInstant } from './instants';
+import type { Ledger } from './ledger';
+import { replay } from './track-record';
+import type { Subject, TradeRules } from './trades';
 
 const LISTED_CASES = 100;
 const CURVE_POINTS = 120;
 const BINS_EACH_SIDE = 6;
-const BIN_WIDTHS = [0.0005, 0.001, 0.002, 0.005, 0.01, 0.02, 0.03, 0.05, 0.1];
+/** In hundredths of a percent. */
+const BIN_WIDTHS = [5, 10, 20, 50, 100, 200, 300, 500, 1000];
+/** This many times the average size of a return takes in nearly all of them. */
+const HISTOGRAM_REACH = 2.5;
 
-function histogramOf(returns: number[]): Backtest['histogram'] {
-  if (returns.length === 0) return [];
-  const reach = quantile(returns.map(Math.abs), 0.95);
-  const width = BIN_WIDTHS.find((each) => each * BINS_EACH_SIDE >= reach) ?? 0.2;
-  const edge = (bin: number) => Number(((bin - BINS_EACH_SIDE) * width).toFixed(4));
-  const bins = Array.from({ length: 2 * BINS_EACH_SIDE }, (_, bin) => ({
-    from: edge(bin),
-    to: edge(bin + 1),
-    count: 0,
-  }));
-  for (const value of returns) {
-    const bin = Math.ceil(value / width) - 1 + BINS_EACH_SIDE;
+function histogramOf({ netReturn, length }: Ledger): Backtest['histogram'] {
+  if (length === 0) return [];
+  let sizes = 0;
+  for (let row = 0; row < length; row++) sizes += 10_000 * Math.abs(netReturn[row]);
+  const width = BIN_WIDTHS.find((each) => each * BINS_EACH_SIDE >= (HISTOGRAM_REACH * sizes) / length) ?? 2000;
+
+  const bins = [];
+  for (let bin = -BINS_EACH_SIDE; bin < BINS_EACH_SIDE; bin++) {
+    bins.push({ from: (bin * width) / 10_000, to: ((bin + 1) * width) / 10_000, count: 0 });
+  }
+  for (let row = 0; row < length; row++) {
+    const bin = Math.ceil((10_000 * netReturn[row]) / width) - 1 + BINS_EACH_SIDE;
     bins[Math.min(bins.length - 1, Math.max(0, bin))].count++;
   }
   return bins;
 }
 
-function equityOf(replays: readonly Replay[]): Backtest['equity'] {
-  const traded = replays.filter(({ trades }) => trades.length > 0);
-  const span = spanOf(traded);
-  if (!span) return [];
-  const [from, to] = span;
-  const points = Array.from({ length: CURVE_POINTS }, (_, point) => ({
-    ts: Math.round(from + ((to - from) * point) / (CURVE_POINTS - 1)),
-    strategy: 0,
-    buyAndHold: 0,
-  }));
-
-  for (const { subject, trades } of traded) {
-    const { bars, firstBar = 0 } = subject;
-    let worth = 1;
-    let next = 0;
-    for (const point of points) {
-      for (; next < trades.length && trades[next].exitTs <= point.ts; next++) {
-        worth *= Math.max(0, 1 + trades[next].netReturn);
-      }
-      const bar = Math.max(firstBar, barAt(bars, point.ts));
-      point.strategy += worth / traded.length;
-      point.buyAndHold += bars.close[bar] / bars.close[firstBar] / traded.length;
-    }
-  }
-  return points.map((point) => ({ ...point, ts: isoInstant(point.ts) }));
+/** Evenly spaced bars of the longest history, stretched to the first and last bar of any. */
+function curveTimes(subjects: readonly Subject[], holdBars: number): number[] {
+  const spans = subjects.map(({ bars, firstBar }) => bars.ts.subarray(firstBar));
+  const longest = spans.reduce((best, span) => (span.length > best.length ? span : best));
+  const step = Math.max(holdBars, Math.ceil(longest.length / (CURVE_POINTS - 1)));
+  const times = [Math.min(...spans.map((span) => span[0]))];
+  for (let bar = step; bar < longest.length - 1; bar += step) times.push(longest[bar]);
+  times.push(Math.max(...spans.map((span) => span[span.length - 1])));
+  return times;
 }
 
-const newestCases = (replays: readonly Replay[]): BacktestCase[] =>
-  replays
-    .flatMap(({ subject, trades }) => trades.slice(-LISTED_CASES).map((trade) => ({ subject, trade })))
-    .sort((one, other) => other.trade.entryTs - one.trade.entryTs)
-    .slice(0, LISTED_CASES)
-    .map(({ subject: { symbol, bars }, trade }) => ({
+function equityOf(subjects: readonly Subject[], cases: Ledger, holdBars: number): Backtest['equity'] {
+  if (cases.length === 0) return [];
+  const accounts = subjects.map((subject) => ({ subject, rows: [] as number[] }));
+  for (let row = 0; row < cases.length; row++) accounts[cases.stock[row]].rows.push(row);
+  const traded = accounts.filter(({ rows }) => rows.length > 0);
+  const times = curveTimes(
+    traded.map(({ subject }) => subject),
+    holdBars,
+  );
+  const points = times.map((ts) => ({ ts: barInstant(ts), strategy: 0, buyAndHold: 0 }));
+
+  for (const { subject, rows } of traded) {
+    const { bars, firstBar = 0 } = subject;
+    const { ts, close } = bars;
+    let worth = 1 / traded.length;
+    const shares = worth / close[firstBar];
+    for (let point = 0, next = 0, bar = firstBar; point < times.length; point++) {
+      const time = times[point];
+      for (; next < rows.length && cases.exitTs[rows[next]] <= time; next++) {
+        worth *= Math.max(0, 1 + cases.netReturn[rows[next]]);
+      }
+      while (bar + 1 < ts.length && ts[bar + 1] <= time) bar++;
+      points[point].strategy += worth;
+      points[point].buyAndHold += shares * close[bar];
+    }
+  }
+  return points;
+}
+
+function newestCases(subjects: readonly Subject[], cases: Ledger): BacktestCase[] {
+  const newest = [];
+  for (let row = cases.length - 1; row >= 0 && newest.length < LISTED_CASES; row--) {
+    const { symbol, bars } = subjects[cases.stock[row]];
+    newest.push({
       symbol,
-      signalTs: isoInstant(bars.ts[trade.entryBar - 1]),
-      entryTs: isoInstant(trade.entryTs),
-      exitTs: isoInstant(trade.exitTs),
-      entryPrice: bars.open[trade.entryBar],
-      exitPrice: bars.close[trade.exitBar],
-      netReturn: trade.netReturn,
-    }));
+      signalTs: barInstant(bars.ts[cases.entryBar[row] - 1]),
+      entryTs: barInstant(cases.entryTs[row]),
+      exitTs: barInstant(cases.exitTs[row]),
+      entryPrice: bars.open[cases.entryBar[row]],
+      exitPrice: bars.close[cases.exitBar[row]],
+      netReturn: cases.netReturn[row],
+    });
+  }
+  return newest;
+}
 
 /** The track record, with its histogram, equity curve and cases. */
 export function backtest(subjects: readonly Subject[], rules: TradeRules): Backtest {
-  const replays = subjects.map((subject) => replay(subject, rules));
-  return {
-    ...summarise(replays, rules),
-    histogram: histogramOf(replays.flatMap(({ trades }) => trades.map((trade) => trade.netReturn))),
-    equity: equityOf(replays),
-    cases: newestCases(replays),
-  };
+  const { record, cases } = replay(subjects, rules);
+  return Object.assign(record, {
+    histogram: histogramOf(cases),
+    equity: equityOf(subjects, cases, rules.holdBars),
+    cases: newestCases(subjects, cases),
+  });
 }

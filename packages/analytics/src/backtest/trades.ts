@@ -1,5 +1,6 @@
 import type { Market, TradeSide } from '@tidebell/shared';
 import { countBefore, type Bars } from '../bars';
+import type { Ledger } from './ledger';
 
 /** Hong Kong's stamp duty is 0.1% each way; the rest allows for fees and the spread. */
 export const ROUND_TRIP_COST: Record<Market, number> = { HK: 0.003, US: 0.001, FUT: 0.0002 };
@@ -25,93 +26,89 @@ export interface TradeRules {
   index?: Bars;
 }
 
-export interface Trade {
-  entryBar: number;
-  exitBar: number;
-  entryTs: number;
-  exitTs: number;
-  netReturn: number;
-  drawdown: number;
-}
-
 /** Vendors fill a suspension with flat bars of no volume. Indices and some futures move without any volume. */
 export const hasTraded = (bars: Bars, bar: number): boolean => bars.volume[bar] > 0 || bars.high[bar] > bars.low[bar];
 
-const signOf = ({ side }: TradeRules): number => (side === 'sell' ? -1 : 1);
+const NO_TRADE = -1;
 
-export function tradeBetween(bars: Bars, entryBar: number, exitBar: number, rules: TradeRules): Trade {
-  const { close } = bars;
-  const entry = bars.open[entryBar];
-  const sign = signOf(rules);
-  let worth = entry;
-  let peak = entry;
-  let lowestShare = 1;
-  for (let bar = entryBar; bar <= exitBar; bar++) {
-    worth = entry + sign * (close[bar] - entry);
-    if (worth > peak) peak = worth;
-    else if (worth < peak * lowestShare) lowestShare = worth / peak;
+/** Makes trades by one set of rules, and writes them into ledgers. */
+export class Trader {
+  private readonly holdBars: number;
+  private readonly sign: number;
+  private readonly cost: number;
+
+  constructor({ market, holdBars, side }: TradeRules) {
+    this.holdBars = holdBars;
+    this.sign = side === 'sell' ? -1 : 1;
+    this.cost = ROUND_TRIP_COST[market];
   }
-  return {
-    entryBar,
-    exitBar,
-    entryTs: bars.ts[entryBar],
-    exitTs: bars.ts[exitBar],
-    netReturn: worth / entry - 1 - ROUND_TRIP_COST[rules.market],
-    drawdown: lowestShare - 1,
-  };
-}
 
-/** The trade that follows a signal, unless it cannot be entered or has not finished. */
-function tradeAfter({ bars, delisted }: Subject, signal: number, rules: TradeRules): Trade | undefined {
-  const entryBar = signal + 1;
-  if (entryBar >= bars.length || !hasTraded(bars, entryBar)) return undefined;
+  /** One position at a time: a signal given while a trade is open is passed over. */
+  followSignals(ledger: Ledger, subject: Subject): void {
+    let freeFrom = 0;
+    for (const signal of subject.signals) {
+      const exitBar = signal < freeFrom ? NO_TRADE : this.exitAfter(subject, signal);
+      if (exitBar === NO_TRADE) continue;
+      this.trade(ledger, subject.bars, signal + 1, exitBar);
+      freeFrom = exitBar;
+    }
+  }
 
-  let exitBar = signal + rules.holdBars;
-  while (exitBar < bars.length && !hasTraded(bars, exitBar)) exitBar++;
-  if (exitBar >= bars.length) {
-    if (!delisted) return undefined;
+  /** The trades of a signal that is always true. */
+  followAnyDay(ledger: Ledger, subject: Subject): void {
+    for (let bar = subject.firstBar ?? 0; bar < subject.bars.length;) {
+      const exitBar = this.exitAfter(subject, bar);
+      if (exitBar !== NO_TRADE) this.trade(ledger, subject.bars, bar + 1, exitBar);
+      bar = Math.max(exitBar, bar + 1);
+    }
+  }
+
+  /** The index over the dates of each of `trades`, leaving out those for which it has no bars. */
+  followIndex(ledger: Ledger, index: Bars, { entryTs, exitTs, length }: Ledger): void {
+    for (let row = 0; row < length; row++) {
+      const entryBar = countBefore(index, entryTs[row]);
+      let exitBar = entryBar;
+      while (index.ts[exitBar] < exitTs[row]) exitBar++;
+      if (index.ts[entryBar] === entryTs[row] && index.ts[exitBar] === exitTs[row])
+        this.trade(ledger, index, entryBar, exitBar);
+    }
+  }
+
+  /** Where the trade that follows a signal ends, unless it cannot be entered or has not finished. */
+  private exitAfter({ bars, delisted }: Subject, signal: number): number {
+    if (signal + 1 >= bars.length || !hasTraded(bars, signal + 1)) return NO_TRADE;
+    let exitBar = signal + this.holdBars;
+    while (exitBar < bars.length && !hasTraded(bars, exitBar)) exitBar++;
+    if (exitBar < bars.length) return exitBar;
+    if (!delisted) return NO_TRADE;
+
     exitBar = bars.length - 1;
     while (!hasTraded(bars, exitBar)) exitBar--;
+    return exitBar;
   }
-  return tradeBetween(bars, entryBar, exitBar, rules);
-}
 
-/** One position at a time: a signal given while a trade is open is passed over. */
-export function signalTrades(subject: Subject, rules: TradeRules): Trade[] {
-  const trades = [];
-  let freeFrom = 0;
-  for (const signal of subject.signals) {
-    const trade = signal >= freeFrom && tradeAfter(subject, signal, rules);
-    if (!trade) continue;
-    trades.push(trade);
-    freeFrom = trade.exitBar;
+  private trade(ledger: Ledger, { ts, open, close }: Bars, entryBar: number, exitBar: number): void {
+    const { sign } = this;
+    const entry = open[entryBar];
+    let worth = entry;
+    let peak = entry;
+    let lowestShare = 1 + ledger.worstDrawdown;
+    for (let bar = entryBar; bar <= exitBar; bar++) {
+      worth = entry + sign * (close[bar] - entry);
+      // The larger of the two, without a branch that the processor would guess wrong half of the time.
+      peak += (worth - peak + Math.abs(worth - peak)) / 2;
+      if (worth >= peak * lowestShare) continue;
+      lowestShare = worth / peak;
+      ledger.worstDrawdown = lowestShare - 1;
+    }
+
+    const netReturn = worth / entry - 1 - this.cost;
+    const row = ledger.nextRow();
+    ledger.entryBar[row] = entryBar;
+    ledger.exitBar[row] = exitBar;
+    ledger.entryTs[row] = ts[entryBar];
+    ledger.exitTs[row] = ts[exitBar];
+    ledger.netReturn[row] = netReturn;
+    ledger.won[row] = Number(netReturn > 0);
   }
-  return trades;
-}
-
-/** The trades of a signal that is always true. */
-export function anyDayTrades(subject: Subject, rules: TradeRules): Trade[] {
-  const trades = [];
-  let bar = subject.firstBar ?? 0;
-  while (bar < subject.bars.length) {
-    const trade = tradeAfter(subject, bar, rules);
-    if (trade) trades.push(trade);
-    bar = trade ? trade.exitBar : bar + 1;
-  }
-  return trades;
-}
-
-/** The last bar that starts at or before `ts`, or -1. */
-export const barAt = (bars: Bars, ts: number): number => countBefore(bars, ts + 1) - 1;
-
-/** The index over the dates of each trade, leaving out those for which it has no bars. */
-export function indexTrades(trades: readonly Trade[], rules: TradeRules): Trade[] {
-  const { index } = rules;
-  if (!index) return [];
-  return trades.flatMap(({ entryTs, exitTs }) => {
-    const entryBar = barAt(index, entryTs);
-    const exitBar = barAt(index, exitTs);
-    const covered = index.ts[entryBar] === entryTs && index.ts[exitBar] === exitTs;
-    return covered ? [tradeBetween(index, entryBar, exitBar, rules)] : [];
-  });
 }
