@@ -7,7 +7,7 @@ import { useMarketStatuses } from '../../hooks/useMarketStatus';
 import { themedStyles, useTheme } from '../../theme';
 import { Row, Text } from '../ui';
 
-function FinePrint({ icon: Icon, text }: { icon: LucideIcon; text: string }) {
+export function FinePrint({ icon: Icon, text }: { icon: LucideIcon; text: string }) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (

@@ -1,5 +1,5 @@
 export { ChangePill } from './ChangePill';
-export { Disclaimer, SourceLabel } from './FinePrint';
+export { Disclaimer, FinePrint, SourceLabel } from './FinePrint';
 export { GuestPrompt } from './GuestPrompt';
 export { LivePrice } from './LivePrice';
 export { DelayBanner, MarketPhasePill } from './MarketState';

@@ -11,3 +11,7 @@ export const formatCount = (count: number): string => count.toLocaleString('en-U
 
 /** A return that rounds to nothing has no sign, and so no colour. */
 export const toneOfReturn = (fraction: number): Tone => toneOfChange(parseFloat(formatReturn(fraction)));
+
+/** A percentile as people say it: 20 is "below 80%". No stock is above all stocks, being one of them. */
+export const standingOf = (percentile: number) =>
+  ({ side: percentile < 50 ? 'below' : 'above', share: Math.min(99, Math.max(percentile, 100 - percentile)) }) as const;

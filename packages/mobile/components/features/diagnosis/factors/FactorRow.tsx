@@ -1,0 +1,42 @@
+import type { FactorReading } from '@tidebell/shared';
+import { useTranslation } from 'react-i18next';
+import { themedStyles, toneOfChange } from '../../../../theme';
+import { Column, Row, Text } from '../../../ui';
+import { BalanceBar } from '../charts/BalanceBar';
+import { standingOf } from '../figures';
+
+export function FactorRow({ factor, fullEffect }: { factor: FactorReading; fullEffect: number }) {
+  const { t } = useTranslation('diagnosis');
+  const styles = useStyles();
+  const { name, group, value, percentile } = factor;
+  const effect = Number(factor.effect.toFixed(1));
+
+  function reading(): string {
+    if (value === null || percentile === null) return value ?? t('factor.noData');
+    const { side, share } = standingOf(percentile);
+    return t(`factor.${side}`, { value, share, others: t(group === 'fundamental' ? 'factor.peers' : 'factor.stocks') });
+  }
+
+  return (
+    <Row accessible>
+      <Column fill>
+        <Text size={13} weight={600}>
+          {name}
+        </Text>
+        <Text size={11} tone="secondary">
+          {reading()}
+        </Text>
+      </Column>
+      {value !== null && (
+        <>
+          <BalanceBar value={effect / fullEffect} width={56} />
+          <Text size={13} weight={700} tone={toneOfChange(effect)} align="right" style={styles.effect}>
+            {`${effect > 0 ? '+' : ''}${effect.toFixed(1)}`}
+          </Text>
+        </>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(() => ({ effect: { minWidth: 38 } }));
