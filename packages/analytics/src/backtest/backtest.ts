@@ -54,8 +54,8 @@ function equityOf(subjects: readonly Subject[], cases: Ledger, holdBars: number)
   for (const { subject, rows } of traded) {
     const { bars, firstBar = 0 } = subject;
     const { ts, close } = bars;
-    let worth = 1 / traded.length;
-    const shares = worth / close[firstBar];
+    const stake = 1 / traded.length;
+    let worth = stake;
     for (let point = 0, next = 0, bar = firstBar; point < times.length; point++) {
       const time = times[point];
       for (; next < rows.length && cases.exitTs[rows[next]] <= time; next++) {
@@ -63,7 +63,7 @@ function equityOf(subjects: readonly Subject[], cases: Ledger, holdBars: number)
       }
       while (bar + 1 < ts.length && ts[bar + 1] <= time) bar++;
       points[point].strategy += worth;
-      points[point].buyAndHold += shares * close[bar];
+      points[point].buyAndHold += stake * (close[bar] / close[firstBar]);
     }
   }
   return points;

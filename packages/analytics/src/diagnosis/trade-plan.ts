@@ -39,29 +39,30 @@ export function tradePlan(symbol: string, bars: Bars, stance: Stance): TradePlan
   const close = cleanPrice(bars.close[bars.length - 1]);
   const step = 10 ** -priceDecimals(symbol, close);
   const measured = averageRange.latest({ bars }).range;
-  if (!(measured > 0)) return null;
-
   const range = Math.min(Math.max(measured, 4 * step), WIDEST_RANGE * close);
-  const rounded = (price: number) => Number(price.toFixed(priceDecimals(symbol, price)));
-  const levels = findLevels(bars).map(({ price }) => price);
+  if (!(measured > 0) || range < step) return null;
+
+  // A price that is worked out, and never traded, is given as a round number.
+  const grid = Math.max(step, 10 ** Math.floor(Math.log10(NEAREST_LEVEL * range)));
+  const rounded = (price: number) => cleanPrice(Math.round(price / grid) * grid);
+  const levels = findLevels(bars).map(({ price }) => Number(price.toFixed(priceDecimals(symbol, price))));
   const below = levels.find(
     (price) => price <= close - NEAREST_LEVEL * range && price >= close - FURTHEST_SUPPORT * range,
   );
   const above = levels.findLast((price) => price >= close + NEAREST_LEVEL * range);
 
-  const low = rounded(Math.min(close - step, below ?? close - WITHOUT_SUPPORT * range));
-  const high = rounded(Math.min(close - step, low + ZONE_DEPTH * range));
-  const resistance = rounded(Math.max(close + step, above ?? close + WITHOUT_RESISTANCE * range));
-  const room = Math.max(step, ROOM_FOR_NOISE * range);
-  if (rounded(low - room) <= 0) return null;
+  const low = below ?? rounded(close - WITHOUT_SUPPORT * range);
+  const high = Math.max(low, rounded(Math.min(close - grid, low + ZONE_DEPTH * range)));
+  const resistance = above ?? rounded(close + WITHOUT_RESISTANCE * range);
+  const [floor, ceiling] = [low - ROOM_FOR_NOISE * range, resistance + ROOM_FOR_NOISE * range].map(rounded);
 
   return {
     stance,
     entry: { low, high, price: high, alertKind: 'priceBelow' },
     invalidation:
       stance === 'reduce' || stance === 'avoid'
-        ? { price: rounded(resistance + room), alertKind: 'priceAbove' }
-        : { price: rounded(low - room), alertKind: 'priceBelow' },
+        ? { price: ceiling, alertKind: 'priceAbove' }
+        : { price: floor, alertKind: 'priceBelow' },
     resistance: { price: resistance, alertKind: 'priceAbove' },
   };
 }

@@ -6,6 +6,7 @@ import * as runs from '../../repositories/diagnosis/run.repository';
 import { DELAY } from '../market/delay';
 import { marketBarsService } from '../market/market-bars.service';
 import { snapshotService } from '../market/snapshot.service';
+import { runDailyScreens } from '../screens/daily-screens';
 import { modelService, type ModelOptions } from './model.service';
 import { publishStudy, type Publication } from './publish-study';
 
@@ -15,7 +16,7 @@ export interface DailyOutcome {
   model: Publication | null;
 }
 
-/** The end-of-day work: the model, the diagnoses and the built-in screens. */
+/** The end-of-day work: the built-in screens, the model and the diagnoses. */
 export const dailyService = defineService((context) => {
   const { db } = context;
 
@@ -27,6 +28,7 @@ export const dailyService = defineService((context) => {
     options: ModelOptions = {},
   ): Promise<DailyOutcome> {
     const revision = (await snapshotService(context).take()).revision(`${market} day`);
+    await runDailyScreens(context, market, date);
     const study = await modelService(context).study(market, { ...options, date });
     const model = await publishStudy(context, market, study);
     await runs.finish(lock, market, revision);

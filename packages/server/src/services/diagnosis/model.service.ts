@@ -1,4 +1,3 @@
-import { countBefore, sliceBars } from '@tidebell/analytics/bars';
 import type { FlowColumns, StockHistory } from '@tidebell/analytics/diagnosis';
 import type { CapitalFlow, StockMarket } from '@tidebell/shared';
 import { defineService } from '../../context';
@@ -35,25 +34,21 @@ export const modelService = defineService((context) => {
   async function* historiesOf(market: StockMarket, { date, onProgress }: ModelOptions): AsyncGenerator<StockHistory> {
     const snapshot = await snapshotService(context).take();
     const calendar = snapshot.calendars[market];
-    const end = date ? calendar.midnight(date) + 1 : Infinity;
-    const total = securitiesOf(snapshot, market).filter(({ type }) => type === 'stock').length;
+    const stocks = securitiesOf(snapshot, market).filter(({ type }) => type === 'stock');
+    const range = {
+      symbols: new Set(stocks.map(({ symbol }) => symbol)),
+      before: date ? calendar.midnight(date) + 1 : undefined,
+    };
     let loaded = 0;
 
-    for await (const { security, bars } of marketBarsService(context).stream(market)) {
-      const { symbol, sector, type } = security;
-      if (type !== 'stock') continue;
+    for await (const { security, bars } of marketBarsService(context).stream(market, range)) {
+      const { symbol, sector } = security;
       const [fundamentals, flows] = await Promise.all([
         fundamentalService(context).history(symbol),
         flowService(context).history(symbol),
       ]);
-      yield {
-        symbol,
-        sector,
-        bars: sliceBars(bars, 0, countBefore(bars, end)),
-        fundamentals,
-        flows: flowColumns(flows, calendar),
-      };
-      onProgress?.({ step: 'loading', share: ++loaded / total });
+      yield { symbol, sector, bars, fundamentals, flows: flowColumns(flows, calendar) };
+      onProgress?.({ step: 'loading', share: ++loaded / stocks.length });
     }
   }
 

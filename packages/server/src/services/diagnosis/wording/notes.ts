@@ -23,8 +23,8 @@ const NOTES: Record<DiagnosisNoteCode, Bilingual> = {
     '已有較新的收市價，模型尚未就此更新評分。',
   ],
   notTrading: [
-    'This stock did not trade on the last trading day, so it has no current score.',
-    '此股票在最近一個交易日沒有成交，因此沒有最新評分。',
+    'This stock is not trading at present, so it has no current score.',
+    '此股票目前沒有買賣，因此沒有最新評分。',
   ],
   thinlyTraded: [
     "This stock trades thinly. The model's record covers actively traded stocks, and the spread here may cost more than the backtest allows.",
