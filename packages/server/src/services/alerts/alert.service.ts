@@ -91,12 +91,13 @@ export const alertService = defineService((context) => {
   const { present } = alertMonitoringService(context);
 
   async function save(caller: Member, write: (turn: Turn) => Promise<alerts.AlertRow>): Promise<Alert> {
+    const snapshot = await snapshotService(context).take();
     const saved = await db.transaction(async (transaction) => {
       const owner = await lockForSave(transaction, caller.user.id);
       if (!owner) throw new ApiError('UNAUTHENTICATED', 'This account has been deleted');
       await plans.enforceIn(transaction, [owner.id]);
       const member = { ...caller, user: userService(context).withPlan(owner) };
-      return write({ transaction, member, snapshot: await snapshotService(context).take(transaction) });
+      return write({ transaction, member, snapshot });
     });
     return (await present(caller, [saved]))[0];
   }

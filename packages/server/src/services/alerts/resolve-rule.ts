@@ -1,13 +1,26 @@
 import { watchSignal } from '@tidebell/analytics/alerts';
 import { RuleError } from '@tidebell/analytics/formula';
 import { prepareIndicator } from '@tidebell/analytics/indicators';
-import { cleanPrice, type AlertDraft, type AlertRule, type Locale, type Security } from '@tidebell/shared';
+import {
+  cleanPrice,
+  type AlertDraft,
+  type AlertRule,
+  type Condition,
+  type Locale,
+  type Security,
+} from '@tidebell/shared';
 import { ApiError } from '../../lib/errors';
 import { checkRule } from '../indicators/rule-errors';
 import { requirePremium, seesRealTime, type Member } from '../viewer';
 
+const withoutUnusedParts = ({ value2, formula, ...condition }: Condition): Condition => ({
+  ...condition,
+  ...(condition.op === 'between' && { value2 }),
+  ...(formula && { formula }),
+});
+
 function ruleOf(draft: AlertDraft): AlertRule {
-  const { kind, interval = null, conditions = null } = draft;
+  const { kind, interval = null } = draft;
   const direction = draft.direction ?? 'either';
   const threshold = cleanPrice(draft.threshold ?? 0);
   const bare = {
@@ -26,8 +39,10 @@ function ruleOf(draft: AlertDraft): AlertRule {
       return { ...bare, threshold };
     case 'changePct':
       return { ...bare, threshold, direction };
-    case 'condition':
-      return { ...bare, conditions, interval: watchSignal({ ...bare, conditions }).interval };
+    case 'condition': {
+      const rule = { ...bare, conditions: draft.conditions?.map(withoutUnusedParts) ?? [] };
+      return { ...rule, interval: watchSignal(rule).interval };
+    }
     case 'indicatorReversal': {
       const { id, params, title } = prepareIndicator(draft.indicatorId ?? '', draft.params ?? {});
       const rule = { ...bare, indicatorId: id, params, interval, direction };

@@ -2,12 +2,10 @@ import type { SignalWatch } from '@tidebell/analytics/alerts';
 import { sliceBars, type Bars } from '@tidebell/analytics/bars';
 import type { ConditionSource } from '@tidebell/analytics/conditions';
 import { createCarry, type Carry } from '@tidebell/analytics/formula';
-import { BENCHMARKS, type Fundamentals, type Interval, type StockMarket } from '@tidebell/shared';
-import { LRUCache } from 'lru-cache';
+import { BENCHMARKS, type Fundamentals, type Interval } from '@tidebell/shared';
 import { defineService } from '../../context';
-import { MINUTE } from '../../lib/time';
 import type { Sql } from '../../ports/database.port';
-import { fundamentalsChanged, fundamentalService } from '../fundamentals/fundamental.service';
+import { marketReportsService } from '../fundamentals/market-reports.service';
 import { barWindowService, type BarWindow } from '../market/bar-window.service';
 import type { MarketSnapshot } from '../market/snapshot.service';
 
@@ -54,13 +52,6 @@ function windowsFor(snapshot: MarketSnapshot, needs: SourceNeed[]): BarWindow[] 
 /** Gathers, from the windows kept in memory, what signal rules are judged on. */
 export const signalSourceService = defineService((context) => {
   const carries = new WeakMap<object, PerInterval<Carry>>();
-  const reports = new LRUCache<StockMarket, Map<string, Fundamentals[]>>({
-    max: 2,
-    ttl: 30 * MINUTE,
-    ignoreFetchAbort: true,
-    fetchMethod: (market) => fundamentalService(context).marketHistory(market),
-  });
-  context.bus.subscribe(fundamentalsChanged, ({ kind }) => kind === 'fundamentals' && reports.clear());
 
   function carryOn(lineage: object, interval: Interval): Carry {
     const own = carries.get(lineage) ?? {};
@@ -81,7 +72,7 @@ export const signalSourceService = defineService((context) => {
     const fundamentals = new Map<string, Fundamentals[] | undefined>();
     for (const { symbol } of needs.filter(({ watches }) => watches.some((watch) => watch.needsFundamentals))) {
       const { market } = snapshot.security(symbol);
-      if (market !== 'FUT') fundamentals.set(symbol, (await reports.fetch(market))?.get(symbol));
+      if (market !== 'FUT') fundamentals.set(symbol, (await marketReportsService(context).of(market)).get(symbol));
     }
 
     function closedBy(time: number, symbol: string | undefined, interval: Interval): Bars | undefined {

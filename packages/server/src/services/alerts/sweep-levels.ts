@@ -22,8 +22,8 @@ function reachOf(symbol: string, minutes: SweptMinute[]): Reach {
   return reach;
 }
 
-function describeHit(rule: LevelRule, minute: SweptMinute & { price: number }): BarHit {
-  const { ts, end, tradeDate, open, high, low, close, candleTs, prevClose, price } = minute;
+function describeHit(rule: LevelRule, minute: SweptMinute, price: number): BarHit {
+  const { ts, end, tradeDate, open, high, low, close, candleTs, prevClose } = minute;
   return {
     end,
     tradeDate,
@@ -38,17 +38,24 @@ function describeHit(rule: LevelRule, minute: SweptMinute & { price: number }): 
   };
 }
 
+function firstHitOfEachDay(alert: LevelRule & { armedAt: number }, minutes: SweptMinute[]): BarHit[] {
+  const hits: BarHit[] = [];
+  for (const minute of minutes) {
+    if (minute.tradeDate === hits.at(-1)?.tradeDate) continue;
+    const price = priceReached(alert, minute, minute.prevClose, alert.armedAt);
+    if (price !== undefined) hits.push(describeHit(alert, minute, price));
+  }
+  return hits;
+}
+
 /** Price and change alerts: one statement finds those within the batch's range, and each is then put to its bar. */
 export async function sweepLevels(sql: Sql, minutes: SweptMinute[]): Promise<Firings[]> {
   if (minutes.length === 0) return [];
-  const bySymbol = groupBy(minutes, ({ symbol }) => symbol);
-  const reaches = Array.from(bySymbol, ([symbol, own]) => reachOf(symbol, own));
+  const minutesOf = groupBy(minutes, ({ symbol }) => symbol);
+  const reaches = Array.from(minutesOf, ([symbol, own]) => reachOf(symbol, own));
 
-  return (await listLevelsInReach(sql, reaches)).map((alert) => {
-    const reached = (bySymbol.get(alert.symbol) ?? []).flatMap((minute) => {
-      const price = priceReached(alert, minute, minute.prevClose, alert.armedAt);
-      return price === undefined ? [] : { ...minute, price };
-    });
-    return { alert, hits: firingsAmong(reached, alert).map((minute) => describeHit(alert, minute)) };
-  });
+  return (await listLevelsInReach(sql, reaches)).map((alert) => ({
+    alert,
+    hits: firingsAmong(firstHitOfEachDay(alert, minutesOf.get(alert.symbol) ?? []), alert),
+  }));
 }
