@@ -4,6 +4,8 @@ import axiosRetry from 'axios-retry';
 import { ApiFailure, type ApiPort, type ApiRequest } from '../ports/api.port';
 
 const TIMEOUT_MS = 8000;
+/** Longer than the server allows costly work, which a retry would otherwise start a second time. */
+const COMPUTE_TIMEOUT_MS = 35_000;
 const RETRY_DELAY_MS = 400;
 const GATEWAY_STATUSES = [502, 503, 504];
 
@@ -27,7 +29,6 @@ const fillPath = (path: string, params: ApiRequest['params']) =>
 export function createHttpApi(serverUrl: string, newKey: () => string): ApiPort {
   const http = create({
     baseURL: `${serverUrl}/api`,
-    timeout: TIMEOUT_MS,
     withCredentials: true,
     transitional: { clarifyTimeoutError: true },
   });
@@ -39,15 +40,16 @@ export function createHttpApi(serverUrl: string, newKey: () => string): ApiPort 
   });
 
   return {
-    async send({ method, path }, { params, query, body, accessToken, locale, signal }) {
+    async send({ method, path, rate }, { params, query, body, accessToken, locale, signal }) {
       const headers = {
         Authorization: accessToken && `Bearer ${accessToken}`,
         'Accept-Language': locale,
         // The retry carries the same key, so the server does a write once.
         'Idempotency-Key': method === 'get' ? undefined : newKey(),
       };
+      const timeout = rate === 'compute' ? COMPUTE_TIMEOUT_MS : TIMEOUT_MS;
       const { data: reply } = await http
-        .request({ method, url: fillPath(path, params), params: query, data: body, headers, signal })
+        .request({ method, url: fillPath(path, params), params: query, data: body, headers, signal, timeout })
         .catch((error: unknown) => {
           throw isAxiosError(error) && !signal?.aborted ? toFailure(error) : error;
         });

@@ -4,8 +4,7 @@ import { selectionAsync } from 'expo-haptics';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type Animated from 'react-native-reanimated';
-import type { AnimatedRef } from 'react-native-reanimated';
+import type { default as Animated, AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { useApiQuery } from '../../../hooks/useApi';
 import { placedAt, useWatchlistEdits } from '../../../hooks/useWatchlist';
@@ -13,10 +12,13 @@ import { useOnline } from '../../../store/connection';
 import { themedStyles } from '../../../theme';
 import { Column, ListCard, showToast } from '../../ui';
 import { mergeOrder } from './arrange';
+import { NearViewport } from './NearViewport';
 import { WatchMenu } from './WatchMenu';
 import { WatchRow } from './WatchRow';
 
 const SIGNAL_REFRESH_MS = 5 * 60_000;
+/** A removal slides every row below it, which is too much work in a longer list. */
+const MOST_ANIMATED_ROWS = 40;
 
 const bySymbol = (badges: SignalBadge[]) => new Map(badges.map((badge) => [badge.symbol, badge]));
 const tap = () => void selectionAsync();
@@ -43,6 +45,7 @@ export function WatchRows({ items, shown, inOwnOrder, scroller }: WatchRowsProps
   const edits = useWatchlistEdits();
   const signals = useSignals(items);
   const draggable = useOnline() && inOwnOrder;
+  const [dragged, setDragged] = useState<string>();
   const [menuItem, setMenuItem] = useState<WatchItem>();
 
   const reorder = (rows: WatchItem[]) => edits.reorder(mergeOrder(items, rows));
@@ -66,14 +69,16 @@ export function WatchRows({ items, shown, inOwnOrder, scroller }: WatchRowsProps
             customHandle
             data={shown}
             keyExtractor={(item) => item.symbol}
-            renderItem={({ item }) => (
-              <WatchRow
-                item={item}
-                signal={signals?.get(item.symbol)}
-                draggable={draggable}
-                onRemove={remove}
-                onMenu={setMenuItem}
-              />
+            renderItem={({ item, index }) => (
+              <NearViewport index={index} count={shown.length} pinned={item.symbol === dragged}>
+                <WatchRow
+                  item={item}
+                  signal={signals?.get(item.symbol)}
+                  draggable={draggable}
+                  onRemove={remove}
+                  onMenu={setMenuItem}
+                />
+              </NearViewport>
             )}
             sortEnabled={draggable}
             scrollableRef={scroller}
@@ -84,7 +89,11 @@ export function WatchRows({ items, shown, inOwnOrder, scroller }: WatchRowsProps
             inactiveItemOpacity={0.6}
             itemEntering={null}
             itemExiting={null}
-            onDragStart={tap}
+            itemsLayoutTransitionMode={shown.length > MOST_ANIMATED_ROWS ? 'reorder' : 'all'}
+            onDragStart={({ key }) => {
+              setDragged(key);
+              tap();
+            }}
             onOrderChange={tap}
             onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && reorder(data)}
           />

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useMarketStatuses } from '../../../hooks/useMarketStatus';
@@ -14,6 +14,7 @@ import { TabScreen, useScrollProps } from '../../layout';
 import { DelayBanner, Disclaimer, GuestPrompt, QueryView, SourceLabel } from '../../shared';
 import { Button, Column, EmptyState, Text } from '../../ui';
 import { arrange, type MarketFilter, type Order } from './arrange';
+import { followScroll, resetScroll } from './NearViewport';
 import { WatchlistToolbar } from './WatchlistToolbar';
 import { WatchRows } from './WatchRows';
 
@@ -36,6 +37,7 @@ function OwnWatchlist() {
   const scrollProps = useScrollProps(() => invalidate(watchlistEndpoints.list, indicatorEndpoints.badges));
   const [chosenMarket, setMarket] = useState<MarketFilter>('all');
   const [order, setOrder] = useState<Order>('own');
+  useEffect(() => resetScroll, []);
 
   const markets = MARKETS.filter((name) => watchlist.data?.some((item) => item.market === name));
   const market = markets.find((name) => name === chosenMarket) ?? 'all';
@@ -51,7 +53,7 @@ function OwnWatchlist() {
         )
       }
     >
-      <Animated.ScrollView ref={scroller} {...scrollProps}>
+      <Animated.ScrollView ref={scroller} {...scrollProps} onScroll={followScroll} scrollEventThrottle={16}>
         <QueryView
           query={watchlist}
           empty={

@@ -18,7 +18,7 @@ interface WatchlistToolbarProps {
 }
 
 export function WatchlistToolbar({ markets, market, order, onMarket, onOrder }: WatchlistToolbarProps) {
-  const { t } = useTranslation(['watchlist', 'common']);
+  const { t } = useTranslation('watchlist');
   const [choosing, setChoosing] = useState(false);
   return (
     <Row>
@@ -27,7 +27,7 @@ export function WatchlistToolbar({ markets, market, order, onMarket, onOrder }: 
           <Chip
             key={value}
             role="radio"
-            label={value === 'all' ? t('all') : t(`common:market.${value}`)}
+            label={t(`filter.${value}`)}
             selected={value === market}
             onPress={() => onMarket(value)}
           />
