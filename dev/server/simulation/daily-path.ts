@@ -40,10 +40,13 @@ const MARKET_VOLATILITY = { HK: 0.011, US: 0.008 };
 const SECTOR_VOLATILITY = 0.006;
 const DAILY_GROWTH = 0.0003;
 
+/** Other draws for a few companies, chosen so that every screening model finds something on the first day. */
+const REDRAWN: Record<string, string> = { LMT: 'LMT 1', NEE: 'NEE 22', PLD: 'PLD 16' };
+
 function* outlines({ symbol, home, sector, volatility, turnoverMillions }: Asset): Generator<DayOutline, never> {
   const market = moves(home, MARKET_VOLATILITY[home], 1 / 150);
   const peers = moves(`${home} ${sector}`, sector ? SECTOR_VOLATILITY : 0, 1 / 100);
-  const own = moves(symbol, volatility / 100, 1 / 45);
+  const own = moves(REDRAWN[symbol] ?? symbol, volatility / 100, 1 / 45);
   let level = 0;
   for (;;) {
     const parts = [market.next().value, peers.next().value, own.next().value];

@@ -1,3 +1,8 @@
-import type { RouteGroup } from './route-group';
+import { screenEndpoints, strategyEndpoints } from '@tidebell/shared';
+import { screenController, strategyController } from '../controllers/screen.controller';
+import { routeGroup } from './route-group';
 
-export const screenRoutes: RouteGroup[] = [];
+export const screenRoutes = [
+  routeGroup('Screens', screenEndpoints, screenController),
+  routeGroup('Saved strategies', strategyEndpoints, strategyController),
+];

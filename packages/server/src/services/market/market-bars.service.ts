@@ -19,7 +19,16 @@ export interface MarketBars {
   bars: Bars[];
 }
 
+/** Narrows a stream to some symbols, or to the last `limit` days that start before `before`. */
+interface StreamRange {
+  symbols?: ReadonlySet<string>;
+  before?: number;
+  limit?: number;
+}
+
 const SYMBOLS_PER_TURN = 250;
+/** Weeks are joined from several times as many days. */
+const WEEKLY_SYMBOLS_PER_TURN = 25;
 const HISTORIES_PER_QUERY = 16;
 
 function revisionOf(snapshot: MarketSnapshot, market: Market, interval: Interval): string {
@@ -49,7 +58,8 @@ export const marketBarsService = defineService((context) => {
 
   async function build(snapshot: MarketSnapshot, market: Market, interval: Interval, length: number) {
     const copy: MarketBars = { securities: [], bars: [] };
-    for (const securities of chunksOf(securitiesOf(snapshot, market), SYMBOLS_PER_TURN)) {
+    const perTurn = interval === 'week' ? WEEKLY_SYMBOLS_PER_TURN : SYMBOLS_PER_TURN;
+    for (const securities of chunksOf(securitiesOf(snapshot, market), perTurn)) {
       const windows = securities.map(({ symbol }) => ({ symbol, interval, length }));
       (await barWindowService(context).read(db, windows, snapshot)).forEach((bars, index) => {
         if (bars.length === 0) return;
@@ -61,10 +71,10 @@ export const marketBarsService = defineService((context) => {
     return copy;
   }
 
-  const loadDays = (securities: Security[], limit: number) =>
+  const loadDays = (securities: Security[], limit: number, before?: number) =>
     listRanges(
       db,
-      securities.map(({ symbol }) => ({ symbol, level: 'day', limit })),
+      securities.map(({ symbol }) => ({ symbol, level: 'day', limit, before })),
     );
 
   return {
@@ -76,10 +86,14 @@ export const marketBarsService = defineService((context) => {
     },
 
     /** Every security's whole daily history, a few at a time and without keeping any. */
-    async *stream(market: Market): AsyncGenerator<{ security: Security; bars: Bars }> {
+    async *stream(
+      market: Market,
+      { symbols, before, limit = Infinity }: StreamRange = {},
+    ): AsyncGenerator<{ security: Security; bars: Bars }> {
       const snapshot = await snapshots.take();
-      for (const securities of chunksOf(securitiesOf(snapshot, market), 3 * HISTORIES_PER_QUERY)) {
-        const queries = [...chunksOf(securities, HISTORIES_PER_QUERY)].map((some) => loadDays(some, Infinity));
+      const wanted = securitiesOf(snapshot, market).filter(({ symbol }) => symbols?.has(symbol) ?? true);
+      for (const securities of chunksOf(wanted, 3 * HISTORIES_PER_QUERY)) {
+        const queries = [...chunksOf(securities, HISTORIES_PER_QUERY)].map((some) => loadDays(some, limit, before));
         const stored = await withAdjustments(db, snapshot, securities, (await Promise.all(queries)).flat());
         for (const [index, security] of securities.entries()) {
           const bars = asBars(stored[index]);

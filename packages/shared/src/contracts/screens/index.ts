@@ -1,1 +1,2 @@
-export {};
+export * from './screens';
+export * from './strategies';
