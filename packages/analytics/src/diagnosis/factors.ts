@@ -34,8 +34,12 @@ const fundamental = inGroup('fundamental', { presumed: 1 });
 /** Trading days in a year, rounded down so that a year of Hong Kong's holidays still fills a window. */
 export const YEAR_BARS = 240;
 
-/** Series that several formulas read. */
-export const COMMON_TERMS = `Y:=${YEAR_BARS}; NIGHT:=100*LN(O/PREVC); SESSION:=100*LN(C/O); SENSITIVITY:=BETAEX(RET,INDEXRET,Y);`;
+/** Series that several formulas read. Beta is written with running means, which cost far less than BETAEX over a year. */
+export const COMMON_TERMS = `
+  Y:=${YEAR_BARS};
+  NIGHT:=100*LN(O/PREVC);
+  SESSION:=100*LN(C/O);
+  SENSITIVITY:=(MA(RET*INDEXRET,Y)-MA(RET,Y)*MA(INDEXRET,Y))/VARP(INDEXRET,Y);`;
 
 export const FACTORS: readonly Factor[] = [
   technical('return1', ["Last day's move", '單日升跌'], 'change', 'RET'),

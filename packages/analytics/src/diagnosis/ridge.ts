@@ -9,17 +9,36 @@ const RANK_VARIANCE = 1 / 12;
 const WIDTH = TERMS.length;
 const FACTOR_OF = Int32Array.from(TERMS, ({ factor }) => factor);
 
+/** The product of each pair of factors. This is most of the model's arithmetic, so one pass serves four pairs. */
+function factorProducts(ranks: Float64Array[], rows: number): Float64Array {
+  const count = ranks.length;
+  const products = new Float64Array(count * count);
+  for (let one = 0; one < count; one++) {
+    const own = ranks[one];
+    if (dot(own, own, rows) === 0) continue;
+    for (let first = 0; first <= one; first += 4) {
+      const [a, b = a, c = a, d = a] = ranks.slice(first, first + 4);
+      let [withA, withB, withC, withD] = [0, 0, 0, 0];
+      for (let row = 0; row < rows; row++) {
+        const rank = own[row];
+        withA += rank * a[row];
+        withB += rank * b[row];
+        withC += rank * c[row];
+        withD += rank * d[row];
+      }
+      const sums = [withA, withB, withC, withD];
+      for (let other = first; other <= Math.min(one, first + 3); other++) {
+        products[one * count + other] = products[other * count + one] = sums[other - first];
+      }
+    }
+  }
+  return products;
+}
+
 /** The lower triangle of XᵀX for one day's liquid stocks. Both horizons learn from the same one. */
 export function productsOf({ ranks, scales, liquid }: CrossSection): Float64Array {
   const count = ranks.length;
-  const ofFactors = new Float64Array(count * count);
-  for (let one = 0; one < count; one++) {
-    if (dot(ranks[one], ranks[one], liquid) === 0) continue;
-    for (let other = 0; other <= one; other++) {
-      ofFactors[one * count + other] = ofFactors[other * count + one] = dot(ranks[one], ranks[other], liquid);
-    }
-  }
-
+  const ofFactors = factorProducts(ranks, liquid);
   const products = new Float64Array(WIDTH * WIDTH);
   for (let one = 0; one < WIDTH; one++) {
     for (let other = 0; other <= one; other++) {

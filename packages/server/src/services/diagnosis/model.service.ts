@@ -50,6 +50,8 @@ export const modelService = defineService((context) => {
       yield { symbol, sector, bars, fundamentals, flows: flowColumns(flows, calendar) };
       onProgress?.({ step: 'loading', share: ++loaded / stocks.length });
     }
+    // Stocks without bars were not counted.
+    onProgress?.({ step: 'loading', share: 1 });
   }
 
   const run = <Task extends ModelTask>(market: StockMarket, task: Task, options: ModelOptions) =>
