@@ -1,2 +1,5 @@
 // Loading the app costs more than testing it, and Jest would load it anew for each file.
 import './screens/shell';
+import './screens/alerts';
+import './screens/push';
+import './screens/diagnosis';

@@ -8,9 +8,17 @@ import { themedStyles, useTheme } from '../../../theme';
 import { Column, Row, Text } from '../../ui';
 
 const COMPACT_FROM = 100_000;
+const LEADING = { size: 13, weight: 600 } as const;
+const SUPPORTING = { size: 11, tone: 'secondary' } as const;
+
+interface ReadingsProps {
+  readings: AlertReading[];
+  /** The tests stand in for the rule's sentence, which would only repeat them. */
+  leading?: boolean;
+}
 
 /** The numbers that a rule is looking at: a tick or a gap for each test, and an indicator's lines on one row. */
-export function Readings({ readings }: { readings: AlertReading[] }) {
+export function Readings({ readings, leading }: ReadingsProps) {
   const { t } = useTranslation('alerts');
   const { colors } = useTheme();
   const format = useFormat();
@@ -30,21 +38,27 @@ export function Readings({ readings }: { readings: AlertReading[] }) {
     <Column gap="xs">
       {tests.map(({ label, value, target, met }, index) => {
         const Mark = met ? CircleCheck : CircleDashed;
-        const figures = target === null ? '' : t('readings.against', { value: write(value), target: write(target) });
+        // A signal or a pattern is 1 or 0, which its tick already says.
+        const yesOrNo = target === 0 && (value === 0 || value === 1);
+        const figures =
+          target === null || yesOrNo ? '' : t('readings.against', { value: write(value), target: write(target) });
         return (
           <Row
             key={index}
+            align="flex-start"
             gap="xs"
             accessible
             aria-label={`${label} ${figures}, ${t(met ? 'readings.met' : 'readings.unmet')}`}
           >
-            <Mark size={13} color={met ? colors.green.text : colors.secondary} />
-            <Text size={11} tone="secondary" style={styles.label}>
-              {label}
-            </Text>
-            <Text size={11} weight={600}>
-              {figures}
-            </Text>
+            <Column style={styles.mark}>
+              <Mark size={13} color={met ? colors.green.text : colors.secondary} />
+            </Column>
+            <Row fill wrap align="baseline" justify="space-between" style={styles.lines}>
+              <Text {...(leading ? LEADING : SUPPORTING)}>{label}</Text>
+              <Text size={11} weight={600} tone={leading ? 'secondary' : 'text'}>
+                {figures}
+              </Text>
+            </Row>
           </Row>
         );
       })}
@@ -64,4 +78,4 @@ export function Readings({ readings }: { readings: AlertReading[] }) {
   );
 }
 
-const useStyles = themedStyles(() => ({ label: { flex: 1 }, lines: { rowGap: 0 } }));
+const useStyles = themedStyles(() => ({ mark: { paddingTop: 2 }, lines: { rowGap: 0 } }));

@@ -1,7 +1,8 @@
 import { CONDITION_OPS, type ConditionField, type ValueUnit } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../../store/preferences';
-import { Column, NumberInput, Row } from '../../ui';
+import { themedStyles } from '../../../theme';
+import { Chip, Column, Field, NumberInput, Row } from '../../ui';
 import { Choice } from './Choice';
 import type { ConditionDraft } from './condition-draft';
 import type { Catalogue } from './series';
@@ -21,6 +22,7 @@ const withSide = <Side,>([first, second]: [Side, Side], index: number, side: Sid
 
 export function ComparisonFields({ draft, unit, catalogue, offered, onChange }: ComparisonFieldsProps) {
   const { t } = useTranslation(['conditions', 'common']);
+  const styles = useStyles();
   const { suffix, size } = typingUnit(unit, useLocale());
   const { op, against, numbers, series } = draft;
   const labels = op === 'between' ? [t('from'), t('to')] : [t(against === 'number' ? 'value' : 'against.series')];
@@ -33,13 +35,19 @@ export function ComparisonFields({ draft, unit, catalogue, offered, onChange }: 
 
   return (
     <>
-      <Choice
-        label={t('test')}
-        values={CONDITION_OPS}
-        nameOf={(name) => t(`op.${name}`)}
-        value={op}
-        onChange={(next) => onChange({ op: next })}
-      />
+      <Field label={t('test')}>
+        <Row wrap role="radiogroup" aria-label={t('test')} style={styles.ops}>
+          {CONDITION_OPS.map((name) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={t(`op.${name}`)}
+              selected={name === op}
+              onPress={() => onChange({ op: name })}
+            />
+          ))}
+        </Row>
+      </Field>
       <Choice
         label={t('against.label')}
         values={['number', 'series'] as const}
@@ -77,3 +85,5 @@ export function ComparisonFields({ draft, unit, catalogue, offered, onChange }: 
     </>
   );
 }
+
+const useStyles = themedStyles(() => ({ ops: { rowGap: 0 } }));

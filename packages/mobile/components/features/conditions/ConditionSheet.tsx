@@ -32,7 +32,8 @@ export function ConditionSheet({ title, initial, catalogue, offered, formulas, o
 
   function chooseSource(source: ConditionDraft['source']): void {
     // Most formulas say yes or no, which is "above 0".
-    change({ source, numbers: [draft.numbers[0] ?? (source === 'formula' ? 0 : null), draft.numbers[1]] });
+    const firstFormula = source === 'formula' && draft.formula === '';
+    change(firstFormula ? { source, op: 'gt', against: 'number', numbers: [0, null] } : { source });
   }
 
   async function close(): Promise<void> {

@@ -1,4 +1,6 @@
 import type { ConditionField } from '@tidebell/shared';
+import { themedStyles } from '../../../theme';
+import { Column, Row } from '../../ui';
 import { CatalogueSelect } from './CatalogueSelect';
 import { ParamFields } from './ParamFields';
 import { readSeries, seriesName, type Catalogue, type Series } from './series';
@@ -12,18 +14,29 @@ interface SeriesFieldsProps {
 }
 
 export function SeriesFields({ label, catalogue, offered, value, onChange }: SeriesFieldsProps) {
+  const styles = useStyles();
+  const params = value && (
+    <ParamFields defs={value.defs} value={value.params} onChange={(typed) => onChange({ ...value, params: typed })} />
+  );
+  const fitsBeside = value?.defs.length === 1;
+
   return (
     <>
-      <CatalogueSelect
-        label={label}
-        text={value && seriesName(value)}
-        entries={offered}
-        chosenId={value?.field.id}
-        onPick={(id) => onChange(readSeries(id, catalogue))}
-      />
-      {value && (
-        <ParamFields defs={value.defs} value={value.params} onChange={(params) => onChange({ ...value, params })} />
-      )}
+      <Row align="flex-start">
+        <Column fill>
+          <CatalogueSelect
+            label={label}
+            text={value && seriesName(value)}
+            entries={offered}
+            chosenId={value?.field.id}
+            onPick={(id) => onChange(readSeries(id, catalogue))}
+          />
+        </Column>
+        {fitsBeside && <Column style={styles.beside}>{params}</Column>}
+      </Row>
+      {!fitsBeside && params}
     </>
   );
 }
+
+const useStyles = themedStyles(() => ({ beside: { width: 104 } }));

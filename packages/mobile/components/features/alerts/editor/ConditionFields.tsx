@@ -1,8 +1,8 @@
 import { ALERT_BOUNDS, alertEndpoints } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../../hooks/useApi';
-import { themedStyles } from '../../../../theme';
-import { Chip, Field, Row } from '../../../ui';
+import { themedStyles, TOUCH_TARGET } from '../../../../theme';
+import { Card, Field, Row, Text } from '../../../ui';
 import { ConditionsEditor } from '../../conditions/ConditionsEditor';
 import type { AlertForm } from './useAlertForm';
 
@@ -16,9 +16,13 @@ export function ConditionFields({ form: { values, set } }: { form: AlertForm }) 
       {/* A preset replaces the list, so it is offered only while there is nothing to lose. */}
       {presets && values.conditions.length === 0 && (
         <Field label={t('editor.presets')}>
-          <Row wrap style={styles.presets}>
+          <Row wrap align="stretch">
             {presets.map(({ id, name, conditions, repeat }) => (
-              <Chip key={id} label={name} onPress={() => set({ conditions, repeat })} />
+              <Card key={id} onPress={() => set({ conditions, repeat })} style={styles.preset}>
+                <Text size={13} weight={600}>
+                  {name}
+                </Text>
+              </Card>
             ))}
           </Row>
         </Field>
@@ -34,4 +38,14 @@ export function ConditionFields({ form: { values, set } }: { form: AlertForm }) 
   );
 }
 
-const useStyles = themedStyles(() => ({ presets: { rowGap: 0 } }));
+const useStyles = themedStyles(({ radius, space }) => ({
+  preset: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.tile,
+  },
+}));

@@ -3,13 +3,14 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../../shared';
-import { Column, IconTile, Row, Skeleton, Text } from '../../../ui';
+import { Chip, ChipRow, Column, IconTile, Row, Skeleton, Text } from '../../../ui';
 import { CatalogueSelect } from '../../conditions/CatalogueSelect';
 import { Choice } from '../../conditions/Choice';
 import { IntervalPicker } from '../../conditions/IntervalPicker';
 import { ParamFields } from '../../conditions/ParamFields';
 import type { AlertForm } from './useAlertForm';
 
+const USUAL_INDICATORS = ['macd', 'kdj', 'rsi', 'boll', 'sar', 'two-colour'];
 const SIGNAL_LOOKS = { up: { icon: ArrowUp, tone: 'rise' }, down: { icon: ArrowDown, tone: 'fall' } } as const;
 
 const signalsTowards = ({ signals }: IndicatorDef, direction: AlertDirection) =>
@@ -58,8 +59,14 @@ export function IndicatorFields({ form: { values, set, indicators, indicator } }
             chosenId={indicator?.id}
             onPick={pick}
           />
-          {indicator && (
+          {indicator ? (
             <ParamFields defs={indicator.params} value={values.params} onChange={(params) => set({ params })} />
+          ) : (
+            <ChipRow>
+              {USUAL_INDICATORS.flatMap((usual) => defs.filter(({ id }) => id === usual)).map(({ id, label }) => (
+                <Chip key={id} label={label} onPress={() => pick(id)} />
+              ))}
+            </ChipRow>
           )}
           <IntervalPicker value={values.interval} onChange={(interval) => set({ interval })} />
           <Choice

@@ -21,8 +21,8 @@ interface RehearsalChartProps {
 }
 
 /** A level far outside the prices would flatten the line, so it is left off. */
-function rangeOf(closes: number[], level: number | undefined) {
-  const [low, high] = [Math.min(...closes), Math.max(...closes)];
+function rangeOf(prices: number[], level: number | undefined) {
+  const [low, high] = [Math.min(...prices), Math.max(...prices)];
   const reach = (high - low) / 2;
   if (level === undefined || level < low - reach || level > high + reach) return { low, high };
   return { low: Math.min(low, level), high: Math.max(high, level), level };
@@ -35,7 +35,7 @@ function Drawing({
   ...props
 }: RehearsalChartProps & { width: number }) {
   const { colors } = useTheme();
-  const { low, high, level } = rangeOf(series.close, props.level);
+  const { low, high, level } = rangeOf([...series.close, ...firings.map(({ price }) => price)], props.level);
   const yOf = (price: number) => INSET + (high > low ? (high - price) / (high - low) : 0.5) * (HEIGHT - 2 * INSET);
   const labels = [...new Set([high, low])]
     .filter((price) => level === undefined || Math.abs(yOf(price) - yOf(level)) > LABEL_SIZE)
@@ -44,10 +44,10 @@ function Drawing({
 
   const right = width - INSET - Math.max(...labels.map(({ text }) => text.length)) * DIGIT_WIDTH;
   const xOf = (index: number) => INSET / 2 + (index / (series.close.length - 1)) * (right - INSET / 2);
-  const pointAt = (index: number) => `${xOf(index).toFixed(1)} ${yOf(series.close[index]).toFixed(1)}`;
-  const line = `M${series.close.map((_, index) => pointAt(index)).join('L')}`;
+  const pointAt = (price: number, index: number) => `${xOf(index).toFixed(1)} ${yOf(price).toFixed(1)}`;
+  const line = `M${series.close.map(pointAt).join('L')}`;
   // Round caps on strokes of no length draw hundreds of dots as one shape.
-  const dots = firings.map(({ index }) => `M${pointAt(index)}h0.01`).join('');
+  const dots = firings.map(({ price, index }) => `M${pointAt(price, index)}h0.01`).join('');
   const dotSize = firings.length > CROWDED ? 3 : 6;
 
   return (

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../hooks/useFormat';
 import { openStock } from '../../../../lib/navigation';
 import { themedStyles } from '../../../../theme';
-import { Banner, Card, Chip, Column, Divider, Row, Text } from '../../../ui';
+import { Banner, Button, Card, Column, Divider, Text } from '../../../ui';
+import { TrackRecordView } from '../../diagnosis/track-record';
 import { Readings } from '../Readings';
 import { isPriceKind } from '../rules';
 import { RehearsalChart } from './RehearsalChart';
-
-const LATEST_SHOWN = 2;
 
 interface RehearsalResultProps {
   draft: AlertDraft;
@@ -42,33 +41,43 @@ function Frequency({ draft, rehearsal: { count, tradingDays } }: RehearsalResult
   );
 }
 
-function LatestFirings({
-  draft,
-  security: { symbol, timeZone },
-  rehearsal: { firings, interval },
-}: RehearsalResultProps) {
+function LatestFiring({ draft, security, rehearsal: { firings, interval } }: RehearsalResultProps) {
   const { t } = useTranslation('alerts');
   const format = useFormat();
-  const styles = useStyles();
-  if (firings.length === 0) return null;
+  const at = firings.at(-1)?.ts;
+  if (!at) return null;
+  const time = format.time(at, interval === 'day' || interval === 'week' ? 'date' : 'dayTime', security.timeZone);
+  const bar = { interval, at, indicator: draft.indicatorId ?? undefined, params: draft.params ?? undefined };
 
   return (
-    <Row wrap style={styles.latest}>
-      <Text size={13} tone="secondary">
-        {t('rehearsal.latest')}
+    <Button
+      compact
+      variant="tonal"
+      label={t('rehearsal.latest', { time })}
+      onPress={() => openStock(security.symbol, bar)}
+    />
+  );
+}
+
+function Aftermath({ draft, security, rehearsal: { outcome, interval } }: RehearsalResultProps) {
+  const { t } = useTranslation('alerts');
+  if (!outcome) return null;
+
+  return (
+    <>
+      <Divider />
+      <Text size={13} weight={600} tone="secondary" role="heading">
+        {t('rehearsal.next')}
       </Text>
-      {firings
-        .slice(-LATEST_SHOWN)
-        .reverse()
-        .map(({ ts }) => (
-          <Chip
-            key={ts}
-            label={format.time(ts, interval === 'day' || interval === 'week' ? 'date' : 'dayTime', timeZone)}
-            accessibilityHint={t('history.openChart')}
-            onPress={() => openStock(symbol, { interval, at: ts, indicator: draft.indicatorId, params: draft.params })}
-          />
-        ))}
-    </Row>
+      {/* Rises and falls counted as one trade would give a win rate that means nothing. */}
+      {draft.direction === 'either' ? (
+        <Text size={13} tone="secondary">
+          {t('rehearsal.needsDirection')}
+        </Text>
+      ) : (
+        <TrackRecordView record={outcome} interval={interval} timeZone={security.timeZone} />
+      )}
+    </>
   );
 }
 
@@ -90,12 +99,10 @@ export function RehearsalResult(props: RehearsalResultProps) {
       <Divider />
       <Frequency {...props} />
       <RehearsalChart security={security} rehearsal={rehearsal} level={(onLevel && draft.threshold) || undefined} />
-      <LatestFirings {...props} />
+      <LatestFiring {...props} />
+      <Aftermath {...props} />
     </Card>
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
-  stale: { opacity: 0.5 },
-  latest: { rowGap: 0, marginVertical: -space.xs },
-}));
+const useStyles = themedStyles(() => ({ stale: { opacity: 0.5 } }));

@@ -71,9 +71,13 @@ function chosenPart({
 
 export function useAlertForm(start: AlertStart) {
   const schema = z.custom<AlertValues>().transform(chosenPart).pipe(alertDraftSchemaIn(useLocale()));
-  const { control, setValue, trigger, clearErrors } = useSchemaForm(schema, { defaultValues: valuesOf(start) });
+  const { control, setValue, trigger, clearErrors } = useSchemaForm(schema, {
+    // An alert that changes meanwhile, as by a split, updates the fields that the user has left alone.
+    values: valuesOf(start),
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
+  });
   const values = useWatch({ control, compute: (all: AlertValues) => all });
-  const { isDirty } = useFormState({ control });
+  const { dirtyFields } = useFormState({ control });
   const [thresholds, setThresholds] = useState<Partial<Record<'price' | AlertKind, number | null>>>({});
 
   const onIndicator = values.kind === 'indicatorReversal';
@@ -104,7 +108,7 @@ export function useAlertForm(start: AlertStart) {
   return {
     control,
     values,
-    isDirty,
+    isDirty: Object.keys(dirtyFields).length > 0,
     indicators,
     indicator,
     set,

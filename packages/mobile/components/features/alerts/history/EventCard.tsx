@@ -35,7 +35,13 @@ const DELIVERY_LOOKS: Record<AlertDelivery, { icon: LucideIcon; tone: Tone }> = 
 };
 
 function openEvent({ symbol, bar, rule, alertId }: AlertEvent): void {
-  if (bar) openStock(symbol, { interval: bar.interval, at: bar.ts, indicator: rule.indicatorId, params: rule.params });
+  if (bar)
+    openStock(symbol, {
+      interval: bar.interval,
+      at: bar.ts,
+      indicator: rule.indicatorId ?? undefined,
+      params: rule.params ?? undefined,
+    });
   else openAlert(alertId);
 }
 

@@ -6,6 +6,7 @@ import { Column, IconTile, Row, showToast, Switch, Text, Touchable } from '../..
 import { SwipeToRemove } from '../../../ui/SwipeToRemove';
 import { AlertStatus } from '../AlertStatus';
 import { openAlert } from '../editor-link';
+import { Readings } from '../Readings';
 import { RULE_LOOKS } from '../rule-looks';
 import { useDeleteAlert } from '../useDeleteAlert';
 import { Standing } from './Standing';
@@ -21,6 +22,8 @@ export function AlertRow({ alert, onSwitch }: AlertRowProps) {
   const online = useOnline();
   const deleteAlert = useDeleteAlert();
   const active = alert.state === 'active';
+  const { readings } = alert.monitoring;
+  const asChecklist = active && alert.kind === 'condition' && readings.length > 0;
   const { icon, tone } = RULE_LOOKS[alert.kind];
   const ifOnline = (act: () => unknown) => () => (online ? act() : showToast({ tone: 'amber', message: t('offline') }));
   const edit = ifOnline(() => openAlert(alert.id));
@@ -42,9 +45,13 @@ export function AlertRow({ alert, onSwitch }: AlertRowProps) {
               <IconTile icon={icon} tone={active ? tone : 'neutral'} size={26} />
             </Column>
             <Column fill style={styles.words}>
-              <Text size={13} weight={600} tone={active ? 'text' : 'secondary'}>
-                {alert.ruleText}
-              </Text>
+              {asChecklist ? (
+                <Readings leading readings={readings} />
+              ) : (
+                <Text size={13} weight={600} tone={active ? 'text' : 'secondary'}>
+                  {alert.ruleText}
+                </Text>
+              )}
               {alert.note ? (
                 <Text size={13} tone="secondary" numberOfLines={2}>
                   {t('quoted', { note: alert.note })}

@@ -26,7 +26,7 @@ export function Standing({ alert }: { alert: Alert }) {
 
   return (
     <>
-      {onSignal && <Readings readings={monitoring.readings} />}
+      {kind === 'indicatorReversal' && <Readings readings={monitoring.readings} />}
       {(!onSignal || repeat !== 'once' || overrideQuietHours) && (
         <Row wrap gap="xs">
           {!onSignal && <Distance alert={alert} />}
