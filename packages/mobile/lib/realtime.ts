@@ -37,9 +37,9 @@ export const realtime = {
         useConnection.setState({ socket: 'connected', reachable: true });
       },
       onDrop: () => useConnection.setState({ socket: 'dropped' }),
-      onEvent(event, payload) {
+      onEvent(event, payload, acknowledge) {
         noteHeard();
-        events.notify({ event, payload });
+        events.notify({ event, payload, acknowledge });
       },
     });
   },

@@ -90,7 +90,8 @@ describe('the expo-notifications adapter', () => {
     const receive = (event) =>
       act(async () => listenerOf(Notifications.addNotificationReceivedListener)(notificationOf(event)));
     const [bySocket, byPush] = [eventWith(), eventWith()];
-    await socket.send('alertEvent', bySocket);
+    const acknowledge = jest.fn();
+    await socket.send('alertEvent', bySocket, acknowledge);
     await receive(bySocket);
     await receive(byPush);
     await socket.send('alertEvent', byPush);
@@ -98,6 +99,7 @@ describe('the expo-notifications adapter', () => {
     await pass(300);
 
     expect(shownIds()).toEqual([bySocket.id, byPush.id]);
+    expect(acknowledge).toHaveBeenCalledTimes(1);
     const { trigger } = Notifications.scheduleNotificationAsync.mock.lastCall[0];
     expect(trigger).toEqual(Platform.OS === 'android' ? { channelId: 'alerts' } : null);
     expect(Notifications.setNotificationChannelAsync.mock.lastCall?.[0]).toBe(trigger?.channelId);

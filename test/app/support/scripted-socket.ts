@@ -15,7 +15,7 @@ export function createScriptedSocket() {
     client.onConnect();
   }
 
-  const send = (event, payload) => act(async () => client.onEvent(event, payload));
+  const send = (...message) => act(async () => client.onEvent(...message));
 
   return {
     subscriptions,
