@@ -1,7 +1,6 @@
 import { alertJobs } from './alert.jobs';
 import { diagnosisJobs } from './diagnosis.jobs';
 import { marketJobs } from './market.jobs';
-import { screenJobs } from './screen.jobs';
 import { sessionJobs } from './session.jobs';
 
-export const jobs = [...sessionJobs, ...marketJobs, ...alertJobs, ...diagnosisJobs, ...screenJobs];
+export const jobs = [...sessionJobs, ...marketJobs, ...alertJobs, ...diagnosisJobs];

@@ -28,7 +28,9 @@ export function serve(context: Context, endpoint: Endpoint, handler: Handler<End
     for (const part of REQUEST_PARTS) {
       if (endpoint[part]) call[part] = validate(endpoint[part], request[part]);
     }
-    const data = await oncePerKey(context, response, async () => handler(call as Call<Endpoint>));
+    const run = async () => handler(call as Call<Endpoint>);
+    // A computation writes nothing, and its reply is too large to be worth keeping.
+    const data = await (endpoint.rate === 'compute' ? run() : oncePerKey(context, response, run));
     response
       .status(endpoint.status ?? 200)
       .set('Cache-Control', 'no-store')
