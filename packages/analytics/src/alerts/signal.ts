@@ -1,7 +1,7 @@
 import type { AlertRule, Bilingual, Condition, Interval, TradeSide } from '@tidebell/shared';
 import { barsFromRows } from '../bars';
 import { compileConditions, type ConditionSource } from '../conditions';
-import { prepareIndicator, type SignalRule } from '../indicators';
+import { plotLabel, prepareIndicator, TREND_KEY, type SignalRule } from '../indicators';
 
 /** One number that a rule looks at. */
 export interface Reading {
@@ -60,12 +60,14 @@ function watchIndicator(id: string, interval: Interval, { params, direction }: A
     read(source) {
       const { values, signals } = indicator.latest(seriesOf(source));
       return {
-        readings: Object.entries(values).map(([plot, value]) => ({
-          label: [plot.toUpperCase(), plot.toUpperCase()],
-          value: finite(value),
-          target: null,
-          met: null,
-        })),
+        readings: Object.entries(values)
+          .filter(([plot]) => plot !== TREND_KEY)
+          .map(([plot, value]) => ({
+            label: plotLabel(plot),
+            value: finite(value),
+            target: null,
+            met: null,
+          })),
         findings: signals.filter(wanted).map((signal) => signal.label),
       };
     },

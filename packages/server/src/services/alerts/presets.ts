@@ -42,13 +42,13 @@ const PRESETS: (Omit<AlertPreset, 'name'> & { name: Bilingual })[] = [
   },
   {
     id: 'bullish-pattern',
-    name: ['Bullish candle pattern', '看漲陰陽燭形態'],
+    name: ['Bullish candle pattern', '利好K線形態'],
     repeat: 'everySignal',
     conditions: [{ field: 'pattern.up', op: 'gt', value: 0, interval: 'day' }],
   },
   {
     id: 'bearish-pattern',
-    name: ['Bearish candle pattern', '看跌陰陽燭形態'],
+    name: ['Bearish candle pattern', '利淡K線形態'],
     repeat: 'everySignal',
     conditions: [{ field: 'pattern.down', op: 'gt', value: 0, interval: 'day' }],
   },

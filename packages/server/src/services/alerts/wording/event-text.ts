@@ -9,7 +9,7 @@ import {
 } from '@tidebell/shared';
 import type { Reading } from '@tidebell/analytics/alerts';
 import type { EventRow, FiringFacts } from '../../../repositories/alerts/event.repository';
-import { indicatorText, joinTexts, ruleText } from './rule-text';
+import { indicatorText, ruleText } from './rule-text';
 
 const CAUSES = {
   split: ['had a share split or consolidation', '已進行拆股或合股'],
@@ -21,7 +21,7 @@ const CAUSES = {
 function firingText({ symbol, rule }: EventRow, { price, readings, findings }: FiringFacts): Bilingual {
   const at = formatLevel(symbol, price);
   const level = formatLevel(symbol, rule.threshold ?? 0);
-  const found = joinTexts(findings, ['; ', '；']);
+  const found = [findings.map(([en]) => en).join('; '), findings.map(([, zh]) => zh).join('；')];
 
   switch (rule.kind) {
     case 'priceAbove':

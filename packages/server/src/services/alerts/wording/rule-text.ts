@@ -1,4 +1,5 @@
 import { INTERVAL_NAMES } from '@tidebell/analytics/conditions';
+import { joinZh } from '@tidebell/analytics/indicators';
 import { formatLevel, type AlertDirection, type AlertRule, type Bilingual } from '@tidebell/shared';
 import { watchOf } from '../watches';
 
@@ -13,11 +14,6 @@ const SIGNALS: Record<AlertDirection, Bilingual> = {
   up: ['a bullish signal', '看漲訊號'],
   down: ['a bearish signal', '看跌訊號'],
 };
-
-export const joinTexts = (texts: Bilingual[], [en, zh]: Bilingual): Bilingual => [
-  texts.map((text) => text[0]).join(en),
-  texts.map((text) => text[1]).join(zh),
-];
 
 const phrasesOf = (rule: AlertRule): Bilingual[] => watchOf(rule)?.phrases ?? [['A withdrawn rule', '已停用的規則']];
 
@@ -50,6 +46,6 @@ export function ruleText(symbol: string, rule: AlertRule): Bilingual {
       return [`${en} gives ${SIGNALS[direction][0]}`, `${zh}發出${SIGNALS[direction][1]}`];
     }
     case 'condition':
-      return joinTexts(phrasesOf(rule), [' and ', '，且']);
+      return phrasesOf(rule).reduce((all, next) => [`${all[0]} and ${next[0]}`, joinZh(all[1], '，且', next[1])]);
   }
 }
