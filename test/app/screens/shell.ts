@@ -118,7 +118,7 @@ describe('Watchlist', () => {
 
   test('moving a row within one market leaves the others in place', async () => {
     const { server } = await openApp('/watchlist', watching('0700.HK', 'AAPL', '0005.HK'));
-    await press('Hong Kong', 'radio');
+    await press('HK', 'radio');
     await chooseFromMenu('0005.HK', 'Move to top');
     expect(server.watchlist).toEqual(['0005.HK', 'AAPL', '0700.HK']);
   });

@@ -9,7 +9,7 @@ const MOST_EQUAL_SEGMENTS = 2;
 interface SegmentedProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** Read out by screen readers. */
   label?: string;
   /** `tab` switches what is shown; `radio` sets a value in a form. */

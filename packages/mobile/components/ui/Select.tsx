@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 interface Choice<Value> {
   options: readonly { value: Value; label: string; hint?: string }[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 interface SelectButtonProps extends FieldProps {
