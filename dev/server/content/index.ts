@@ -1,3 +1,7 @@
 import type { Context } from '@tidebell/server/context';
+import { simulateOrderBooks } from './order-books';
+import { seedPieces } from './seed-pieces';
 
-export async function startSampleContent(_context: Context): Promise<void> {}
+export async function startSampleContent(context: Context): Promise<void> {
+  await Promise.all([seedPieces(context), simulateOrderBooks(context)]);
+}

@@ -46,7 +46,8 @@ const HK_TICKS = [
 ];
 
 const onTick = (price: number, tick: number) => Math.round(Math.max(1, Math.round(price / tick)) * tick * 1e4) / 1e4;
-const onHongKongTick = (price: number) => onTick(price, HK_TICKS.find(([upTo]) => price <= upTo)?.[1] ?? 1);
+export const hongKongTick = (price: number): number => HK_TICKS.find(([upTo]) => price <= upTo)?.[1] ?? 1;
+const onHongKongTick = (price: number) => onTick(price, hongKongTick(price));
 
 function stock(
   { name, nameZh, lotSize, ...figures }: Company,

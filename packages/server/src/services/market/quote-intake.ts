@@ -15,7 +15,7 @@ import { venueStatus } from './venue-status';
 import { perVenue, venueOf } from './venues';
 
 /** How far a feed's clock may run ahead of ours. */
-const CLOCK_SKEW = 10 * SECOND;
+export const CLOCK_SKEW = 10 * SECOND;
 
 const priceIfAny = (price?: number | null) => (price ? cleanPrice(price) : null);
 

@@ -1,2 +1,5 @@
-export type ContentClientEvents = object;
-export type ContentServerEvents = object;
+export * from './brokers';
+export * from './console';
+export * from './events';
+export * from './pieces';
+export * from './reading';

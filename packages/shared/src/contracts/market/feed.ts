@@ -19,6 +19,8 @@ const label = z
   .transform((text) => text || null);
 const likelyDate = dateSchema.regex(/^(19|20|21)/, 'Expected a date from 1900 to 2199');
 
+export const recordFields = { price, priceIfAny, quantity, label, likelyDate };
+
 /** A field that is left out keeps its stored value. For a new security it follows from the symbol. */
 export const feedSecuritySchema = z.object({
   symbol: symbolSchema,
