@@ -3,3 +3,4 @@ import './screens/shell';
 import './screens/alerts';
 import './screens/push';
 import './screens/diagnosis';
+import './screens/content';

@@ -7,6 +7,8 @@ import { zhHK } from 'date-fns/locale/zh-HK';
 /** Stands where there is no figure. */
 export const NO_VALUE = '–';
 
+export const HONG_KONG_TIME = 'Asia/Hong_Kong';
+
 const UNITS: Record<Locale, [size: number, name: string][]> = {
   en: [
     [1e12, 'T'],

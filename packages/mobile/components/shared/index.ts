@@ -3,6 +3,7 @@ export { Disclaimer, FinePrint, SourceLabel } from './FinePrint';
 export { GuestPrompt } from './GuestPrompt';
 export { LivePrice } from './LivePrice';
 export { DelayBanner, MarketPhasePill } from './MarketState';
+export { PagedList } from './PagedList';
 export { PremiumBlur } from './PremiumBlur';
 export { ErrorState, QueryView } from './QueryView';
 export { SectionHeader } from './SectionHeader';

@@ -1,0 +1,1 @@
+export { BrokerQueueScreen as default } from '../../../components/features/brokers/BrokerQueueScreen';
