@@ -6,7 +6,7 @@ CREATE TABLE alerts (
   market text NOT NULL,
   -- The parts of the rule by which a sweep finds it.
   kind text COLLATE "C" NOT NULL GENERATED ALWAYS AS (rule ->> 'kind') STORED,
-  threshold numeric GENERATED ALWAYS AS ((rule ->> 'threshold')::numeric) STORED,
+  threshold float8 GENERATED ALWAYS AS ((rule ->> 'threshold')::float8) STORED,
   period text COLLATE "C" GENERATED ALWAYS AS (rule ->> 'interval') STORED,
   rule_key uuid NOT NULL GENERATED ALWAYS AS (md5(rule::text)::uuid) STORED,
   premium boolean NOT NULL DEFAULT false,
@@ -23,7 +23,7 @@ CREATE TABLE alerts (
   created_at timestamptz NOT NULL,
   rule jsonb NOT NULL,
   note text
-);
+) WITH (fillfactor = 90);
 CREATE INDEX alerts_user ON alerts (user_id);
 CREATE INDEX alerts_armed_levels ON alerts (symbol, kind, threshold) WHERE state = 'active' AND threshold IS NOT NULL;
 CREATE INDEX alerts_armed_signals ON alerts (symbol, period, rule_key) WHERE state = 'active' AND period IS NOT NULL;
@@ -45,7 +45,7 @@ CREATE TABLE alert_events (
   read boolean NOT NULL DEFAULT false,
   rule jsonb NOT NULL,
   note text,
-  facts jsonb NOT NULL,
+  facts json NOT NULL,
   UNIQUE (alert_id, bar_key)
 );
 CREATE INDEX alert_events_history ON alert_events (user_id, position);

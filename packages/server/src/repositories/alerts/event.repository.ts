@@ -1,6 +1,7 @@
 import type { Reading } from '@tidebell/analytics/alerts';
 import type { AlertDelivery, AlertEvent, AlertEventPage, AlertRule, Bilingual, Locale } from '@tidebell/shared';
 import type { Sql } from '../../ports/database.port';
+import { columnsOf } from '../market/columns';
 import type { PauseReason } from './alert.repository';
 
 export interface FiringFacts {
@@ -42,11 +43,12 @@ export const insert = (
 ) =>
   sql.query<EventRef>(
     `INSERT INTO alert_events (user_id, alert_id, bar_key, symbol, market, fired_at, delivery, rule, note, facts)
-     SELECT user_id, id, "barKey", symbol, market, $2, delivery, rule, note, facts
-     FROM json_to_recordset($1) AS given ("alertId" uuid, "barKey" text, delivery text, facts jsonb),
-     LATERAL (SELECT * FROM alerts WHERE id = "alertId" OFFSET 0) AS alert
+     SELECT user_id, id, bar_key, symbol, market, $5, delivery, rule, note, facts
+     FROM ROWS FROM (unnest($1::uuid[]), unnest($2::text[]), unnest($3::text[]), json_array_elements($4))
+       AS given (alert_id, bar_key, delivery, facts),
+     LATERAL (SELECT * FROM alerts WHERE id = alert_id OFFSET 0) AS alert
      RETURNING id, user_id AS "userId", delivery`,
-    [JSON.stringify(events), firedAt],
+    [...columnsOf(events, 'alertId', 'barKey', 'delivery'), JSON.stringify(events.map(({ facts }) => facts)), firedAt],
   );
 
 export const listByIds = (sql: Sql, ids: readonly string[]) =>

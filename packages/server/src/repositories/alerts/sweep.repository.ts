@@ -26,9 +26,9 @@ export interface Reach {
 export const listLevelsInReach = (sql: Sql, reaches: Reach[]) =>
   sql.query<ArmedAlert & Pick<AlertRow, 'symbol'> & Pick<AlertRule, 'kind' | 'threshold' | 'direction'>>(
     `SELECT found.*
-     FROM unnest($1::text[], $2::numeric[], $3::numeric[], $4::numeric[], $5::numeric[], $6::date[])
+     FROM unnest($1::text[], $2::float8[], $3::float8[], $4::float8[], $5::float8[], $6::date[])
        AS reach (symbol, high, low, rise, fall, trade_date),
-     LATERAL (VALUES ('priceAbove', 0, high), ('priceBelow', low, 1e99), ('changePct', 0, greatest(rise, fall)))
+     LATERAL (VALUES ('priceAbove', 0, high), ('priceBelow', low, 'Infinity'), ('changePct', 0, greatest(rise, fall)))
        AS span (kind, lowest, highest),
      LATERAL (
        SELECT ${ARMED_COLUMNS}, symbol, kind, threshold, rule ->> 'direction' AS direction FROM alerts
@@ -56,8 +56,10 @@ export const listRuleKeys = (sql: Sql, series: WatchedSeries[]) =>
     `SELECT series.symbol, series.period AS "interval", found.keys AS "ruleKeys"
      FROM unnest($1::text[], $2::text[]) AS series (symbol, period),
      LATERAL (
-       SELECT json_agg(DISTINCT rule_key) AS keys FROM alerts
-       WHERE symbol = series.symbol AND period = series.period AND state = 'active'
+       SELECT json_agg(rule_key) AS keys FROM (
+         SELECT DISTINCT rule_key FROM alerts
+         WHERE symbol = series.symbol AND period = series.period AND state = 'active'
+       ) AS rules
      ) AS found
      WHERE found.keys IS NOT NULL`,
     columnsOf(series, 'symbol', 'interval'),

@@ -41,14 +41,14 @@ function describeHit(
   };
 }
 
-/** Judges each of the chosen rules once on each bar, as things stood at that bar's close. */
-export async function judgeSignals(dockets: Docket[], sourceAt: SourceAt, chosen: (watch: SignalWatch) => boolean) {
+/** Judges each rule once on each bar, as things stood at that bar's close. */
+export async function judgeSignals(dockets: Docket[], sourceAt: SourceAt): Promise<RuleHit[]> {
   const hits: RuleHit[] = [];
   let judged = 0;
 
   for (const { symbol, interval, periods, watches } of dockets) {
     for (const period of periods) {
-      for (const watch of watches.filter(chosen)) {
+      for (const watch of watches) {
         if (++judged % JUDGEMENTS_PER_TURN === 0) await nextTurn();
         const source = await sourceAt(symbol, watch, period.end);
         const bars = source.bars(interval);

@@ -60,14 +60,13 @@ export const signalSweepService = defineService((context) => {
   }
 
   return {
-    /** `meanwhile` has the connection to itself while the rules that need no query are being judged. */
-    async sweep(sql: Sql, closed: ClosedPeriod[], meanwhile: () => Promise<void>): Promise<Firings[]> {
+    async sweep(sql: Sql, closed: ClosedPeriod[]): Promise<Firings[]> {
       const periodsOf = groupBy(closed, seriesKey);
       const watched = await armed.listRuleKeys(
         sql,
         Array.from(periodsOf.values(), ([first]) => first),
       );
-      if (watched.length === 0) return meanwhile().then(() => []);
+      if (watched.length === 0) return [];
 
       const snapshot = await snapshotService(context).take(sql);
       const compiled = await compile(sql, watched);
@@ -77,12 +76,7 @@ export const signalSweepService = defineService((context) => {
         return { symbol, interval, periods, watches, barsBack: barsBackTo(snapshot, periods[0]) };
       });
       const sourceAt = await signalSourceService(context).gather(sql, snapshot, dockets);
-
-      const together = [judgeSignals(dockets, sourceAt, (watch) => !watch.hasRunningTotal), meanwhile()] as const;
-      // Should one fail, the other must not go on using the connection after the rollback.
-      await Promise.allSettled(together);
-      const [hits] = await Promise.all(together);
-      return firingsFrom(sql, hits.concat(await judgeSignals(dockets, sourceAt, (watch) => watch.hasRunningTotal)));
+      return firingsFrom(sql, await judgeSignals(dockets, sourceAt));
     },
   };
 });

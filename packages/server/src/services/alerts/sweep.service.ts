@@ -7,6 +7,7 @@ import { alertEventService, ownersOf } from './event.service';
 import type { Firings } from './firing';
 import { alertMetricsService } from './metrics.service';
 import { alertPlanService } from './plan.service';
+import { sideBySide } from './side-by-side';
 import { sweepLevels } from './sweep-levels';
 import { signalSweepService } from './sweep-signals.service';
 
@@ -35,9 +36,10 @@ export const alertSweepService = defineService((context) => {
     /** Runs in the transaction that stores the bars, so that a bar is never kept without its events. */
     async sweep(transaction: Transaction, { market, minutes, closed }: SweepBatch): Promise<void> {
       transaction.afterCommit(alertMetricsService(context).timeSweep(market));
-      // Levels are mostly the database's work and signals mostly this process's, so the two run side by side.
-      const fireLevels = async () => fire(transaction, await sweepLevels(transaction, minutes));
-      await fire(transaction, await signalSweepService(context).sweep(transaction, closed, fireLevels));
+      await sideBySide(transaction, [
+        async (shared) => fire(shared, await signalSweepService(context).sweep(shared, closed)),
+        async (shared) => fire(shared, await sweepLevels(shared, minutes)),
+      ]);
     },
   };
 });
