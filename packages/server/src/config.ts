@@ -25,10 +25,12 @@ const settings = z.object({
   MINUTE_BAR_RETENTION_DAYS: count(90),
   PUSH_RELAY_URL: z.url().optional(),
   PUSH_RELAY_SECRET: z.string().startsWith('whsec_').optional(),
-  SMTP_URL: z.url().optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'needs the form smtps://user:password@host' }).optional(),
   MAIL_FROM: z.string().optional(),
-  GOOGLE_CLIENT_IDS: list,
-  APPLE_CLIENT_IDS: list,
+  GOOGLE_WEB_CLIENT_ID: z.string().optional(),
+  GOOGLE_IOS_CLIENT_ID: z.string().optional(),
+  GOOGLE_ANDROID_CLIENT_ID: z.string().optional(),
+  APPLE_SERVICE_ID: z.string().optional(),
 });
 
 export type Config = z.infer<typeof settings>;

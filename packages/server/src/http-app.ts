@@ -8,6 +8,7 @@ import { metricsController } from './controllers/metrics.controller';
 import { replyWithFailure, unknownRoute } from './middleware/failure.middleware';
 import { logRequests } from './middleware/request-log.middleware';
 import { apiRouter } from './routes';
+import { signInReturnRouter } from './routes/sign-in-return.routes';
 import { webAppRouter } from './routes/web-app.routes';
 
 const securityHeaders = helmet({
@@ -27,6 +28,7 @@ export function createHttpApp(context: Context, webAppFolder?: string): Express 
   const app = express();
   app.set('trust proxy', context.config.TRUSTED_PROXIES);
   app.use(logRequests(context), securityHeaders, compression());
+  app.use(signInReturnRouter(context));
   app.use('/api', cors({ origin: context.config.CORS_ORIGINS, credentials: true, maxAge: 600 }), cookieParser());
   app.use('/api', apiRouter(context), unknownRoute);
   app.get('/metrics', metricsController(context));

@@ -48,6 +48,10 @@ export const update = (sql: Sql, id: string, change: UserChange) =>
     ],
   );
 
+export async function setPasswordHash(sql: Sql, id: string, passwordHash: string): Promise<void> {
+  await sql.query('UPDATE users SET password_hash = $2 WHERE id = $1', [id, passwordHash]);
+}
+
 /** Every table that holds something of a user's cascades from this row. */
 export async function remove(sql: Sql, id: string): Promise<void> {
   await sql.query('DELETE FROM users WHERE id = $1', [id]);

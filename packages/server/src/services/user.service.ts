@@ -37,6 +37,8 @@ export const userService = defineService(({ db, clock, bus }) => {
       return withPlan(row);
     },
 
+    get: (id: string): Promise<User> => users.findById(db, id).then(existing),
+
     /** Google and Apple accounts can share an address with another account; then only the id will do. */
     async find(emailOrId: string): Promise<User> {
       const rows = await users.listByEmailOrId(db, emailOrId.trim().toLowerCase());

@@ -1,1 +1,3 @@
-export {};
+export * from './identity';
+export * from './password-reset';
+export * from './purchases';
