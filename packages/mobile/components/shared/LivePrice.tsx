@@ -5,18 +5,26 @@ import { themedStyles } from '../../theme';
 import { Column, Text } from '../ui';
 import { ChangePill } from './ChangePill';
 
-/** The price over its change. It alone renders on a tick. */
-export function LivePrice({ symbol, quote: fetched }: { symbol: string; quote?: Quote | null }) {
+export interface PriceFigures {
+  last: number;
+  changePct: number | null;
+}
+
+export function PriceOverChange({ symbol, figures }: { symbol: string; figures?: PriceFigures | null }) {
   const styles = useStyles();
-  const quote = useQuote(symbol, fetched);
   return (
     <Column align="flex-end" style={styles.figures}>
       <Text size={13} weight={700} testID={`price-${symbol}`}>
-        {quote ? formatPrice(symbol, quote.last) : NO_VALUE}
+        {figures ? formatPrice(symbol, figures.last) : NO_VALUE}
       </Text>
-      <ChangePill percent={quote?.changePct} />
+      <ChangePill percent={figures?.changePct} />
     </Column>
   );
+}
+
+/** It alone renders on a tick. */
+export function LivePrice({ symbol, quote }: { symbol: string; quote?: Quote | null }) {
+  return <PriceOverChange symbol={symbol} figures={useQuote(symbol, quote)} />;
 }
 
 const useStyles = themedStyles(() => ({ figures: { gap: 2 } }));

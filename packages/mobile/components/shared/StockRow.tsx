@@ -6,7 +6,7 @@ import { openStock } from '../../lib/navigation';
 import { themedStyles } from '../../theme';
 import { Column, Pill, Row, Text, Touchable } from '../ui';
 import type { TouchableProps } from '../ui/Touchable';
-import { LivePrice } from './LivePrice';
+import { LivePrice, PriceOverChange, type PriceFigures } from './LivePrice';
 import { SymbolTile } from './SymbolTile';
 
 interface StockRowProps extends Omit<TouchableProps, 'children'> {
@@ -15,12 +15,14 @@ interface StockRowProps extends Omit<TouchableProps, 'children'> {
   badge?: ReactNode;
   /** A line below, such as why the stock is in this list. */
   note?: string;
+  /** Shown in the place of the live price. */
+  price?: PriceFigures;
   /** A control of its own at the end of the row. */
   accessory?: ReactNode;
 }
 
 /** A security with its live price. Unless told otherwise, it opens Stock Detail. */
-export function StockRow({ security, badge, note, accessory, style, ...props }: StockRowProps) {
+export function StockRow({ security, badge, note, price, accessory, style, ...props }: StockRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -47,7 +49,7 @@ export function StockRow({ security, badge, note, accessory, style, ...props }: 
               {format.name(security)}
             </Text>
           </Column>
-          <LivePrice symbol={symbol} quote={quote} />
+          {price ? <PriceOverChange symbol={symbol} figures={price} /> : <LivePrice symbol={symbol} quote={quote} />}
         </Row>
         {note ? (
           <Text size={13} tone="secondary" style={styles.note}>
