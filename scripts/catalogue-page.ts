@@ -40,7 +40,7 @@ export async function renderCataloguePage(): Promise<string> {
   const page = [
     '# Indicator catalogue',
     `${CATALOGUE.length} indicators and ${PATTERNS.length} K-line patterns, each with the formula that computes it.
-[Formulas](formulas.md) explains the language. \`npx tsx scripts/write-catalogue.ts\` writes this page.`,
+[Formulas](formulas.md) explains the language. \`npm run docs\` writes this page.`,
     ...families,
     '## K-line patterns',
     PATTERNS.map(patternEntry).join('\n'),
