@@ -1,3 +1,3 @@
 export { backtest } from './backtest';
 export { trackRecord } from './track-record';
-export { hasTraded, type Subject, type TradeRules } from './trades';
+export { hasTraded, type Subject } from './trades';
