@@ -1,4 +1,4 @@
-import type { Interval } from '@tidebell/shared';
+import type { IndicatorParams, Interval } from '@tidebell/shared';
 import { router } from 'expo-router';
 
 /** After a deep link there is nothing to go back to, so Markets opens instead. */
@@ -7,7 +7,20 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-/** Opens Stock Detail, at the bar that starts at `at` if one is given. */
-export function openStock(symbol: string, bar?: { interval?: Interval; at?: string }): void {
-  router.push({ pathname: '/stock/[symbol]', params: { symbol, ...bar } });
+interface BarLink {
+  interval?: Interval;
+  /** Any instant in the bar. */
+  at?: string;
+  /** Put on the chart, so that its marker shows. */
+  indicator?: string;
+  params?: IndicatorParams;
+}
+
+/** Opens Stock Detail, at a bar if one is given. */
+export function openStock(symbol: string, { params, ...bar }: BarLink = {}): void {
+  const pairs = Object.entries(params ?? {}).map((pair) => pair.join(':'));
+  router.push({
+    pathname: '/stock/[symbol]',
+    params: { symbol, ...bar, ...(params && { indicatorParams: pairs.join() }) },
+  });
 }

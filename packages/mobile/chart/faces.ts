@@ -1,0 +1,31 @@
+import { loadData, Skia, type DataSourceParam } from '@shopify/react-native-skia';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { fontFiles } from '../theme';
+import { LABEL_SIZE } from './geometry/boxes';
+import type { Face, Faces } from './layers/skia-pen';
+
+const ASCII = Array.from({ length: 127 }, (_, code) => String.fromCharCode(Math.max(code, 32))).join('');
+
+const useLoadedFaces = create<Faces>(() => ({ regular: null, bold: null }));
+
+async function loadFace(file: DataSourceParam): Promise<Face | null> {
+  const typeface = await loadData(file, (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data)).catch(() => null);
+  if (!typeface) return null;
+  const font = Skia.Font(typeface, LABEL_SIZE);
+  font.setLinearMetrics(true);
+  return { font, advances: font.getGlyphWidths(font.getGlyphIDs(ASCII)) };
+}
+
+async function loadMissingFaces(): Promise<void> {
+  const loaded = useLoadedFaces.getState();
+  if (loaded.regular && loaded.bold) return;
+  const [regular, bold] = await Promise.all([fontFiles.Inter_400Regular, fontFiles.Inter_600SemiBold].map(loadFace));
+  useLoadedFaces.setState({ regular, bold });
+}
+
+/** The fonts of the chart's figures. They are read once and kept, where `useFont` would read them for every chart. */
+export function useFaces(): Faces {
+  useEffect(() => void loadMissingFaces(), []);
+  return useLoadedFaces();
+}

@@ -1,0 +1,110 @@
+'worklet';
+
+import {
+  ClipOp,
+  PaintStyle,
+  Skia,
+  StrokeJoin,
+  TileMode,
+  type SkCanvas,
+  type SkColor,
+  type SkFont,
+  type SkPaint,
+  type SkPicture,
+} from '@shopify/react-native-skia';
+import { LABEL_SIZE } from '../geometry/boxes';
+import type { Pen } from './pen';
+
+/** A font with the advance of each ASCII character, so that measuring a label costs no call into Skia. */
+export interface Face {
+  font: SkFont;
+  advances: number[];
+}
+
+export type Faces = Record<'regular' | 'bold', Face | null>;
+
+const ALIGNMENTS = { left: 0, center: 0.5, right: 1 };
+/** Half the height of Inter's figures. */
+const BASELINE_DROP = LABEL_SIZE * 0.364;
+
+function drawPath(canvas: SkCanvas, points: number[], paint: SkPaint): void {
+  if (points.length < 4) return;
+  const builder = Skia.PathBuilder.Make();
+  builder.moveTo(points[0], points[1]);
+  for (let at = 2; at < points.length; at += 2) builder.lineTo(points[at], points[at + 1]);
+  const path = builder.detach();
+  canvas.drawPath(path, paint);
+  path.dispose();
+  builder.dispose();
+}
+
+function createPen(canvas: SkCanvas, faces: Faces, [fill, solid, dashes]: SkPaint[]): Pen {
+  const parsed: Record<string, SkColor> = {};
+  const current = new Float32Array(4);
+  const strokePaint = (paint: SkPaint, width: number) => {
+    paint.setColor(current);
+    paint.setStrokeWidth(width);
+    return paint;
+  };
+
+  return {
+    ink: (color, opacity) => {
+      parsed[color] = parsed[color] ?? Skia.Color(color);
+      current.set(parsed[color]);
+      current[3] *= opacity ?? 1;
+      fill.setColor(current);
+    },
+    rect: (x, y, width, height) => canvas.drawRect({ x, y, width, height }, fill),
+    roundRect: (rect, radius) => canvas.drawRRect({ rect, rx: radius, ry: radius }, fill),
+    circle: (x, y, radius) => canvas.drawCircle(x, y, radius, fill),
+    line: (x1, y1, x2, y2, { width, dashed }) =>
+      canvas.drawLine(x1, y1, x2, y2, strokePaint(dashed ? dashes : solid, width)),
+    polyline: (points, width) => drawPath(canvas, points, strokePaint(solid, width)),
+    polygon: (points) => drawPath(canvas, points, fill),
+    fade: (points, top, bottom) => {
+      const colors = [1, 0].map((alpha) => Float32Array.of(current[0], current[1], current[2], alpha));
+      const shader = Skia.Shader.MakeLinearGradient(
+        { x: 0, y: top },
+        { x: 0, y: bottom },
+        colors,
+        null,
+        TileMode.Clamp,
+      );
+      const paint = fill.copy();
+      paint.setShader(shader);
+      drawPath(canvas, points, paint);
+      paint.dispose();
+      shader.dispose();
+    },
+    text: (text, x, y, { align, bold }) => {
+      const face = bold ? faces.bold : faces.regular;
+      if (!face) return;
+      let width = 0;
+      for (let at = 0; at < text.length; at++) width += face.advances[text.charCodeAt(at)];
+      canvas.drawText(text, x - width * ALIGNMENTS[align], y + BASELINE_DROP, fill, face.font);
+    },
+    clipped: (box, draw) => {
+      canvas.save();
+      canvas.clipRect(box, ClipOp.Intersect, false);
+      draw();
+      canvas.restore();
+    },
+  };
+}
+
+/** On the web, Skia's objects live in WebAssembly memory that no garbage collector frees, so each is disposed of. */
+export function recordPicture(faces: Faces, draw: (pen: Pen) => void): SkPicture {
+  const recorder = Skia.PictureRecorder();
+  const paints = [Skia.Paint(), Skia.Paint(), Skia.Paint()];
+  const dash = Skia.PathEffect.MakeDash([3, 3], 0);
+  for (const stroke of paints.slice(1)) {
+    stroke.setStyle(PaintStyle.Stroke);
+    stroke.setStrokeJoin(StrokeJoin.Bevel);
+  }
+  paints[2].setPathEffect(dash);
+
+  draw(createPen(recorder.beginRecording(), faces, paints));
+  const picture = recorder.finishRecordingAsPicture();
+  for (const used of [...paints, dash, recorder]) used.dispose();
+  return picture;
+}

@@ -1,0 +1,85 @@
+import type { SecurityDetail } from '@tidebell/shared';
+import { router, Stack } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormat } from '../../../hooks/useFormat';
+import { useChartSettings } from '../../../store/chart-settings';
+import { themedStyles } from '../../../theme';
+import { Header, Screen } from '../../layout';
+import { DelayBanner, Disclaimer, SourceLabel, StarButton } from '../../shared';
+import { Column, IconButton } from '../../ui';
+import { StockChart } from '../chart/StockChart';
+import { AlertStrip } from './AlertStrip';
+import { QuoteHeader } from './QuoteHeader';
+import { SecurityView } from './SecurityView';
+import { StockActions } from './StockActions';
+import { useRouteSecurity } from './useRouteSecurity';
+
+/** The header, the quote and the buttons. */
+const HEIGHT_AROUND_CHART = 245;
+const LEAST_CHART_HEIGHT = 460;
+const SECOND_PANEL_HEIGHT = 96;
+
+/** A drag across the chart must not be taken for iOS's swipe back, which stays at the screen's edge. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
+/** The chart and its controls fill the first screen. A second panel adds to that, and the page scrolls. */
+function useChartHeight(): number {
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const panels = useChartSettings((settings) => settings.panels.length);
+  const least = LEAST_CHART_HEIGHT + (panels > 1 ? SECOND_PANEL_HEIGHT : 0);
+  return Math.max(least, height - top - bottom - HEIGHT_AROUND_CHART);
+}
+
+function Details({ security }: { security: SecurityDetail }) {
+  const styles = useStyles();
+  const height = useChartHeight();
+  return (
+    <>
+      <QuoteHeader security={security} />
+      <DelayBanner status={security.marketStatus} />
+      <View style={[styles.fullWidth, { height }]}>
+        <StockChart key={security.symbol} security={security} />
+      </View>
+      <AlertStrip symbol={security.symbol} />
+      <Column gap="xs">
+        <SourceLabel source={security.marketStatus.source} />
+        <Disclaimer />
+      </Column>
+    </>
+  );
+}
+
+export function StockScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { symbol, query } = useRouteSecurity();
+  const security = query.data;
+
+  const header = (
+    <Header
+      title={security ? format.name(security) : symbol}
+      subtitle={security && [security.symbol, security.currency, security.marketStatus.source].join(' · ')}
+      actions={
+        <>
+          <IconButton icon={Search} label={t('search')} onPress={() => router.push('/search')} />
+          {security && <StarButton symbol={security.symbol} />}
+        </>
+      }
+    />
+  );
+
+  return (
+    <Screen header={header} footer={security && <StockActions security={security} />}>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <SecurityView symbol={symbol} query={query}>
+        {(loaded) => <Details security={loaded} />}
+      </SecurityView>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ space }) => ({ fullWidth: { marginHorizontal: -space.gutter } }));
