@@ -3,7 +3,6 @@ import {
   inLocale,
   type Bilingual,
   type DiagnosisSummary,
-  type Lean,
   type Locale,
   type Stance,
   type Trend,
@@ -17,12 +16,6 @@ const TRENDS: Record<Trend | 'unknown', Bilingual> = {
   flat: ['flat', '橫行'],
   down: ['down', '向下'],
   unknown: ['not yet known', '未能判斷'],
-};
-
-const LEANS: Record<Lean, Bilingual> = {
-  positive: ['The model leans towards it beating the market over the next week.', '模型傾向看好它未來一周跑贏大市。'],
-  neutral: ['The model has no clear lean for the next week.', '模型對未來一周沒有明顯傾向。'],
-  negative: ['The model leans towards it trailing the market over the next week.', '模型傾向認為它未來一周跑輸大市。'],
 };
 
 const PLANS: Record<Stance, (prices: Prices) => Bilingual> = {
@@ -62,6 +55,19 @@ function trendSentence({ shortTrend, midTrend }: Findings): Bilingual | null {
   ];
 }
 
+/** Speaks of the nearer horizon, unless only the further one has a lean. */
+function leanSentence({ lean }: Findings): Bilingual | null {
+  if (!lean) return null;
+  const [side, period, periodZh] =
+    lean.short === 'neutral' ? [lean.mid, 'month', '一個月'] : [lean.short, 'week', '一周'];
+  if (side === 'neutral') return ['The model has no clear lean.', '模型沒有明顯傾向。'];
+  const [verb, verbZh] = side === 'positive' ? ['beating', '跑贏'] : ['trailing', '跑輸'];
+  return [
+    `The model leans towards it ${verb} the market over the next ${period}.`,
+    `模型傾向認為它未來${periodZh}${verbZh}大市。`,
+  ];
+}
+
 function planSentence({ symbol, strategy }: Findings): Bilingual {
   if (!strategy) return NO_PLAN;
   const { stance, entry, invalidation, resistance } = strategy;
@@ -74,6 +80,6 @@ function planSentence({ symbol, strategy }: Findings): Bilingual {
 }
 
 export const strategyText = (findings: Findings, locale: Locale): string =>
-  [trendSentence(findings), findings.lean && LEANS[findings.lean.short], planSentence(findings)]
+  [trendSentence(findings), leanSentence(findings), planSentence(findings)]
     .flatMap((sentence) => (sentence ? inLocale(sentence, locale) : []))
     .join(inLocale([' ', ''], locale));
