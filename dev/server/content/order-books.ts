@@ -1,11 +1,14 @@
 import type { Context } from '@tidebell/server/context';
 import { lastOfEach } from '@tidebell/server/lib/collections';
+import { SECOND } from '@tidebell/server/lib/time';
 import { depthIntakeService } from '@tidebell/server/services/brokers/depth-intake.service';
 import { snapshotService } from '@tidebell/server/services/market/snapshot.service';
 import { quotesArrived } from '@tidebell/server/services/market/topics';
 import { BOOK_DEPTH, BOOK_SIDES, hasBrokerQueue, type BookSide, type Quote } from '@tidebell/shared';
 import { hongKongTick } from '../simulation/instruments';
 import { randomFor } from '../simulation/random';
+
+const LONGEST_REST = 10 * SECOND;
 
 const FIRMS = [
   ['Coral', '珊瑚'],
@@ -41,13 +44,16 @@ function sideAround({ symbol, last, ts }: Quote, side: BookSide, lotSize: number
   });
 }
 
-/** Lays a new order book around a Hong Kong price whenever that price moves. */
+const needsNewBook = (quote: Quote, before: Quote | undefined) =>
+  before?.last !== quote.last || Date.parse(quote.ts) - Date.parse(before.ts) >= LONGEST_REST;
+
+/** Lays a new order book around a Hong Kong price whenever it moves, and now and then while it rests. */
 export async function simulateOrderBooks(context: Context): Promise<void> {
   const intake = depthIntakeService(context);
   const { securities } = await snapshotService(context).take();
   await intake.seats(SEATS);
 
-  const laidAround = new Map<string, number>();
+  const laidAround = new Map<string, Quote>();
   let writing: Promise<unknown> | undefined;
   let stopped = false;
   context.onStop(() => {
@@ -59,8 +65,8 @@ export async function simulateOrderBooks(context: Context): Promise<void> {
     if (writing || stopped) return;
     const records = lastOfEach(quotes, ({ symbol }) => symbol).flatMap((quote) => {
       const security = securities.get(quote.symbol);
-      if (!security || !hasBrokerQueue(security) || laidAround.get(quote.symbol) === quote.last) return [];
-      laidAround.set(quote.symbol, quote.last);
+      if (!security || !hasBrokerQueue(security) || !needsNewBook(quote, laidAround.get(quote.symbol))) return [];
+      laidAround.set(quote.symbol, quote);
       return BOOK_SIDES.flatMap((side) => sideAround(quote, side, security.lotSize));
     });
     if (records.length > 0) writing = intake.depth(records).finally(() => (writing = undefined));

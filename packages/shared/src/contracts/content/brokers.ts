@@ -15,11 +15,12 @@ export const hasBrokerQueue = ({ market, type }: Pick<Security, 'market' | 'type
   market === 'HK' && type !== 'index';
 
 /** Some vendors send a seat as a number, which loses its leading zeros. */
-const seatId = z
-  .union([z.string().trim(), z.int().min(0)])
-  .transform(String)
-  .pipe(z.string().regex(/^[\w-]{1,12}$/, 'Expected a seat ID such as 0123'))
-  .transform((id) => (/^\d+$/.test(id) ? id.padStart(4, '0') : id));
+const seatId = z.union([z.string(), z.int().min(0)]).transform((sent, context) => {
+  const id = String(sent).trim();
+  if (/^\d{1,4}$/.test(id)) return id.padStart(4, '0');
+  if (!/^[\w-]{1,12}$/.test(id)) context.addIssue({ code: 'custom', message: 'Expected a seat ID such as 0123' });
+  return id;
+});
 
 export const feedDepthSchema = z.object({
   symbol: symbolSchema,
