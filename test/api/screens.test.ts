@@ -1,6 +1,7 @@
 import { dailyService } from '@tidebell/server/services/diagnosis/daily.service';
 import { screenEndpoints } from '@tidebell/shared';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { runAdmin } from '../support/admin';
 import { hk, marketOf } from '../support/market';
 import { importDays, symbolsOf } from '../support/screens';
 import { startTestServer } from '../support/server';
@@ -145,4 +146,10 @@ test('guests see a run only once its close is 15 minutes old', async () => {
   expect(await results('breakout', '', server.guest)).toEqual([]);
   server.clock.set(hk('2026-11-04 16:30'));
   expect(await results('breakout', '', server.guest)).toMatchObject([{ price: 180 }]);
+});
+
+test('an operator runs them for a date with admin daily', async () => {
+  const { code } = await runAdmin(server.database.url, ['daily', '--market', 'HK', '--date', '2026-11-02']);
+  expect(code).toBe(0);
+  expect(await listed('dual-trend', '', server.guest)).toMatchObject({ runDate: '2026-11-02', hitCount: 1 });
 });

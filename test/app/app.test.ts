@@ -4,3 +4,4 @@ import './screens/alerts';
 import './screens/push';
 import './screens/diagnosis';
 import './screens/content';
+import './screens/screens';

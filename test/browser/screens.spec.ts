@@ -83,3 +83,18 @@ test('a saved strategy is edited and deleted', async ({ app, page, server }) => 
   await expect(page.getByText('Build your own screen')).toBeVisible();
   expect(await user.data('get', '/strategies')).toEqual([]);
 });
+
+test('a guest runs a typed formula, once its mistake is mended', async ({ app, page }) => {
+  await app.open('/screens/builder', { as: 'guest' });
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await button(page, 'Add condition').click();
+  await page.getByText('Type a formula').click();
+  const formula = page.getByRole('textbox', { name: 'Formula' });
+  await formula.fill('C > NOPE(C,5)');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('NOPE');
+  await formula.fill('C > MA(C,5)');
+  await button(page, 'Done').click();
+  await button(page, 'Run').click();
+  await expect(hitsOn(page).first()).toBeVisible();
+  await expect(button(page, 'Sign in to save')).toBeEnabled();
+});

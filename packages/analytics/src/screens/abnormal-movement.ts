@@ -4,7 +4,7 @@ import { formulaModel, type BuiltIn } from './model';
 export const abnormalMovement: BuiltIn = {
   id: 'abnormal-movement',
   name: ['Abnormal movement', '異動股'],
-  description: ['Unusual volume, moves and rebounds', '成交或股價異動、超賣反彈'],
+  description: ['Spikes, rebounds and CBBCs', '成交或股價異動、超賣反彈'],
   models: [
     formulaModel({
       id: 'unusual-volume',
@@ -35,10 +35,11 @@ export const abnormalMovement: BuiltIn = {
         "The close is above the previous day's high, and RSI(14) was below 30 on one of the five days before.",
         '之前五日內 RSI(14) 曾低於 30，而收市價高於上日最高價。',
       ],
-      formula: `PRICE:C; PRIOR:REF(H,1); WEAKEST:REF(LLV(RSI(C,14),5),1);
-        STRENGTH:30-WEAKEST; HIT:WEAKEST<30 AND C>PRIOR;`,
+      // BARSLAST, unlike a five-bar window, also serves a new listing that has fewer than five RSI values.
+      formula: `LEVEL:=RSI(C,14); PRICE:C; PRIOR:REF(H,1); DIP:REF(VALUEWHEN(LEVEL<30,LEVEL),1);
+        STRENGTH:PERCENT(C,PRIOR); HIT:REF(BARSLAST(LEVEL<30),1)<5 AND C>PRIOR;`,
       reason: [
-        ['RSI fell to {weakest:number}', 'RSI 曾跌至 {weakest:number}'],
+        ['RSI fell to {dip:number}', 'RSI 曾跌至 {dip:number}'],
         [
           'then it closed at {price:price}, above the previous high of {prior:price}',
           '其後收報 {price:price}，高於上日高位 {prior:price}',

@@ -158,3 +158,7 @@ test('the turnover floor goes by the last 20 days', () => {
   const days = (volume) => barsOf([traded(10, 1e9), ...times(20, traded(10, volume))]);
   expect([100_000, 99_999].map((volume) => isLiquid('HK', days(volume)))).toEqual([true, false]);
 });
+
+test('a new listing can rebound from its very first RSI value', () => {
+  expect(reasonOf('oversold-rebound', stock(...steps(15, 100, -1), 87))).toBeDefined();
+});

@@ -3,7 +3,7 @@ import { formulaModel, type BuiltIn } from './model';
 export const dailyPicks: BuiltIn = {
   id: 'daily-picks',
   name: ['Daily picks', '每日精選'],
-  description: ['Being gathered, coiled or closely held', '資金吸納、蓄勢突破、主力控盤'],
+  description: ['Quiet buying and tight ranges', '資金吸納、蓄勢突破、主力控盤'],
   models: [
     formulaModel({
       id: 'accumulation',

@@ -38,7 +38,7 @@ const outperformer: Model = {
 export const dualTrend: BuiltIn = {
   id: 'dual-trend',
   name: ['Dual-trend outperformer', '雙趨勢強勢股'],
-  description: ['Two rising trends, ahead of the market', '短中線齊升，跑贏大市'],
+  description: ['Rising and beating the index', '短中線齊升，跑贏大市'],
   premium: true,
   needsIndex: true,
   models: [outperformer],

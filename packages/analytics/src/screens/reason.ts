@@ -9,7 +9,7 @@ const joinEach = (texts: Bilingual[], [en, zh]: Bilingual): Bilingual => [
   texts.map((text) => text[1]).join(zh),
 ];
 
-export const joinReasons = (reasons: Bilingual[]): Bilingual => joinEach(reasons, ['; ', '；']);
+export const joinReasons = (reasons: Bilingual[]): Bilingual => joinEach(reasons, ['. ', '；']);
 
 /** Why a model picked a security, in that security's own numbers. */
 export function reasonFor({ reason }: Model, figures: Figures): Bilingual {
