@@ -27,5 +27,5 @@ export function consoleController<Kind extends ContentKind>(kind: Kind): Control
 }
 
 export const nextBriefingController: Controller<typeof nextBriefingEndpoints> = (context) => ({
-  get: ({ viewer }) => nextBriefingService(context).get(viewer.locale),
+  get: ({ viewer }) => nextBriefingService(context).get(viewer),
 });

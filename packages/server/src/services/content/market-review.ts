@@ -56,11 +56,15 @@ interface Subject {
   market: StockMarket;
   days: MarketBars;
   calendar: TradingCalendar;
+  /** The latest time whose prices the editor may see. */
+  cutoff: number;
 }
 
 /** A market's index moves and sector leaders on its last trading day before `date`. Empty if it has no bars. */
-export function marketReview({ market, days, calendar }: Subject, date: string, locale: Locale): string {
-  const moves = lastMoves(days, calendar.midnight(date));
+export function marketReview({ market, days, calendar, cutoff }: Subject, date: string, locale: Locale): string {
+  const current = cutoff === Infinity ? null : calendar.latestDay(cutoff);
+  const unseenFrom = current && current.end > cutoff ? current.ts : Infinity;
+  const moves = lastMoves(days, Math.min(calendar.midnight(date), unseenFrom));
   if (moves.length === 0) return '';
   const nameOf = ({ security: { name, nameZh } }: Move) => inLocale([name, nameZh ?? name], locale);
   const isBenchmark = ({ security }: Move) => Number(security.symbol === BENCHMARKS[market]);

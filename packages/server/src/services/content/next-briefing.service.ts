@@ -1,8 +1,10 @@
-import { STOCK_MARKETS, type Locale, type NextBriefing } from '@tidebell/shared';
+import { STOCK_MARKETS, type NextBriefing } from '@tidebell/shared';
 import { defineService } from '../../context';
 import { briefingOn } from '../../repositories/content/piece.repository';
+import { cutoffFor } from '../market/delay';
 import { marketBarsService } from '../market/market-bars.service';
 import { snapshotService, type MarketSnapshot } from '../market/snapshot.service';
+import type { Viewer } from '../viewer';
 import { marketReview } from './market-review';
 
 /** The reviewed day, the close before it, and the briefing's own day in case that has a bar already. */
@@ -22,13 +24,14 @@ export const nextBriefingService = defineService((context) => {
   }
 
   return {
-    async get(locale: Locale): Promise<NextBriefing> {
+    async get(viewer: Viewer): Promise<NextBriefing> {
       const snapshot = await snapshotService(context).take();
       const { date, draft } = await firstUnpublished(snapshot);
       const reviews = await Promise.all(
         STOCK_MARKETS.map(async (market) => {
           const days = await marketBarsService(context).recent(market, 'day', DAYS_READ);
-          return marketReview({ market, days, calendar: snapshot.calendars[market] }, date, locale);
+          const cutoff = cutoffFor(viewer, market, snapshot.now);
+          return marketReview({ market, days, calendar: snapshot.calendars[market], cutoff }, date, viewer.locale);
         }),
       );
       return { date, draft, review: reviews.filter(Boolean).join('\n\n') };
