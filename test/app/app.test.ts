@@ -5,3 +5,4 @@ import './screens/push';
 import './screens/diagnosis';
 import './screens/content';
 import './screens/screens';
+import './screens/stock';

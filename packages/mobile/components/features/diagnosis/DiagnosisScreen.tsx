@@ -6,17 +6,17 @@ import { ScrollView } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { Header, Screen, useScrollProps } from '../../layout';
 import { Disclaimer, FinePrint, QueryView, SourceLabel } from '../../shared';
-import { Column, Segmented, Skeleton } from '../../ui';
+import { Column, Skeleton } from '../../ui';
 import { SecurityView } from '../stock/SecurityView';
 import { useRouteSecurity } from '../stock/useRouteSecurity';
 import { BacktestTab } from './backtest/BacktestTab';
+import { DiagnosisTabs, type DiagnosisTab } from './DiagnosisTabs';
 import { FactorsTab } from './factors/FactorsTab';
 import { GlossaryButton } from './GlossaryButton';
 import { OverviewTab } from './overview/OverviewTab';
 import { ReportCardTab } from './report-card/ReportCardTab';
 import { useDiagnosis } from './useDiagnosis';
 
-const TABS = ['overview', 'factors', 'backtest', 'reportCard'] as const;
 const SKELETON = [200, 150, 300].map((height) => <Skeleton key={height} height={height} />);
 
 function Provenance({ summary: { asOf, source }, timeZone }: { summary: DiagnosisSummary; timeZone: string }) {
@@ -36,7 +36,7 @@ export function DiagnosisScreen() {
   const route = useRouteSecurity();
   const { query, scored } = useDiagnosis(route.symbol);
   const scrollProps = useScrollProps(query.refetch);
-  const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
+  const [tab, setTab] = useState<DiagnosisTab>('overview');
 
   function contentOf(security: SecurityDetail, summary: DiagnosisSummary) {
     if (scored && tab === 'factors') return <FactorsTab diagnosis={scored} />;
@@ -49,7 +49,6 @@ export function DiagnosisScreen() {
 
   const known = route.query.data;
   const day = known && query.data && format.time(query.data.asOf, 'date', known.timeZone);
-  const tabs = TABS.map((value) => ({ value, label: t(`tabs.${value}`) }));
 
   return (
     <Screen
@@ -61,7 +60,7 @@ export function DiagnosisScreen() {
           actions={<GlossaryButton />}
         />
       }
-      toolbar={scored && <Segmented label={t('title')} options={tabs} value={tab} onChange={setTab} />}
+      toolbar={scored && <DiagnosisTabs value={tab} onChange={setTab} />}
       footer={<Disclaimer />}
     >
       {/* The key starts each tab at its top. */}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, IconButton, Sheet, Text } from '../../ui';
 
-const TERMS = ['score', 'trend', 'lean', 'winRate', 'baselines', 'median', 'drawdown'] as const;
+const TERMS = ['score', 'trend', 'lean', 'winRate', 'baselines', 'median', 'drawdown', 'correlation'] as const;
 
 export function GlossaryButton() {
   const { t } = useTranslation('diagnosis');

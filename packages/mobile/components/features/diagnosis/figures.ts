@@ -7,6 +7,10 @@ export const formatRate = (fraction: number, decimals = 0): string => `${(fracti
 /** A gain or a loss: 0.012 is +1.20%. */
 export const formatReturn = (fraction: number, decimals = 2): string => formatPercent(fraction * 100, decimals);
 
+/** What a factor does to the score: +3.7. */
+export const formatPoints = (points: number, decimals: number): string =>
+  formatPercent(points, decimals).replace('%', '');
+
 export const formatCount = (count: number): string => count.toLocaleString('en-US');
 
 /** A return that rounds to nothing has no sign, and so no colour. */

@@ -17,7 +17,7 @@ interface LineChartProps {
   label: string;
   /** The last is drawn on top. Each has the same two or more points. */
   lines: { name: string; tone: Tone; values: number[] }[];
-  /** Ascending. The first and last bound the scale. */
+  /** The scale takes in all of these, and all the values. */
   ticks: number[];
   formatValue(value: number): string;
   dateAt(point: number): string;
@@ -32,10 +32,11 @@ interface DrawingProps extends LineChartProps {
 function Drawing({ lines, ticks, formatValue, width, point, onPoint }: DrawingProps) {
   const { colors } = useTheme();
   const last = lines[0].values.length - 1;
-  const [low, high] = [ticks[0], ticks[ticks.length - 1]];
+  const levels = [...ticks, ...lines.flatMap(({ values }) => values)];
+  const [low, high] = [Math.min(...levels), Math.max(...levels)];
   const span = width - AXIS_WIDTH - DOT_RADIUS;
   const xOf = (index: number) => DOT_RADIUS + (index / last) * span;
-  const yOf = (value: number) => INSET + ((high - value) / (high - low)) * (HEIGHT - 2 * INSET);
+  const yOf = (value: number) => INSET + ((high - value) / (high - low || 1)) * (HEIGHT - 2 * INSET);
   const pathOf = (values: number[]) =>
     `M${values.map((value, index) => `${xOf(index).toFixed(1)} ${yOf(value).toFixed(1)}`).join('L')}`;
 
@@ -51,7 +52,13 @@ function Drawing({ lines, ticks, formatValue, width, point, onPoint }: DrawingPr
         <Svg width={width} height={HEIGHT}>
           {ticks.map((tick) => (
             <Fragment key={tick}>
-              <Line x1={0} x2={xOf(last)} y1={yOf(tick)} y2={yOf(tick)} stroke={colors.border} />
+              <Line
+                x1={0}
+                x2={xOf(last)}
+                y1={yOf(tick)}
+                y2={yOf(tick)}
+                stroke={tick ? colors.border : colors.outline}
+              />
               <PlotLabel x={width} y={yOf(tick) + 4} textAnchor="end">
                 {formatValue(tick)}
               </PlotLabel>

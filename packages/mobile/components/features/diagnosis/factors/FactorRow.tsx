@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { themedStyles, toneOfChange } from '../../../../theme';
 import { Column, Row, Text } from '../../../ui';
 import { BalanceBar } from '../charts/BalanceBar';
-import { standingOf } from '../figures';
+import { formatPoints, standingOf } from '../figures';
 
 export function FactorRow({ factor, fullEffect }: { factor: FactorReading; fullEffect: number }) {
   const { t } = useTranslation('diagnosis');
   const styles = useStyles();
-  const { name, group, value, percentile } = factor;
-  const effect = Number(factor.effect.toFixed(1));
+  const { name, group, value, percentile, effect } = factor;
+  const points = formatPoints(effect, 1);
 
   function reading(): string {
     if (value === null || percentile === null) return value ?? t('factor.noData');
@@ -30,8 +30,8 @@ export function FactorRow({ factor, fullEffect }: { factor: FactorReading; fullE
       {value !== null && (
         <>
           <BalanceBar value={effect / fullEffect} width={56} />
-          <Text size={13} weight={700} tone={toneOfChange(effect)} align="right" style={styles.effect}>
-            {`${effect > 0 ? '+' : ''}${effect.toFixed(1)}`}
+          <Text size={13} weight={700} tone={toneOfChange(Number(points))} align="right" style={styles.effect}>
+            {points}
           </Text>
         </>
       )}

@@ -5,8 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles, useTheme } from '../../../../theme';
-import { Column, Row, Text, Touchable } from '../../../ui';
+import { Column, Pill, Row, Text, Touchable } from '../../../ui';
 import { ScoreRing } from '../charts/ScoreRing';
+import { formatPoints } from '../figures';
 import { notesAt } from '../notes';
 import { FactorRow } from './FactorRow';
 
@@ -22,12 +23,19 @@ export function Part({ group, diagnosis }: { group: FactorGroup; diagnosis: Diag
   const Chevron = open ? ChevronUp : ChevronDown;
   const { factors, notes } = diagnosis;
   const fullEffect = Math.max(LEAST_FULL_EFFECT, ...factors.map(({ effect }) => Math.abs(effect)));
+  const own = factors.filter((factor) => factor.group === group);
+  const total = own.reduce((sum, { effect }) => sum + effect, 0);
+  const points = formatPoints(total, 0);
+  const score = diagnosis[group];
 
   const summary = (
     <>
-      <ScoreRing score={diagnosis[group]} size={44} testID={`part-${group}`} />
+      <ScoreRing score={score} size={44} testID={`part-${group}`} />
       <Column fill>
-        <Text weight={700}>{t(`parts.${group}.name`)}</Text>
+        <Row wrap>
+          <Text weight={700}>{t(`parts.${group}.name`)}</Text>
+          {score !== null && <Pill label={t('parts.points', { points })} />}
+        </Row>
         <Text size={13} tone="secondary">
           {t(`parts.${group}.hint`)}
         </Text>
@@ -39,7 +47,7 @@ export function Part({ group, diagnosis }: { group: FactorGroup; diagnosis: Diag
       </Column>
     </>
   );
-  if (diagnosis[group] === null) return <View style={styles.summary}>{summary}</View>;
+  if (score === null) return <View style={styles.summary}>{summary}</View>;
 
   return (
     <>
@@ -57,11 +65,9 @@ export function Part({ group, diagnosis }: { group: FactorGroup; diagnosis: Diag
               {t('factor.effect')}
             </Text>
           </Row>
-          {factors
-            .filter((factor) => factor.group === group)
-            .map((factor) => (
-              <FactorRow key={factor.id} factor={factor} fullEffect={fullEffect} />
-            ))}
+          {own.map((factor) => (
+            <FactorRow key={factor.id} factor={factor} fullEffect={fullEffect} />
+          ))}
         </Column>
       )}
     </>
