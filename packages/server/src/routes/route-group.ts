@@ -30,7 +30,7 @@ export function serve(context: Context, endpoint: Endpoint, handler: Handler<End
     }
     const run = async () => handler(call as Call<Endpoint>);
     // A computation writes nothing, and its reply is too large to be worth keeping.
-    const data = await (endpoint.rate === 'compute' ? run() : oncePerKey(context, response, run));
+    const data = await (endpoint.rate === 'compute' ? run() : oncePerKey(context, response, call.body, run));
     response
       .status(endpoint.status ?? 200)
       .set('Cache-Control', 'no-store')
