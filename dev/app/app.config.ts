@@ -5,7 +5,7 @@ const assets = '../../packages/mobile/assets';
 export default {
   name: 'Tidebell',
   slug: 'tidebell-dev',
-  scheme: 'tidebell',
+  scheme: ['tidebell', 'app.tidebell'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   web: { bundler: 'metro', output: 'single', favicon: `${assets}/favicon.png` },

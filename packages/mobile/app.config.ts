@@ -4,5 +4,5 @@ import type { ConfigContext } from 'expo/config';
 export default ({ config }: ConfigContext): ConfigContext['config'] => ({
   ...config,
   android: { ...config.android, googleServicesFile: process.env.GOOGLE_SERVICES_FILE },
-  extra: { ...config.extra, apiUrl: process.env.API_URL },
+  extra: { ...config.extra, apiUrl: process.env.API_URL, sentryDsn: process.env.SENTRY_DSN },
 });

@@ -6,4 +6,4 @@ import { registerApp } from './register-app';
 const serverUrl = configuredServerUrl() ?? pageOrigin();
 if (!serverUrl) throw new Error('Set API_URL to the address of the Tidebell server when building for a phone.');
 
-registerApp({ ...createServerPorts(serverUrl), ...createPushPorts(), ...createAccountPorts() });
+registerApp({ ...createServerPorts(serverUrl), ...createPushPorts(), ...createAccountPorts(serverUrl) });

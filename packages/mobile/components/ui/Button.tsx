@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { font, LARGEST_TEXT_SCALE, themedStyles, TOUCH_TARGET, useTheme, type Theme } from '../../theme';
@@ -16,7 +16,7 @@ export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: keyof ReturnType<typeof looks>;
-  icon?: LucideIcon;
+  icon?: ComponentType<{ color: string; size: number }>;
   compact?: boolean;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;

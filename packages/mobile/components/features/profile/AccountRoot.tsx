@@ -1,5 +1,12 @@
 import type { PropsWithChildren } from 'react';
+import { CrashBoundary } from './crashes/CrashBoundary';
+import { PlanWatch } from './plan/PlanWatch';
 
 export function AccountRoot({ children }: PropsWithChildren) {
-  return children;
+  return (
+    <CrashBoundary>
+      {children}
+      <PlanWatch />
+    </CrashBoundary>
+  );
 }
