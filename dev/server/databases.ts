@@ -18,7 +18,7 @@ async function run(statement: string, values?: string[]) {
   }
 }
 
-export async function databaseExists(name: string): Promise<boolean> {
+async function databaseExists(name: string): Promise<boolean> {
   return (await run('SELECT FROM pg_database WHERE datname = $1', [name])).rowCount === 1;
 }
 

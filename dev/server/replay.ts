@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { exchangeCalendar } from '@tidebell/server/adapters/exchange-calendar';
 import { SetupError } from '@tidebell/server/lib/errors';
-import { groupBy } from '@tidebell/server/lib/group-by';
+import { groupBy } from '@tidebell/server/lib/collections';
 import { MINUTE } from '@tidebell/server/lib/time';
 import { importService } from '@tidebell/server/services/import/import.service';
 import { intakeService } from '@tidebell/server/services/market/intake.service';

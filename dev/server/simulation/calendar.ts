@@ -47,5 +47,3 @@ export function simulatedCalendar(startedAt: number) {
     },
   };
 }
-
-export type SimulatedCalendar = ReturnType<typeof simulatedCalendar>;

@@ -29,7 +29,7 @@ export interface Instrument {
 
 type Company = Required<Omit<Asset, 'home'>> & { name: string; nameZh: string; lotSize: number };
 
-export const COMPANIES = parse<Company>(readFileSync(new URL('companies.csv', import.meta.url)), {
+const COMPANIES = parse<Company>(readFileSync(new URL('companies.csv', import.meta.url)), {
   columns: true,
   cast: true,
 });

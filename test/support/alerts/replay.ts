@@ -1,5 +1,5 @@
 import { sessionCloseService } from '@tidebell/server/services/market/session-close.service';
-import { groupBy } from '@tidebell/server/lib/group-by';
+import { groupBy } from '@tidebell/server/lib/collections';
 import { marketOf, MINUTE } from '../market';
 import { candlesFrom, dateOf, dayPeriod } from './checker/candles';
 import { withPreviousCloses } from './checker/events';

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import type { Context } from '../context';
 import { SetupError } from '../lib/errors';
-import { groupBy } from '../lib/group-by';
+import { groupBy } from '../lib/collections';
 import { areNamedApart } from '../services/import/files';
 import { importService, type FileListener, type ImportTask } from '../services/import/import.service';
 

@@ -1,6 +1,6 @@
 import { symbolSchema } from '@tidebell/shared';
 import { ApiError } from '../lib/errors';
-import { groupBy } from '../lib/group-by';
+import { groupBy } from '../lib/collections';
 import { brokerQueueService } from '../services/brokers/broker-queue.service';
 import { depthArrived } from '../services/brokers/depth-intake.service';
 import { answering, type Gateway } from './gateway';

@@ -5,7 +5,6 @@ import { LOCALES, localeOf } from '../locale';
 import { instantSchema, marketSchema } from './common';
 
 export const ROLES = ['user', 'editor'] as const;
-export type Role = (typeof ROLES)[number];
 
 export const userSchema = z.object({
   id: z.uuid(),
@@ -23,7 +22,7 @@ export type User = z.infer<typeof userSchema>;
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const passwordSchema = z.string().min(8).max(128);
 export const displayNameSchema = z.string().trim().min(1).max(60);
-export const languageTagSchema = z
+const languageTagSchema = z
   .string()
   .regex(/^(en|zh|yue)(-[a-z]{2,4}){0,2}$/i, 'Expected en or zh-Hant')
   .transform(localeOf);
@@ -40,7 +39,6 @@ export const signUpSchema = z.object({
 export type SignUp = z.infer<typeof signUpSchema>;
 
 export const profileChangeSchema = z.object({ displayName: displayNameSchema, locale: languageTagSchema }).partial();
-export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
 export const sessionSchema = z.object({
   accessToken: z.string(),

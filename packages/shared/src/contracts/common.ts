@@ -16,8 +16,18 @@ export const INTERVALS = ['1m', '5m', '15m', '60m', 'day', 'week'] as const;
 export const intervalSchema = z.enum(INTERVALS);
 export type Interval = z.infer<typeof intervalSchema>;
 
+export const isIntraday = (interval: Interval) => interval !== 'day' && interval !== 'week';
+
 export const instantSchema = z.iso.datetime({ offset: true });
 export const dateSchema = z.iso.date();
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
 
 /** Takes any vendor's or typist's spelling and gives the canonical symbol. */
 export const symbolSchema = z

@@ -4,7 +4,7 @@ import { PLAN_LIMITS } from '../limits';
 import { instantSchema, symbolParams, symbolSchema } from './common';
 import { quotedSecuritySchema } from './market';
 
-export const watchItemSchema = quotedSecuritySchema.extend({ position: z.int(), addedAt: instantSchema });
+const watchItemSchema = quotedSecuritySchema.extend({ position: z.int(), addedAt: instantSchema });
 export type WatchItem = z.infer<typeof watchItemSchema>;
 
 const watchlistSchema = z.array(watchItemSchema);

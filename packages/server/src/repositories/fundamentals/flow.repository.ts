@@ -1,12 +1,7 @@
-import type { CapitalFlow, StockMarket } from '@tidebell/shared';
+import type { CapitalFlow } from '@tidebell/shared';
 import type { Sql } from '../../ports/database.port';
 
 type FlowRow = Omit<CapitalFlow, 'mainNetInflow'> & { mainNetInflow: number | null };
-
-const COLUMNS = 'symbol, date, net_inflow AS "netInflow", main_net_inflow AS "mainNetInflow"';
-
-const toFlows = (rows: FlowRow[]): CapitalFlow[] =>
-  rows.map((row) => ({ ...row, mainNetInflow: row.mainNetInflow ?? undefined }));
 
 /** A day sent again replaces the stored one, so a feed may send running totals. */
 export async function upsert(sql: Sql, flows: readonly CapitalFlow[]): Promise<void> {
@@ -22,19 +17,11 @@ export async function upsert(sql: Sql, flows: readonly CapitalFlow[]): Promise<v
   );
 }
 
-export const listBySymbol = (sql: Sql, symbol: string, from = '-infinity') =>
-  sql
-    .query<FlowRow>(`SELECT ${COLUMNS} FROM capital_flows WHERE symbol = $1 AND date >= $2 ORDER BY date`, [
-      symbol,
-      from,
-    ])
-    .then(toFlows);
-
-export const listByMarket = (sql: Sql, market: StockMarket, from = '-infinity') =>
-  sql
-    .query<FlowRow>(
-      `SELECT ${COLUMNS} FROM capital_flows JOIN securities USING (symbol)
-       WHERE market = $1 AND date >= $2 ORDER BY date`,
-      [market, from],
-    )
-    .then(toFlows);
+export async function listBySymbol(sql: Sql, symbol: string, from = '-infinity'): Promise<CapitalFlow[]> {
+  const rows = await sql.query<FlowRow>(
+    `SELECT symbol, date, net_inflow AS "netInflow", main_net_inflow AS "mainNetInflow"
+     FROM capital_flows WHERE symbol = $1 AND date >= $2 ORDER BY date`,
+    [symbol, from],
+  );
+  return rows.map((row) => ({ ...row, mainNetInflow: row.mainNetInflow ?? undefined }));
+}

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { rescaleRule } from '@tidebell/analytics/alerts';
 import { defineService } from '../../context';
-import { groupBy } from '../../lib/group-by';
+import { groupBy } from '../../lib/collections';
 import type { Transaction } from '../../ports/database.port';
 import type { AlertRow } from '../../repositories/alerts/alert.repository';
 import type { EventFacts } from '../../repositories/alerts/event.repository';

@@ -1,5 +1,5 @@
 import { firingsAmong, percentFrom, priceReached, type LevelRule } from '@tidebell/analytics/alerts';
-import { groupBy } from '../../lib/group-by';
+import { groupBy } from '../../lib/collections';
 import { isoInstant } from '../../lib/time';
 import type { Sql } from '../../ports/database.port';
 import { listLevelsInReach, type Reach } from '../../repositories/alerts/sweep.repository';

@@ -1,7 +1,7 @@
 import { firingsAmong } from '@tidebell/analytics/alerts';
 import { LRUCache } from 'lru-cache';
 import { defineService } from '../../context';
-import { groupBy } from '../../lib/group-by';
+import { groupBy } from '../../lib/collections';
 import { DAY } from '../../lib/time';
 import type { Sql } from '../../ports/database.port';
 import * as armed from '../../repositories/alerts/sweep.repository';

@@ -7,8 +7,7 @@ import {
   type FeedResult,
 } from '@tidebell/shared';
 import { defineService } from '../../context';
-import { lastOfEach } from '../../lib/collections';
-import { groupBy } from '../../lib/group-by';
+import { groupBy, lastOfEach } from '../../lib/collections';
 import { isoInstant } from '../../lib/time';
 import { topic } from '../../ports/bus.port';
 import * as books from '../../repositories/brokers/book.repository';

@@ -9,7 +9,7 @@ import {
   type Security,
   type StockMarket,
 } from '@tidebell/shared';
-import { groupBy } from '../../lib/group-by';
+import { groupBy } from '../../lib/collections';
 import type { MarketBars } from '../market/market-bars.service';
 import type { TradingCalendar } from '../market/trading-calendar';
 

@@ -1,6 +1,5 @@
-import { feedFlowSchema, type CapitalFlow, type FeedResult, type StockMarket } from '@tidebell/shared';
+import { feedFlowSchema, type CapitalFlow, type FeedResult } from '@tidebell/shared';
 import { defineService } from '../../context';
-import { groupBy } from '../../lib/group-by';
 import * as flows from '../../repositories/fundamentals/flow.repository';
 import { screenRecords } from '../market/records';
 import { snapshotService } from '../market/snapshot.service';
@@ -24,7 +23,4 @@ export const flowService = defineService((context) => ({
   },
 
   history: (symbol: string, from?: string): Promise<CapitalFlow[]> => flows.listBySymbol(context.db, symbol, from),
-
-  marketHistory: async (market: StockMarket, from?: string): Promise<Map<string, CapitalFlow[]>> =>
-    groupBy(await flows.listByMarket(context.db, market, from), (flow) => flow.symbol),
 }));

@@ -1,6 +1,6 @@
 import { feedFundamentalsSchema, type FeedResult, type Fundamentals, type StockMarket } from '@tidebell/shared';
 import { defineService } from '../../context';
-import { groupBy } from '../../lib/group-by';
+import { groupBy } from '../../lib/collections';
 import { topic } from '../../ports/bus.port';
 import type { Transaction } from '../../ports/database.port';
 import * as reports from '../../repositories/fundamentals/fundamental.repository';
@@ -17,10 +17,6 @@ function carryForward(rows: reports.ReportRow[]): Fundamentals[] {
   for (const { figures, ...identity } of rows) history.push({ ...history.at(-1), ...figures, ...identity });
   return history;
 }
-
-/** What was known on `date`, from one symbol's history. */
-export const knownOn = (history: readonly Fundamentals[], date: string): Fundamentals | undefined =>
-  history.findLast((report) => report.publishedAt <= date);
 
 export const fundamentalService = defineService((context) => {
   const { db, bus } = context;

@@ -1,15 +1,13 @@
-import { dateSchema, intervalSchema, stockMarketSchema, symbolSchema } from '@tidebell/shared';
+import { dateSchema, intervalSchema, isTimeZone, stockMarketSchema, symbolSchema } from '@tidebell/shared';
 import { z } from 'zod';
 
-const acceptedBy = (use: (name: string) => unknown) => (name: string) => {
+function isEncoding(name: string): boolean {
   try {
-    return Boolean(use(name));
+    return Boolean(new TextDecoder(name));
   } catch {
     return false;
   }
-};
-const isEncoding = acceptedBy((name) => new TextDecoder(name));
-const isTimeZone = acceptedBy((timeZone) => new Intl.DateTimeFormat('en', { timeZone }));
+}
 
 /** What an operator can say about a file. Each kind of import reads the options that concern it. */
 export const importOptionsSchema = z

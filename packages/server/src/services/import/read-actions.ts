@@ -1,6 +1,5 @@
 import { cleanPrice, type FeedAction } from '@tidebell/shared';
-import { lastOfEach } from '../../lib/collections';
-import { groupBy } from '../../lib/group-by';
+import { groupBy, lastOfEach } from '../../lib/collections';
 import { CURRENCY_HEADINGS, currencyIn } from './currencies';
 import { RowProblem, type Notes, type Numbered } from './notes';
 import { symbolReader, type Source } from './source';

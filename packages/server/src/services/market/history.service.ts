@@ -1,8 +1,7 @@
 import type { Bar } from '@tidebell/analytics/bars';
 import { impliedSecurity, type FeedResult, type Interval } from '@tidebell/shared';
 import { defineService } from '../../context';
-import { lastOfEach } from '../../lib/collections';
-import { groupBy } from '../../lib/group-by';
+import { groupBy, lastOfEach } from '../../lib/collections';
 import { MINUTE } from '../../lib/time';
 import type { Transaction } from '../../ports/database.port';
 import { noteMinuteImport } from '../../repositories/market/bar-retention.repository';

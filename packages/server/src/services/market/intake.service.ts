@@ -1,7 +1,7 @@
 import { feedBarSchema } from '@tidebell/shared';
 import type { z } from 'zod';
 import { defineService } from '../../context';
-import { groupBy } from '../../lib/group-by';
+import { groupBy } from '../../lib/collections';
 import type { FeedIntake } from '../../ports/market.port';
 import { barWindowService, rowsOf } from './bar-window.service';
 import { pipelineService } from './pipeline.service';

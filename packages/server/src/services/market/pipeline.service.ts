@@ -1,6 +1,6 @@
 import type { Market } from '@tidebell/shared';
 import { defineService } from '../../context';
-import { groupBy } from '../../lib/group-by';
+import { groupBy } from '../../lib/collections';
 import type { Transaction } from '../../ports/database.port';
 import type { Venue } from '../../ports/market.port';
 import * as barStore from '../../repositories/market/bar-write.repository';
@@ -10,7 +10,7 @@ import { applyDueActions } from './apply-actions';
 import { reviseSeries, rollUp } from './roll-up';
 import { snapshotService, type MarketSnapshot } from './snapshot.service';
 import { firesAt, sweepBatchOf } from './sweep-batch';
-import { barsArrived, dayClosed } from './topics';
+import { barsArrived } from './topics';
 import { MARKET_OF, venueOf } from './venues';
 
 const keyOf = ({ symbol, ts }: { symbol: string; ts: number }) => `${symbol} ${ts}`;
@@ -81,8 +81,6 @@ export const pipelineService = defineService((context) => {
 
     transaction.afterCommit(() => {
       if (given.length > 0) bus.publish(barsArrived, [...new Set(given.map(({ symbol }) => symbol))]);
-      const day = due.periods.findLast(({ interval }) => interval === 'day');
-      if (day) bus.publish(dayClosed, { market, tradeDate: day.tradeDate });
     });
   }
 

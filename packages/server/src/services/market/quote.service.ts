@@ -1,7 +1,6 @@
 import type { Market, Quote, QuotedSecurity } from '@tidebell/shared';
 import { defineService } from '../../context';
-import { chunksOf } from '../../lib/collections';
-import { groupBy } from '../../lib/group-by';
+import { chunksOf, groupBy } from '../../lib/collections';
 import { GUEST, type Viewer } from '../viewer';
 import { cutoffFor } from './delay';
 import { loadQuotes } from './load-quotes';

@@ -7,8 +7,7 @@ import {
   type FeedResult,
 } from '@tidebell/shared';
 import { defineService } from '../../context';
-import { lastOfEach } from '../../lib/collections';
-import { groupBy } from '../../lib/group-by';
+import { groupBy, lastOfEach } from '../../lib/collections';
 import type { Transaction } from '../../ports/database.port';
 import * as actionStore from '../../repositories/market/action.repository';
 import { LEVELS } from '../../repositories/market/bar-levels';

@@ -1,5 +1,5 @@
 import { INTERVALS, type Interval } from '@tidebell/shared';
-import { groupBy } from '../../lib/group-by';
+import { groupBy } from '../../lib/collections';
 import type { Sql } from '../../ports/database.port';
 import type { Venue } from '../../ports/market.port';
 import { LEVELS, type Level } from '../../repositories/market/bar-levels';

@@ -1,5 +1,5 @@
 import { impliedSecurity } from '@tidebell/shared';
-import { groupBy } from '../../lib/group-by';
+import { groupBy } from '../../lib/collections';
 import type { Sql } from '../../ports/database.port';
 import { bump } from '../../repositories/market/revision.repository';
 import * as securityStore from '../../repositories/market/security.repository';

@@ -5,10 +5,6 @@ import { snapshotService, type MarketSnapshot } from './snapshot.service';
 export const securitiesOf = (snapshot: MarketSnapshot, market: Market): Security[] =>
   [...snapshot.securities.values()].filter((security) => security.market === market);
 
-export const securityService = defineService((context) => {
-  const snapshots = snapshotService(context);
-  return {
-    get: async (symbol: string) => (await snapshots.take()).security(symbol),
-    list: async (market: Market) => securitiesOf(await snapshots.take(), market),
-  };
-});
+export const securityService = defineService((context) => ({
+  get: async (symbol: string) => (await snapshotService(context).take()).security(symbol),
+}));

@@ -1,7 +1,7 @@
 import type { Security } from '@tidebell/shared';
 import { defineService } from '../../context';
 import { ApiError } from '../../lib/errors';
-import { groupBy } from '../../lib/group-by';
+import { groupBy } from '../../lib/collections';
 import { keepLatest } from '../../lib/latest';
 import type { Sql } from '../../ports/database.port';
 import { VENUE_TIME_ZONES, type Venue } from '../../ports/market.port';

@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import { groupBy } from '../../lib/group-by';
+import { groupBy } from '../../lib/collections';
 import { MINUTE } from '../../lib/time';
 import type { Sql } from '../../ports/database.port';
 import type { Venue } from '../../ports/market.port';

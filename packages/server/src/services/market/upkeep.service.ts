@@ -1,7 +1,6 @@
 import { STOCK_MARKETS } from '@tidebell/shared';
 import { defineService } from '../../context';
-import { chunksOf } from '../../lib/collections';
-import { groupBy } from '../../lib/group-by';
+import { chunksOf, groupBy } from '../../lib/collections';
 import { DAY, MINUTE } from '../../lib/time';
 import { pruneMinutes } from '../../repositories/market/bar-retention.repository';
 import { advance } from '../../repositories/market/feed-state.repository';

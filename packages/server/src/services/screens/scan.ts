@@ -1,6 +1,6 @@
 import type { ConditionSet } from '@tidebell/analytics/conditions';
 import { averageTurnover, isLiquid, joinReasons } from '@tidebell/analytics/screens';
-import { inLocale, type Interval, type ScreenResult, type ScreenRule } from '@tidebell/shared';
+import { inLocale, isIntraday, type Interval, type ScreenResult, type ScreenRule } from '@tidebell/shared';
 import type { Context } from '../../context';
 import { MINUTE } from '../../lib/time';
 import { DELAY } from '../market/delay';
@@ -14,8 +14,6 @@ import { createPace } from './pace';
 const COPY_LENGTHS = [80, 300, 512];
 /** The most bars that a delayed viewer loses from the end of a copy. */
 const DELAYED_BARS = DELAY / MINUTE + 1;
-
-const isIntraday = (interval: Interval) => interval !== 'day' && interval !== 'week';
 
 /** A running total, or a memory longer than any copy, agrees with the chart only on the whole history. */
 function readingFor(set: ConditionSet): Reading {

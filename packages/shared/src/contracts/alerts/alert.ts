@@ -6,8 +6,7 @@ import { ALERT_REPEATS, alertChangeSchema, alertDraftSchema, alertRuleSchema } f
 import { alertMonitoringSchema } from './monitoring';
 import { alertRehearsalSchema } from './rehearsal';
 
-export const ALERT_STATES = ['active', 'paused', 'triggered', 'expired'] as const;
-export type AlertState = (typeof ALERT_STATES)[number];
+const ALERT_STATES = ['active', 'paused', 'triggered', 'expired'] as const;
 
 export const alertSchema = alertRuleSchema.extend({
   id: z.uuid(),
@@ -29,7 +28,7 @@ export type Alert = z.infer<typeof alertSchema>;
 export const alertFilterSchema = z.object({ symbol: symbolSchema.optional(), market: marketSchema.optional() });
 export type AlertFilter = z.infer<typeof alertFilterSchema>;
 
-export const alertPresetSchema = z.object({
+const alertPresetSchema = z.object({
   id: z.string(),
   name: z.string(),
   conditions: z.array(conditionSchema),

@@ -6,11 +6,10 @@ import { alertRuleSchema } from './draft';
 import { alertReadingSchema } from './monitoring';
 
 /** A firing, or a notice that the server changed the alert: for a split or dividend, a lapsed plan, a delisting. */
-export const ALERT_EVENT_KINDS = ['fired', 'rescaled', 'paused', 'expired'] as const;
-export type AlertEventKind = (typeof ALERT_EVENT_KINDS)[number];
+const ALERT_EVENT_KINDS = ['fired', 'rescaled', 'paused', 'expired'] as const;
 
 /** What became of the push. `muted`: its market's switch is off. `noDevice`: no device, or no relay, to take it. */
-export const ALERT_DELIVERIES = ['pending', 'delivered', 'muted', 'quietHours', 'noDevice', 'failed'] as const;
+const ALERT_DELIVERIES = ['pending', 'delivered', 'muted', 'quietHours', 'noDevice', 'failed'] as const;
 export type AlertDelivery = (typeof ALERT_DELIVERIES)[number];
 
 export const alertEventSchema = z.object({
@@ -43,7 +42,7 @@ export const alertEventSchema = z.object({
 });
 export type AlertEvent = z.infer<typeof alertEventSchema>;
 
-export const alertEventPageSchema = alertFilterSchema.extend({
+const alertEventPageSchema = alertFilterSchema.extend({
   alertId: z.uuid().optional(),
   kind: z.enum(ALERT_EVENT_KINDS).optional(),
   before: z.uuid().optional().describe('The id of the last event of the page before.'),

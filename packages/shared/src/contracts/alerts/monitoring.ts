@@ -23,7 +23,7 @@ export const alertStandingSchema = z.object({
 });
 export type AlertStanding = z.infer<typeof alertStandingSchema>;
 
-export const ALERT_QUIET_REASONS = [
+const ALERT_QUIET_REASONS = [
   'paused',
   'planLapsed',
   'noRealtime',

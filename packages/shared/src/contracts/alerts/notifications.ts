@@ -1,13 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../../endpoint';
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
+import { isTimeZone } from '../common';
 
 const clockTime = z.iso.time({ precision: -1, error: 'Expected a time such as 23:00' });
 
@@ -21,10 +14,10 @@ const quietHoursSchema = z.object({
   timeZone: z.string().max(60).refine(isTimeZone, 'Expected a time zone such as Asia/Hong_Kong'),
 });
 
-export const notificationSettingsSchema = z.object({ push: pushSwitchesSchema, quietHours: quietHoursSchema });
+const notificationSettingsSchema = z.object({ push: pushSwitchesSchema, quietHours: quietHoursSchema });
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
-export const notificationSettingsChangeSchema = z
+const notificationSettingsChangeSchema = z
   .object({ push: pushSwitchesSchema.partial(), quietHours: quietHoursSchema.partial() })
   .partial();
 export type NotificationSettingsChange = z.infer<typeof notificationSettingsChangeSchema>;

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { dateSchema, instantSchema, marketSchema } from '../common';
 import { backtestSchema } from './track-record';
 
-export const trendSchema = z.enum(['up', 'flat', 'down']);
+const trendSchema = z.enum(['up', 'flat', 'down']);
 export type Trend = z.infer<typeof trendSchema>;
 
-export const leanSchema = z.enum(['positive', 'neutral', 'negative']);
+const leanSchema = z.enum(['positive', 'neutral', 'negative']);
 export type Lean = z.infer<typeof leanSchema>;
 
 export const modelEdgeSchema = z
@@ -19,7 +19,7 @@ export type Stance = (typeof STANCES)[number];
 export const FACTOR_GROUPS = ['technical', 'capitalFlow', 'fundamental'] as const;
 export type FactorGroup = (typeof FACTOR_GROUPS)[number];
 
-export const DIAGNOSIS_NOTES = [
+const DIAGNOSIS_NOTES = [
   'notAStock',
   'shortHistory',
   'smallMarket',
@@ -39,7 +39,7 @@ export type DiagnosisNoteCode = (typeof DIAGNOSIS_NOTES)[number];
 /** A price of the strategy, with the kind of alert that watches for it. */
 const planLevelSchema = z.object({ price: z.number(), alertKind: z.enum(['priceAbove', 'priceBelow']) });
 
-export const tradePlanSchema = z.object({
+const tradePlanSchema = z.object({
   stance: z.enum(STANCES),
   entry: planLevelSchema.extend({ low: z.number(), high: z.number() }).describe("`price` is the zone's nearer edge."),
   invalidation: planLevelSchema.describe('The level that would prove the stance wrong.'),
@@ -66,7 +66,7 @@ export const diagnosisSummarySchema = z.object({
 });
 export type DiagnosisSummary = z.infer<typeof diagnosisSummarySchema>;
 
-export const factorReadingSchema = z.object({
+const factorReadingSchema = z.object({
   id: z.string(),
   group: z.enum(FACTOR_GROUPS),
   name: z.string(),

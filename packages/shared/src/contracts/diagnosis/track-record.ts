@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { instantSchema } from '../common';
 
-export const TRACK_VERDICTS = ['better', 'noEdge', 'worse', 'tooFew'] as const;
+const TRACK_VERDICTS = ['better', 'noEdge', 'worse', 'tooFew'] as const;
 export type TrackVerdict = (typeof TRACK_VERDICTS)[number];
 
-export const tradeSideSchema = z.enum(['buy', 'sell']);
+const tradeSideSchema = z.enum(['buy', 'sell']);
 export type TradeSide = z.infer<typeof tradeSideSchema>;
 
 /** Rates and returns are fractions (0.05 is 5%), net of costs. */
-export const outcomeStatsSchema = z.object({
+const outcomeStatsSchema = z.object({
   samples: z.int(),
   winRate: z.number(),
   winRateLow: z.number().describe('The 95% Wilson interval, widened where cases share their dates.'),
@@ -34,7 +34,7 @@ export const trackRecordSchema = z.object({
 });
 export type TrackRecord = z.infer<typeof trackRecordSchema>;
 
-export const backtestCaseSchema = z.object({
+const backtestCaseSchema = z.object({
   symbol: z.string(),
   signalTs: instantSchema,
   entryTs: instantSchema,

@@ -56,7 +56,7 @@ export const quoteSchema = z.object({
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
-export const candleSchema = z.object({
+const candleSchema = z.object({
   symbol: z.string(),
   interval: intervalSchema,
   ts: instantSchema,
@@ -74,7 +74,7 @@ export type Candle = z.infer<typeof candleSchema>;
 export const quotedSecuritySchema = securitySchema.extend({ quote: quoteSchema.nullable() });
 export type QuotedSecurity = z.infer<typeof quotedSecuritySchema>;
 
-export const marketStatusSchema = z.object({
+const marketStatusSchema = z.object({
   market: marketSchema,
   phase: z.enum(['preOpen', 'open', 'lunch', 'closingAuction', 'closed']),
   nextOpen: instantSchema.nullable(),
@@ -86,20 +86,20 @@ export const marketStatusSchema = z.object({
 });
 export type MarketStatus = z.infer<typeof marketStatusSchema>;
 
-export const securityDetailSchema = quotedSecuritySchema.extend({
+const securityDetailSchema = quotedSecuritySchema.extend({
   yearHigh: z.number().nullable(),
   yearLow: z.number().nullable(),
   marketStatus: marketStatusSchema,
 });
 export type SecurityDetail = z.infer<typeof securityDetailSchema>;
 
-export const marketOverviewSchema = z.object({
+const marketOverviewSchema = z.object({
   indices: z.array(quotedSecuritySchema.extend({ sparkline: z.array(z.number()) })),
   futures: z.array(quotedSecuritySchema),
 });
 export type MarketOverview = z.infer<typeof marketOverviewSchema>;
 
-export const moversSchema = z.object({
+const moversSchema = z.object({
   gainers: z.array(quotedSecuritySchema),
   losers: z.array(quotedSecuritySchema),
   breadth: z.object({ up: z.int(), flat: z.int(), down: z.int() }),

@@ -7,7 +7,7 @@ import { screenRuleSchema } from './strategies';
 /** The least average daily turnover over 20 days, in the market's currency, of a stock that counts as liquid. */
 export const TURNOVER_FLOORS: Record<StockMarket, number> = { HK: 1_000_000, US: 100_000 };
 
-export const builtInScreenSchema = z.object({
+const builtInScreenSchema = z.object({
   id: z.string(),
   ownerId: z.null(),
   name: z.string(),
@@ -24,7 +24,7 @@ export const builtInScreenSchema = z.object({
 });
 export type BuiltInScreen = z.infer<typeof builtInScreenSchema>;
 
-export const screenResultSchema = z.object({
+const screenResultSchema = z.object({
   strategyId: z.string().nullable().describe('Null for conditions that are not saved.'),
   runDate: dateSchema,
   symbol: z.string(),
@@ -37,9 +37,6 @@ export const screenResultSchema = z.object({
   models: z.array(z.string()).describe('The built-in models that found it.'),
 });
 export type ScreenResult = z.infer<typeof screenResultSchema>;
-
-/** The `details` of a premium screen's refusal. */
-export const screenTeaserSchema = z.object({ hitCount: z.int() });
 
 const resultsQuery = z.object({
   market: stockMarketSchema.optional().describe("By default HK, or a saved strategy's own."),

@@ -1,6 +1,6 @@
 import { BAR_COLUMNS, type Bar } from '@tidebell/analytics/bars';
 import { impliedSecurity } from '@tidebell/shared';
-import { groupBy } from '../../../lib/group-by';
+import { groupBy } from '../../../lib/collections';
 import { VENUE_TIME_ZONES, type Venue } from '../../../ports/market.port';
 import { startOf } from '../../market/history.service';
 import { venueOf } from '../../market/venues';
