@@ -5,6 +5,7 @@ import { GUEST } from '@tidebell/server/services/viewer';
 import { INTERVALS } from '@tidebell/shared';
 import { afterAll, describe, expect, test } from 'vitest';
 import { bar, candlesOf, hk, marketOf, minutes, quoteOf } from '../support/market';
+import { symbolsOf } from '../support/screens';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer({ now: hk('2026-11-03 10:32') });
@@ -12,7 +13,6 @@ afterAll(server.stop);
 const { guest } = server;
 const market = marketOf(server);
 const user = await server.signUp();
-const symbolsOf = (rows) => rows.map(({ symbol }) => symbol);
 
 await market.feedAll('securities', [
   { symbol: '80700', name: 'Tencent-R', nameZh: '騰訊控股-R' },

@@ -1,4 +1,5 @@
 import { historyService } from '@tidebell/server/services/market/history.service';
+import { snapshotService } from '@tidebell/server/services/market/snapshot.service';
 
 export const MINUTE = 60_000;
 
@@ -14,6 +15,14 @@ export function bar(symbol, ts, prices, volume = 100, interval = '1m') {
 /** `count` consecutive minutes, priced by `pricesAt(0)`, `pricesAt(1)`… */
 export const minutes = (symbol, start, count, pricesAt = (_minute): number | number[] => 10) =>
   Array.from({ length: count }, (_, minute) => bar(symbol, Date.parse(start) + minute * MINUTE, pricesAt(minute)));
+
+/** The `count` trading days up to `last`, oldest first. */
+export async function tradingDates(server, market, last, count) {
+  const calendar = (await snapshotService(server.context).take()).calendars[market];
+  const dates = [last];
+  while (dates.length < count) dates.unshift(calendar.dayBefore(dates[0]).date);
+  return dates;
+}
 
 /** Market shorthands for a test server. */
 export function marketOf(server) {

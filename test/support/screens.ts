@@ -1,13 +1,4 @@
-import { snapshotService } from '@tidebell/server/services/market/snapshot.service';
-import { bar, marketOf } from './market';
-
-/** The `count` trading days up to `last`, oldest first. */
-export async function tradingDates(server, market, last, count) {
-  const calendar = (await snapshotService(server.context).take()).calendars[market];
-  const dates = [last];
-  while (dates.length < count) dates.unshift(calendar.dayBefore(dates[0]).date);
-  return dates;
-}
+import { bar, marketOf, tradingDates } from './market';
 
 /** Imports a Hong Kong symbol's days up to `last`. Each row is a close, or [close, volume]. */
 export async function importDays(server, symbol, rows, last = '2026-11-02') {

@@ -1,19 +1,10 @@
-import { snapshotService } from '@tidebell/server/services/market/snapshot.service';
 import { hkSymbol, sectorOf } from './made-up-market';
-import { bar, marketOf } from './market';
-
-/** The last `count` trading days of Hong Kong, up to `lastDate`. */
-export async function tradingDates(context, lastDate, count) {
-  const calendar = (await snapshotService(context).take()).calendars.HK;
-  const dates = [lastDate];
-  while (dates.length < count) dates.unshift(calendar.dayBefore(dates[0]).date);
-  return dates;
-}
+import { bar, marketOf, tradingDates } from './market';
 
 /** Lists the stocks of `marketRows` on a test server, ready for their days to be sent. The last is `lastDate`. */
 export async function storedMarket(server, rows, lastDate) {
   const { feedAll, list } = marketOf(server);
-  const dates = await tradingDates(server.context, lastDate, rows[0].length);
+  const dates = await tradingDates(server, 'HK', lastDate, rows[0].length);
   const records = (symbol, ofStock) =>
     ofStock.map((row, day) => bar(symbol, dates[day], row.slice(0, 4), row[4], 'day'));
   await feedAll(

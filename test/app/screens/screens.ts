@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ApiFailure } from '@tidebell/mobile/ports/api.port';
 import { screenEndpoints, strategyEndpoints } from '@tidebell/shared';
+import { failing } from '../support/failing';
 import { openApp, pass, press } from '../support/open-app';
 
 const DUAL_TREND = {
@@ -31,8 +31,6 @@ const STRATEGY = {
   trackRecord: null,
   createdAt: '2026-11-02T00:00:00Z',
 };
-
-const failing = (code) => () => Promise.reject(new ApiFailure(code, code));
 
 test('Screens shows a free user the number of dual-trend hits, and blurs the rest', async () => {
   await openApp('/screens', {

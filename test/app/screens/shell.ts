@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { api } from '@tidebell/mobile/lib/api';
 import { signOut } from '@tidebell/mobile/lib/session';
-import { ApiFailure } from '@tidebell/mobile/ports/api.port';
 import { setPreferences } from '@tidebell/mobile/store/preferences';
 import { authEndpoints, indicatorEndpoints, marketEndpoints, watchlistEndpoints } from '@tidebell/shared';
 import { AppState } from 'react-native';
+import { failing } from '../support/failing';
 import { NOW, statusOf } from '../support/fixed-market';
 import { EMAIL, PASSWORD } from '../support/memory-accounts';
 import { openApp, pass, press, setNetwork } from '../support/open-app';
@@ -15,7 +15,6 @@ const rows = () =>
   within(screen.getByTestId('watchlist'))
     .getAllByTestId(/^stock-/)
     .map((row) => row.props.testID.replace('stock-', ''));
-const failing = (code) => () => Promise.reject(new ApiFailure(code, code));
 
 async function chooseFromMenu(symbol, action) {
   fireEvent(screen.getByTestId(`stock-${symbol}`), 'accessibilityAction');
