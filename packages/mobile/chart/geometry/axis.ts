@@ -42,8 +42,8 @@ function spacedOut<Label extends AxisLabel>(labels: Label[], gap: number): Label
 }
 
 /** A panel that is ruled at several levels, as RSI is at 30 and 70, is labelled at those. */
-export function panelTicks({ scale, contentTop, bottom, pane }: PaneFrame): AxisLabel[] {
-  if (pane.plots.some(({ kind }) => kind === 'strip')) return [];
+export function panelTicks({ scale, contentTop, bottom, pane, blank }: PaneFrame): AxisLabel[] {
+  if (blank) return [];
   const { decimals, divisor } = pane.numbers;
   const unit = divisor * 10 ** -decimals;
   const rules = { top: contentTop + 2, bottom: bottom - LABEL_SIZE / 2 - 1, gap: PANEL_TICK_GAP, unit, origin: 0 };

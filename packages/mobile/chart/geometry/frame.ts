@@ -11,6 +11,8 @@ import { joined, paneRange, rangeOf, rebase, type Rebasing, type Span } from './
 /** Above and below the prices there is room for a marker. */
 const PRICE_PADDING = 22;
 const PANEL_PADDING = 5;
+/** How far an overlay may stretch the scale, as a share of the prices' range. A slow average would flatten them. */
+const OVERLAY_REACH = 0.25;
 
 export interface Scene {
   model: ChartModel;
@@ -23,6 +25,8 @@ export interface PaneFrame extends Band {
   contentTop: number;
   scale: ValueScale;
   markers: PlacedMarker[];
+  /** True for a panel with no value in view to give it an axis. */
+  blank?: boolean;
 }
 
 /** Where everything stands at one position and zoom. Painting and touch both read it, so they cannot disagree. */
@@ -35,7 +39,12 @@ export interface Frame extends Scene, Span {
 
 function priceScale({ model, layout }: Scene, span: Span, rebasing: Rebasing | null): ValueScale {
   const prices = outlineRange(priceOutline(model), span);
-  let range = joined(prices, paneRange(model.panes[0], span));
+  const overlay = paneRange(model.panes[0], span);
+  const reach = (prices.high - prices.low) * OVERLAY_REACH;
+  let range = joined(prices, {
+    low: Math.max(overlay.low, prices.low - reach),
+    high: Math.min(overlay.high, prices.high + reach),
+  });
   if (model.comparison && rebasing) {
     const { low, high } = rangeOf(model.comparison, span);
     range = joined(range, { low: low * rebasing.factor, high: high * rebasing.factor });
@@ -54,7 +63,8 @@ function panelFrame(pane: Pane, { top, bottom }: Band, span: Span, time: TimeSca
   const range = paneRange(pane, span);
   const scale = fitScale(range, contentTop + 2, pane.id === VOLUME_PANE ? bottom : bottom - PANEL_PADDING, false);
   const followed = pane.plots.find((plot) => plot.kind === 'line') ?? pane.plots.find((plot) => 'key' in plot);
-  if (!followed) return { pane, top, bottom, contentTop, scale, markers: [] };
+  const blank = range.low > range.high;
+  if (blank || !followed) return { pane, top, bottom, contentTop, scale, blank, markers: [] };
 
   const outline = { highs: pane.columns[followed.key], lows: pane.columns[followed.key] };
   const markers = placeMarkers(pane.markers, { top: contentTop, bottom, span, time, scale, outline, obstacles: [] });

@@ -43,7 +43,7 @@ export interface AlertGrip {
 }
 
 /** A grip for each alert on the scale, and for the nearest beyond each end. Grips at one height stand in a row. */
-export function alertGrips({ model, panes }: Frame): AlertGrip[] {
+export function alertGrips({ model, panes, extremes }: Frame): AlertGrip[] {
   const { scale, contentTop, bottom, pane } = panes[0];
   const middle = (contentTop + bottom) / 2;
   const levels = model.alerts.map(({ id, price }) => ({
@@ -60,7 +60,8 @@ export function alertGrips({ model, panes }: Frame): AlertGrip[] {
     if (beyond && grips.some((grip) => grip.beyond === beyond)) return;
     const top = clamp(y - GRIP_HEIGHT / 2, contentTop, bottom - GRIP_HEIGHT - 1);
     const box = { x: GRIP_MARGIN, y: top, width: roomForText(text) + GRIP_ICONS_WIDTH, height: GRIP_HEIGHT };
-    while (grips.some((grip) => overlaps(grip.box, box))) box.x += box.width + GRIP_MARGIN;
+    const placed = [...grips, ...extremes];
+    while (placed.some((other) => overlaps(other.box, box))) box.x += GRIP_MARGIN;
     grips.push({ id, text, level: y, box, beyond });
   });
   return grips;

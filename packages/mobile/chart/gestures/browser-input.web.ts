@@ -24,5 +24,7 @@ export function listenToBrowser(surface: View | null, view: ChartView): (() => v
 
   surface.addEventListener('wheel', turn, options);
   surface.addEventListener('touchmove', holdPage, options);
+  // A browser follows a touch with a click, which would land on whatever the touch had just brought up.
+  surface.addEventListener('touchend', (event) => event.cancelable && event.preventDefault(), options);
   return () => listening.abort();
 }

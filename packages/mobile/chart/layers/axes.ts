@@ -20,7 +20,7 @@ export function paintTimeAxis(pen: Pen, { model, layout, time, first, last }: Fr
     const leftmost = roomForText(label) / 2 + 2;
     pen.ink(palette.grid, GRID_OPACITY);
     pen.rect(snap(x, pixelRatio), 0, 1 / pixelRatio, plotHeight);
-    if (x < leftmost && index > 0) continue;
+    if (x < leftmost && first > 0) continue;
     pen.ink(major ? palette.text : palette.neutral.text);
     pen.text(label, Math.max(x, leftmost), (plotHeight + layout.height) / 2, { align: 'center', bold: major });
   }

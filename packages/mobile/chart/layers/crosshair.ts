@@ -36,7 +36,7 @@ export function paintCrosshair(pen: Pen, frame: Frame, crosshair: Crosshair): vo
   pen.text(label, left + width / 2, middle, { align: 'center', bold: true });
 
   const under = panes.find(({ bottom }) => y <= bottom);
-  if (!under || under.pane.plots.some(({ kind }) => kind === 'strip')) return;
+  if (!under || under.blank) return;
   const text = writeNumber(price ?? valueAt(under.scale, y), under.pane.numbers);
   const ink = { mark: palette.text, text: palette.text };
   paintTag(pen, frame, { y: Math.max(y, TAG_HEIGHT / 2), text, ink, solid: true });

@@ -98,9 +98,10 @@ export function indicatorPane(
   if (def.pane === 'main') return inPrices;
   if (def.unit === 'volume' || def.unit === 'money') return inLargeUnits(inPrices, context);
 
-  // A penny stock's MACD would read 0.000 in the price's own decimals.
+  // A penny stock's MACD would read 0.000 in the usual decimals.
   const threeFigures = 2 - Math.floor(Math.log10(recentSize(inPrices.pane, context.bars) || 100));
-  return labelled(parts, words, def.precision ?? clamp(threeFigures, context.priceDecimals, MOST_DECIMALS));
+  const usual = def.precision ?? context.priceDecimals;
+  return labelled(parts, words, usual === 0 ? 0 : clamp(threeFigures, usual, MOST_DECIMALS));
 }
 
 /** Worked out from the words rather than measured, so that the panes keep still as the figures change. */

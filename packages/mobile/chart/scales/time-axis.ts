@@ -7,7 +7,7 @@ const FORTNIGHT = 14 * 24 * 60 * MINUTE;
 
 /** Crossing a multiple of each of these raises a bar's rank by one. */
 const MINUTE_STEPS = [5, 15, 30, 60, 120, 360, 720];
-const DAY_STEPS = [7, 14];
+const DAY_STEPS = [3.5, 7, 14];
 const MONTH_STEPS = [3, 6];
 const YEAR_STEPS = [2, 4];
 

@@ -4,8 +4,8 @@ import type { TimeAxis } from '../types';
 
 /** The lowest ranks of bars that begin a day, a month and a year. The ranks between are multiples of these. */
 export const DAY_RANK = 8;
-export const MONTH_RANK = 11;
-export const YEAR_RANK = 14;
+export const MONTH_RANK = 12;
+export const YEAR_RANK = 15;
 
 const LABEL_GAP = 52;
 

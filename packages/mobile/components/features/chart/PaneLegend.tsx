@@ -6,7 +6,7 @@ import type { Band } from '../../../chart/geometry/layout';
 import { LEGEND_MARGIN, type Legend } from '../../../chart/model/panes';
 import type { Pane } from '../../../chart/types';
 import type { Chart } from '../../../chart/useChart';
-import { themedStyles, toneOfChange, useTheme, withOpacity } from '../../../theme';
+import { themedStyles, toneOfChange, useTheme } from '../../../theme';
 import { Text, type TextProps } from '../../ui/Text';
 
 const ARROWS: Record<number, string | undefined> = { 1: '▲', [-1]: '▼' };
@@ -83,7 +83,7 @@ const useStyles = themedStyles(({ colors, space }) => ({
     justifyContent: 'center',
     paddingLeft: space.gutter,
     paddingRight: space.sm,
-    backgroundColor: withOpacity(colors.page, 0.94),
+    backgroundColor: colors.page,
   },
   stripLabel: { fontSize: 10, lineHeight: 13, flexShrink: 0 },
 }));

@@ -1,14 +1,14 @@
-import type { Security } from '@tidebell/shared';
+import { hasBrokerQueue, type Security } from '@tidebell/shared';
 import { router } from 'expo-router';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../store/connection';
 import { themedStyles } from '../../../theme';
 import { Button, Row } from '../../ui';
 import { openAlertEditor } from '../alerts/editor-link';
 
-export function StockActions({ security: { symbol, market, type, status } }: { security: Security }) {
+export function StockActions({ security }: { security: Security }) {
+  const { symbol, type, status } = security;
   const { t } = useTranslation('stock');
   const styles = useStyles();
   const online = useOnline();
@@ -17,7 +17,7 @@ export function StockActions({ security: { symbol, market, type, status } }: { s
 
   return (
     <Row wrap>
-      {market === 'HK' && type !== 'index' && (
+      {hasBrokerQueue(security) && (
         <Button
           compact
           variant="outline"
@@ -30,7 +30,7 @@ export function StockActions({ security: { symbol, market, type, status } }: { s
         <Button
           compact
           variant="tonal"
-          icon={Stethoscope}
+
           label={t('diagnose')}
           onPress={() => open('diagnosis')}
           style={styles.button}

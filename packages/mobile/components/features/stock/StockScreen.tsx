@@ -41,10 +41,10 @@ function Details({ security }: { security: SecurityDetail }) {
     <>
       <QuoteHeader security={security} />
       <DelayBanner status={security.marketStatus} />
+      <AlertStrip symbol={security.symbol} />
       <View style={[styles.fullWidth, { height }]}>
         <StockChart key={security.symbol} security={security} />
       </View>
-      <AlertStrip symbol={security.symbol} />
       <Column gap="xs">
         <SourceLabel source={security.marketStatus.source} />
         <Disclaimer />

@@ -48,10 +48,14 @@ export function useLiveBar({ view }: Chart, data: ChartData): void {
   const fetchNow = useEffectEvent(() => fetchLatest(data));
   const studiesKey = data.studies.map(({ def, params }) => `${def.id}(${paramsText(params)})`).join();
 
+  // What was fetched for other parameters, or before a pause, must not be written over newer figures.
+  useEffect(() => scheduleOnUI(showLive, view, null), [view, place, studiesKey, focused, online]);
+
   useEffect(() => {
     if (!current || !focused || !online) return undefined;
     let live: Reading | null = newest && !newest.closed ? { bar: barOf(newest), values: {} } : null;
     let polled = { at: Date.now(), quote: latestQuote(place.symbol) };
+    let answeredAt = 0;
     let stopped = false;
 
     function show(reading: Reading | null, tick?: Quote): void {
@@ -64,7 +68,9 @@ export function useLiveBar({ view }: Chart, data: ChartData): void {
       polled = asked;
       // A lost poll needs no notice: the next one makes up for it.
       const latest = await fetchNow().catch(() => null);
-      if (!latest || stopped || polled !== asked || takeNewBars(place, latest.candles)) return;
+      if (!latest || stopped || asked.at < answeredAt) return;
+      answeredAt = asked.at;
+      takeNewBars(place, latest.candles);
       const { candles, ...readings } = latest;
       const forming = candles.findLast(({ closed }) => !closed);
       const quote = latestQuote(place.symbol);
@@ -77,7 +83,7 @@ export function useLiveBar({ view }: Chart, data: ChartData): void {
       if (newMinute || Date.now() - polled.at >= TICKING_POLL_MS) void poll();
     }
 
-    scheduleOnUI(showLive, view, null);
+    if (!live) show(null);
     const unwatch = watchQuote(place.symbol, onTick);
     const timer = setInterval(poll, QUIET_POLL_MS);
     void poll();

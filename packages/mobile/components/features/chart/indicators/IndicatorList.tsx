@@ -12,12 +12,11 @@ import { Chip, ChipRow, Divider, EmptyState, SearchInput } from '../../../ui';
 import { useCatalogue } from './useCatalogue';
 
 interface IndicatorListProps {
-  filter?(def: IndicatorDef): boolean;
   renderRow(def: IndicatorDef): ReactElement;
 }
 
 /** The catalogue, by family or by search. Put it in a tall sheet that does not scroll. */
-export function IndicatorList({ filter = () => true, renderRow }: IndicatorListProps) {
+export function IndicatorList({ renderRow }: IndicatorListProps) {
   const { t } = useTranslation('chart');
   const styles = useStyles();
   const catalogue = useCatalogue();
@@ -25,7 +24,7 @@ export function IndicatorList({ filter = () => true, renderRow }: IndicatorListP
   // The favourites are those of when the shelf was chosen, so that a row does not vanish under the finger.
   const [shelf, setShelf] = useState(() => ({ id: 'favourites', settings: useChartSettings.getState() }));
 
-  const defs = catalogue.data?.filter(filter) ?? [];
+  const defs = catalogue.data ?? [];
   const text = typed.trim();
   const families = INDICATOR_FAMILIES.flatMap((id) => {
     const member = defs.find(({ family }) => family === id);

@@ -38,7 +38,7 @@ export function IndicatorRow({ def, checked, onPress, children }: PropsWithChild
               {def.label}
             </Text>
             <Pill label={t(`pane.${def.pane}`)} />
-            {def.premium && <Pill tone="amber" icon={Crown} label={t('common:premium')} />}
+            {def.premium && <Crown size={14} color={colors.amber.text} aria-label={t('common:premium')} />}
           </Row>
           {def.name !== def.label && <Text size={13}>{def.name}</Text>}
           <Text size={11} tone="secondary" numberOfLines={2}>

@@ -7,6 +7,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { Disclaimer } from '../../../shared';
 import { Button, Card, Chip, ChipRow, Row, Sheet, Text } from '../../../ui';
 import { openAlertEditor } from '../../alerts/editor-link';
+import { SignalTrackRecord } from '../../diagnosis/track-record';
 import type { Marked, MarkedSignal } from './marked';
 import { SignalPill } from './SignalPill';
 
@@ -83,6 +84,7 @@ export function MarkerSheet({ marked, timeZone, onClose }: MarkerSheetProps) {
         </ChipRow>
       )}
       {'event' in shown ? <FiringDetails {...shown} /> : <SignalDetails {...shown} />}
+      {'record' in shown && <SignalTrackRecord query={shown.record} timeZone={timeZone} />}
       <Disclaimer />
     </Sheet>
   );
