@@ -6,3 +6,5 @@ import './screens/diagnosis';
 import './screens/content';
 import './screens/screens';
 import './screens/stock';
+import './screens/account';
+import './screens/sign-in';

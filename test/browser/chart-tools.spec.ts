@@ -112,7 +112,8 @@ test('an alert is set from the crosshair and dragged, and a marker explains itse
   expect(first).toBeGreaterThan(low);
   expect(first).toBeLessThan(high * 1.1);
 
-  await chart.drag([40, 170], [40, 110]);
+  // The strip has taken some of the chart's height.
+  await chart.drag([40, 150], [40, 90]);
   await expect.poll(level).toBeGreaterThan(first);
   await chart.press('Undo');
   await expect.poll(level).toBe(first);

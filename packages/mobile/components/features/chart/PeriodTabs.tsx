@@ -41,7 +41,7 @@ export function PeriodTabs({ value }: { value: Interval }) {
 
 const useStyles = themedStyles(({ colors, radius }) => ({
   tabs: { flex: 1, minWidth: INTERVALS.length * TOUCH_TARGET, maxWidth: 320 },
-  target: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  target: { flexGrow: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   pill: { alignItems: 'center', paddingVertical: 5, borderRadius: radius.pill },
   chosen: { backgroundColor: colors.accent.tint },
 }));

@@ -1,8 +1,9 @@
 import type { SecurityDetail } from '@tidebell/shared';
 import { router, Stack } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormat } from '../../../hooks/useFormat';
 import { useChartSettings } from '../../../store/chart-settings';
@@ -17,31 +18,40 @@ import { SecurityView } from './SecurityView';
 import { StockActions } from './StockActions';
 import { useRouteSecurity } from './useRouteSecurity';
 
-/** The header, the quote and the buttons. */
-const HEIGHT_AROUND_CHART = 245;
+/** The header, the buttons and the gaps. */
+const FIXED_HEIGHT = 145;
+const QUOTE_HEIGHT = 100;
 const LEAST_CHART_HEIGHT = 460;
 const SECOND_PANEL_HEIGHT = 96;
 
 /** A drag across the chart must not be taken for iOS's swipe back, which stays at the screen's edge. */
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
-/** The chart and its controls fill the first screen. A second panel adds to that, and the page scrolls. */
-function useChartHeight(): number {
+/** The chart and its controls fill the rest of the first screen. Where that is too little, the page scrolls. */
+function useChartHeight(heightAbove: number): number {
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const panels = useChartSettings((settings) => settings.panels.length);
   const least = LEAST_CHART_HEIGHT + (panels > 1 ? SECOND_PANEL_HEIGHT : 0);
-  return Math.max(least, height - top - bottom - HEIGHT_AROUND_CHART);
+  return Math.max(least, height - top - bottom - FIXED_HEIGHT - heightAbove);
 }
 
 function Details({ security }: { security: SecurityDetail }) {
   const styles = useStyles();
-  const height = useChartHeight();
+  const [heightAbove, setHeightAbove] = useState(QUOTE_HEIGHT);
+  const height = useChartHeight(heightAbove);
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height > 0) setHeightAbove(layout.height);
+  }
+
   return (
     <>
-      <QuoteHeader security={security} />
-      <DelayBanner status={security.marketStatus} />
-      <AlertStrip symbol={security.symbol} />
+      <Column gap="md" onLayout={measure}>
+        <QuoteHeader security={security} />
+        <DelayBanner status={security.marketStatus} />
+        <AlertStrip symbol={security.symbol} />
+      </Column>
       <View style={[styles.fullWidth, { height }]}>
         <StockChart key={security.symbol} security={security} />
       </View>
