@@ -1,12 +1,11 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { hk, marketOf, minutes } from '../support/market';
-import { importDays, symbolsOf } from '../support/screens';
+import { importDays, symbolsOf, when } from '../support/screens';
 import { startTestServer } from '../support/server';
 
 let server, market, free;
 
 const flat = (row, days = 30) => Array.from({ length: days }, () => row);
-const when = (field, op, value, more = {}) => ({ field, op, value, interval: 'day', ...more });
 const typed = (formula) => when('formula', 'gt', 0, { formula });
 const CROSS = when('close', 'crossUp', 'MA20');
 const run = (conditions, rest = {}, caller = free) =>

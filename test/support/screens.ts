@@ -12,3 +12,6 @@ export async function importDays(server, symbol, rows, last = '2026-11-02') {
 }
 
 export const symbolsOf = (results) => results.map(({ symbol }) => symbol);
+
+/** A condition, on daily bars unless `more` says otherwise. */
+export const when = (field, op, value, more = {}) => ({ field, op, value, interval: 'day', ...more });

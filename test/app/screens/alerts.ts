@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ApiFailure } from '@tidebell/mobile/ports/api.port';
 import { alertEndpoints, alertEventEndpoints, notificationEndpoints } from '@tidebell/shared';
+import { failing } from '../support/failing';
 import { alertWith, eventWith, STANDING } from '../support/fixed-alerts';
 import { candlesOf, NOW } from '../support/fixed-market';
 import { openApp, pass, press, setNetwork } from '../support/open-app';
 
-const refusing = (code) => () => Promise.reject(new ApiFailure(code, code));
 const answering = (...pairs) => ({ prepare: (server) => pairs.forEach((pair) => server.answer(...pair)) });
 
 const candles = candlesOf('0700.HK');
@@ -39,7 +38,7 @@ describe('alerts', () => {
   test('a pause that the server refuses is taken back', async () => {
     await openApp(
       '/alerts',
-      answering([alertEndpoints.list, [alertWith()]], [alertEndpoints.update, refusing('INTERNAL_ERROR')]),
+      answering([alertEndpoints.list, [alertWith()]], [alertEndpoints.update, failing('INTERNAL_ERROR')]),
     );
     await press(/561/, 'switch');
     expect(screen.getByRole('switch')).toBeChecked();
@@ -93,7 +92,7 @@ describe('alerts', () => {
   test('a draft is rehearsed once typing stops, and outlives a failed save', async () => {
     const { server } = await openApp(
       '/alerts/new?symbol=700&kind=nonsense',
-      answering([alertEndpoints.rehearse, REHEARSAL], [alertEndpoints.create, refusing('INTERNAL_ERROR')]),
+      answering([alertEndpoints.rehearse, REHEARSAL], [alertEndpoints.create, failing('INTERNAL_ERROR')]),
     );
     fireEvent.changeText(screen.getByLabelText('Alert price'), '4');
     await press('-5%');
@@ -121,7 +120,7 @@ describe('alerts', () => {
       '/alerts/settings',
       answering(
         [notificationEndpoints.settings, { push: { HK: true, US: true, FUT: true }, quietHours }],
-        [notificationEndpoints.updateSettings, refusing('INTERNAL_ERROR')],
+        [notificationEndpoints.updateSettings, failing('INTERNAL_ERROR')],
       ),
     );
     await press('Futures', 'switch');
