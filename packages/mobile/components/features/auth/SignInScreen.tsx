@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { signInSchema } from '@tidebell/shared';
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -9,7 +8,7 @@ import { describeFailure } from '../../../lib/failures';
 import { continueAsGuest, signIn } from '../../../lib/session';
 import { Banner, Button, Column, Divider, Row, Text, TextField } from '../../ui';
 import { AuthFrame } from './AuthFrame';
-import { EMAIL_INPUT } from './email-input';
+import { EMAIL_INPUT, PASSWORD_INPUT } from './inputs';
 import { ForgotPasswordLink } from './ForgotPasswordLink';
 import { ProviderButtons } from './ProviderButtons';
 
@@ -36,14 +35,11 @@ export function SignInScreen() {
       />
       <Column>
         <TextField
+          {...PASSWORD_INPUT}
           control={control}
           name="password"
           label={t('password')}
-          icon={Lock}
-          secureTextEntry
-          autoCapitalize="none"
           autoComplete="current-password"
-          returnKeyType="go"
           onSubmitEditing={() => submit()}
         />
         <ForgotPasswordLink email={email} />

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { passwordSchema, PLAN_LIMITS, signUpSchema } from '@tidebell/shared';
-import Lock from 'lucide-react-native/icons/lock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -10,7 +9,7 @@ import { router } from 'expo-router';
 import { Disclaimer } from '../../shared';
 import { Banner, Button, Column, TextField } from '../../ui';
 import { AuthFrame } from './AuthFrame';
-import { EMAIL_INPUT } from './email-input';
+import { EMAIL_INPUT, PASSWORD_INPUT } from './inputs';
 
 export function SignUpScreen() {
   const { t } = useTranslation('auth');
@@ -50,15 +49,12 @@ export function SignUpScreen() {
         onSubmitEditing={() => setFocus('password')}
       />
       <TextField
+        {...PASSWORD_INPUT}
         control={control}
         name="password"
         label={t('password')}
         hint={t('signUp.passwordHint', { least: passwordSchema.minLength })}
-        icon={Lock}
-        secureTextEntry
-        autoCapitalize="none"
         autoComplete="new-password"
-        returnKeyType="go"
         onSubmitEditing={() => submit()}
       />
       {error && !failedWith(error, 'EMAIL_TAKEN') && <Banner tone="red" message={describeFailure(error)} />}

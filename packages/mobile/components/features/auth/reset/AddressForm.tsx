@@ -4,7 +4,7 @@ import { useApiMutation } from '../../../../hooks/useApi';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { Button, TextField } from '../../../ui';
 import { AuthFrame } from '../AuthFrame';
-import { EMAIL_INPUT } from '../email-input';
+import { EMAIL_INPUT } from '../inputs';
 
 interface AddressFormProps {
   email: string;

@@ -1,6 +1,5 @@
 import { passwordResetEndpoints, passwordResetSchema, passwordSchema, RESET_CODE } from '@tidebell/shared';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../../hooks/useApi';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
@@ -8,6 +7,7 @@ import { describeFailure, failedWith } from '../../../../lib/failures';
 import { adoptSession } from '../../../../lib/session';
 import { Button, Column, showFailure, TextField } from '../../../ui';
 import { AuthFrame } from '../AuthFrame';
+import { PASSWORD_INPUT } from '../inputs';
 import { ResendButton } from './ResendButton';
 
 interface NewPasswordFormProps {
@@ -44,15 +44,12 @@ export function NewPasswordForm({ email, onChangeAddress }: NewPasswordFormProps
         autoComplete="one-time-code"
       />
       <TextField
+        {...PASSWORD_INPUT}
         control={control}
         name="password"
         label={t('reset.password')}
         hint={t('reset.passwordHint', { least: passwordSchema.minLength })}
-        icon={Lock}
-        secureTextEntry
-        autoCapitalize="none"
         autoComplete="new-password"
-        returnKeyType="go"
         onSubmitEditing={() => submit()}
       />
       <Column gap="xs">

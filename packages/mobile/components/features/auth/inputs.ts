@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 
 export const EMAIL_INPUT = {
@@ -7,4 +8,11 @@ export const EMAIL_INPUT = {
   textContentType: 'username',
   autoCapitalize: 'none',
   autoCorrect: false,
+} as const;
+
+export const PASSWORD_INPUT = {
+  icon: Lock,
+  secureTextEntry: true,
+  autoCapitalize: 'none',
+  returnKeyType: 'go',
 } as const;
