@@ -1,9 +1,10 @@
 import type { Alert, AlertQuietReason } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFormat } from '../../../hooks/useFormat';
+import { useServerNow } from '../../../hooks/useMarketStatus';
 import { themedStyles, type Tone } from '../../../theme';
 import { Row, Text } from '../../ui';
-import { useMoment } from './useMoment';
 
 const TONES: Record<AlertQuietReason, Tone> = {
   paused: 'neutral',
@@ -21,7 +22,9 @@ const TONES: Record<AlertQuietReason, Tone> = {
 /** Says that an alert is being watched and when it was last checked, or else why it is quiet. */
 export function AlertStatus({ alert }: { alert: Alert }) {
   const { t } = useTranslation('alerts');
-  const moment = useMoment();
+  const format = useFormat();
+  const now = useServerNow();
+  const moment = (instant: string) => format.near(instant, now);
   const { quiet, lastCheckedAt } = alert.monitoring;
   const tone = quiet ? TONES[quiet.reason] : 'green';
   const styles = useStyles(tone);

@@ -1,4 +1,4 @@
-import type { AlertDraft, AlertRehearsal, Security } from '@tidebell/shared';
+import { isIntraday, type AlertDraft, type AlertRehearsal, type Security } from '@tidebell/shared';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -46,7 +46,7 @@ function LatestFiring({ draft, security, rehearsal: { firings, interval } }: Reh
   const format = useFormat();
   const at = firings.at(-1)?.ts;
   if (!at) return null;
-  const time = format.time(at, interval === 'day' || interval === 'week' ? 'date' : 'dayTime', security.timeZone);
+  const time = format.time(at, isIntraday(interval) ? 'dayTime' : 'date', security.timeZone);
   const bar = { interval, at, indicator: draft.indicatorId ?? undefined, params: draft.params ?? undefined };
 
   return (

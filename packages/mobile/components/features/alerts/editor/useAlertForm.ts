@@ -10,10 +10,10 @@ import {
 import { useEffect, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { useIndicatorDefs } from '../../../../hooks/useIndicatorDefs';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useLocale } from '../../../../store/preferences';
 import { settleParams, type TypedParams } from '../../conditions/params';
-import { useIndicatorDefs } from '../../conditions/useCatalogue';
 import { isPriceKind } from '../rules';
 
 export interface AlertValues {
