@@ -58,7 +58,9 @@ export async function openApp(route, { as = 'free', prepare = undefined, ports =
   const tokenVault = memoryVault();
   prepare?.(server);
 
-  installPorts({ api: server, socket, tokenVault, ...createPushStandIns(), ...createAccountStandIns(''), ...ports });
+  const standIns = { ...createPushStandIns(), ...createAccountStandIns('') };
+  const crashReports = { identify: jest.fn(), report: jest.fn() };
+  installPorts({ api: server, socket, tokenVault, ...standIns, crashReports, ...ports });
   await wipePhone();
   await tokenVault.write(session?.refreshToken);
   useSession.setState({ user: session?.user ?? null, guest: as === 'guest' });
@@ -67,5 +69,5 @@ export async function openApp(route, { as = 'free', prepare = undefined, ports =
   const { getPathname } = renderRouter('packages/mobile/app', { initialUrl: route });
   // Each round lets one more layer of the screen mount and ask for its data.
   for (let round = 0; round < 3; round++) await pass();
-  return { server, socket, pathname: getPathname };
+  return { server, socket, crashReports, pathname: getPathname };
 }
