@@ -2,7 +2,6 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { whenGraphicsReady } from './lib/graphics';
 import { installPorts, type AppPorts } from './ports';
 
 const routes = require.context('./app');
@@ -15,5 +14,5 @@ function Root() {
 export function registerApp(ports: AppPorts): void {
   installPorts(ports);
   void preventAutoHideAsync();
-  whenGraphicsReady(() => registerRootComponent(Root));
+  registerRootComponent(Root);
 }

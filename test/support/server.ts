@@ -44,11 +44,12 @@ export async function startTestServer({
   settings = {},
   ports = {},
   database: sharedDatabase = undefined,
+  webAppFolder = undefined,
 } = {}) {
   const database = sharedDatabase ?? (await createTestDatabase());
   const start = (port) => {
     const config = loadConfig(testSettings(database.url, { ...settings, PORT: String(port) }));
-    return startServer(config, { ...productionPorts(config), clock, ...ports });
+    return startServer(config, { ...productionPorts(config), clock, ...ports }, webAppFolder);
   };
 
   let running = await start(0);
