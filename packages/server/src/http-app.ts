@@ -24,15 +24,20 @@ const securityHeaders = helmet({
   crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
 });
 
+/** Long lists of numbers shrink all but as well at this level as at the usual one, in half the time and in one piece. */
+const quickCompression = compression({ level: 3, chunkSize: 64 * 1024 });
+
 export function createHttpApp(context: Context, webAppFolder?: string): Express {
   const app = express();
   app.set('trust proxy', context.config.TRUSTED_PROXIES);
-  app.use(logRequests(context), securityHeaders, compression());
+  // Replies are never stored, so hashing them would be wasted. Static files keep their own tags.
+  app.disable('etag');
+  app.use(logRequests(context), securityHeaders);
   app.use(signInReturnRouter(context));
   app.use('/api', cors({ origin: context.config.CORS_ORIGINS, credentials: true, maxAge: 600 }), cookieParser());
-  app.use('/api', apiRouter(context), unknownRoute);
+  app.use('/api', quickCompression, apiRouter(context), unknownRoute);
   app.get('/metrics', metricsController(context));
-  if (webAppFolder) app.use(webAppRouter(webAppFolder));
+  if (webAppFolder) app.use(compression(), webAppRouter(webAppFolder));
   app.use(unknownRoute, replyWithFailure(context));
   return app;
 }
