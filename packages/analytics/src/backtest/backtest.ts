@@ -1,5 +1,5 @@
 import type { Backtest, BacktestCase } from '@tidebell/shared';
-import { barInstant } from './instants';
+import { barInstant } from '../bars';
 import type { Ledger } from './ledger';
 import { replay } from './track-record';
 import type { Subject, TradeRules } from './trades';

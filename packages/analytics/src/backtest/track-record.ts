@@ -1,5 +1,5 @@
 import type { TrackRecord, TrackVerdict } from '@tidebell/shared';
-import { barInstant } from './instants';
+import { barInstant } from '../bars';
 import { Ledger } from './ledger';
 import { criticalT, estimateMean, meanOf, outcomeStats } from './statistics';
 import { ROUND_TRIP_COST, Trader, type Subject, type TradeRules } from './trades';

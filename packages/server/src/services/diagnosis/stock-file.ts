@@ -33,11 +33,10 @@ function whyUnscored(security: Security, bars: Bars, study: stocks.StudyRow | un
 export async function loadStockFile(context: Context, viewer: Viewer, symbol: string): Promise<StockFile> {
   const snapshot = await snapshotService(context).take();
   const security = snapshot.security(symbol);
-  const [history, study] = await Promise.all([
-    candleService(context).history(viewer, symbol, 'day'),
+  const [bars, study] = await Promise.all([
+    candleService(context).closedDays(viewer, symbol, snapshot),
     stocks.find(context.db, security.market, symbol),
   ]);
-  const bars = sliceBars(history.bars, 0, history.closed);
 
   if (security.status === 'listed' && study?.fitted && study.reading && study.scores) {
     const { fitted, reading, days, scores, peers } = study;

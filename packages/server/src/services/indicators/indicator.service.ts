@@ -1,4 +1,4 @@
-import { sliceBars, type Bars } from '@tidebell/analytics/bars';
+import { barInstant, sliceBars, type Bars } from '@tidebell/analytics/bars';
 import { computePage, prepareIndicator } from '@tidebell/analytics/indicators';
 import { findLevels, LEVEL_BARS } from '@tidebell/analytics/levels';
 import { findPatterns } from '@tidebell/analytics/patterns';
@@ -12,7 +12,6 @@ import {
   type PriceLevel,
 } from '@tidebell/shared';
 import { defineService } from '../../context';
-import { isoInstant } from '../../lib/time';
 import { candleService } from '../market/candle.service';
 import { snapshotService } from '../market/snapshot.service';
 import { requirePremium, type Viewer } from '../viewer';
@@ -29,7 +28,7 @@ export const indicatorService = defineService((context) => {
     const snapshot = await snapshotService(context).take();
     const { market } = snapshot.security(symbol);
     if (market === 'FUT' || !snapshot.securities.has(BENCHMARKS[market])) return undefined;
-    return (await candleService(context).history(viewer, BENCHMARKS[market], interval)).bars;
+    return (await candleService(context).history(viewer, BENCHMARKS[market], interval, snapshot)).bars;
   }
 
   return {
@@ -50,13 +49,13 @@ export const indicatorService = defineService((context) => {
       const { bars, first } = chart;
       const { plots, signals } = computePage(indicator, { bars, benchmark }, first);
       return {
-        ts: Array.from(bars.ts.subarray(first), (ts) => isoInstant(ts)),
+        ts: Array.from(bars.ts.subarray(first), (ts) => barInstant(ts)),
         plots: Object.fromEntries(Object.entries(plots).map(([key, values]) => [key, withNulls(values)])),
         signals: markable(chart, signals).map(({ index, rule }) => ({
           symbol: page.symbol,
           indicatorId: indicator.id,
           interval: page.interval,
-          ts: isoInstant(bars.ts[index]),
+          ts: barInstant(bars.ts[index]),
           ...signalWording(rule, viewer.locale),
         })),
       };
@@ -68,7 +67,7 @@ export const indicatorService = defineService((context) => {
         symbol: page.symbol,
         indicatorId: 'patterns',
         interval: page.interval,
-        ts: isoInstant(chart.bars.ts[index]),
+        ts: barInstant(chart.bars.ts[index]),
         kind: 'pattern',
         direction: pattern.direction,
         label: inLocale(pattern.name, viewer.locale),
@@ -82,7 +81,7 @@ export const indicatorService = defineService((context) => {
       const { bars, closed } = await loadChartPage(context, viewer, { ...page, limit: LEVEL_BARS });
       return findLevels(sliceBars(bars, 0, closed), bars.close.at(-1)).map(({ lastTouch, ...level }) => ({
         ...level,
-        lastTouch: lastTouch === null ? null : isoInstant(lastTouch),
+        lastTouch: lastTouch === null ? null : barInstant(lastTouch),
       }));
     },
   };

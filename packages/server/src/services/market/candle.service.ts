@@ -6,9 +6,9 @@ import { findStartBeyond, listRanges } from '../../repositories/market/bar-read.
 import type { Viewer } from '../viewer';
 import { barWindowService, rowsOf } from './bar-window.service';
 import { cutoffFor } from './delay';
-import { loadForming, type View } from './forming-bars';
+import { formingBarService, type View } from './forming-bars';
 import { daysForWeeks, isWeekClosed, mergeBars } from './merge-bars';
-import { snapshotService } from './snapshot.service';
+import { snapshotService, type MarketSnapshot } from './snapshot.service';
 import { asRows, copyBars, emptyBars, withAdjustments } from './stored-bars';
 
 /** The first `closed` bars are final, and any after them are forming. */
@@ -28,8 +28,8 @@ function asWeeks({ market, symbol, cutoff }: View, days: History<Bar[]>): Histor
 export const candleService = defineService((context) => {
   const { db } = context;
 
-  async function viewOf(viewer: Viewer, symbol: string, interval: Interval): Promise<View> {
-    const market = await snapshotService(context).take();
+  async function viewOf(viewer: Viewer, symbol: string, interval: Interval, snapshot?: MarketSnapshot): Promise<View> {
+    const market = snapshot ?? (await snapshotService(context).take());
     const cutoff = cutoffFor(viewer, market.security(symbol).market, market.now);
     return { market, symbol, level: interval === 'week' ? 'day' : interval, cutoff };
   }
@@ -39,8 +39,20 @@ export const candleService = defineService((context) => {
     const found = await listRanges(db, [...ranges, { ...ranges[0], before: undefined, limit: 1 }], view.cutoff);
     const [stored] = await withAdjustments(db, view.market, ranges, [found[0]]);
     const closed = asRows(stored);
-    const forming = found[0].end === found[1].end ? await loadForming(db, view, found[0].end) : [];
+    const forming = found[0].end === found[1].end ? await formingBarService(context).load(view, found[0].end) : [];
     return { bars: [...closed, ...forming], closed: closed.length };
+  }
+
+  function endOfLast({ market, symbol, level }: View, bars: Bars): number | null {
+    const ts = bars.ts.at(-1);
+    return ts === undefined ? null : (market.calendarOf(symbol).periodOf(level, ts)?.end ?? ts);
+  }
+
+  async function loadClosed(view: View): Promise<Bars> {
+    const whole = { symbol: view.symbol, interval: view.level, length: Infinity };
+    let [bars] = await barWindowService(context).read(db, [whole], view.market);
+    while ((endOfLast(view, bars) ?? -Infinity) > view.cutoff) bars = sliceBars(bars, 0, -1);
+    return bars;
   }
 
   return {
@@ -70,25 +82,21 @@ export const candleService = defineService((context) => {
       }));
     },
 
+    /** Every adjusted day whose close the viewer may see, from memory. */
+    closedDays: async (viewer: Viewer, symbol: string, snapshot: MarketSnapshot): Promise<Bars> =>
+      loadClosed(await viewOf(viewer, symbol, 'day', snapshot)),
+
     /** The whole adjusted history, from memory. */
-    async history(viewer: Viewer, symbol: string, interval: Interval): Promise<History<Bars>> {
-      const view = await viewOf(viewer, symbol, interval);
-      const { market, level } = view;
-      const [stored] = await barWindowService(context).read(
-        db,
-        [{ symbol, interval: level, length: Infinity }],
-        market,
-      );
-      const endOf = (count: number) => {
-        const ts = stored.ts[count - 1];
-        return market.calendarOf(symbol).periodOf(level, ts)?.end ?? ts;
-      };
-
-      let closed = stored.length;
-      while (closed > 0 && endOf(closed) > view.cutoff) closed--;
-      const forming = await loadForming(db, view, closed > 0 ? endOf(closed) : null);
-
-      let bars = sliceBars(stored, 0, closed);
+    async history(
+      viewer: Viewer,
+      symbol: string,
+      interval: Interval,
+      snapshot?: MarketSnapshot,
+    ): Promise<History<Bars>> {
+      const view = await viewOf(viewer, symbol, interval, snapshot);
+      let bars = await loadClosed(view);
+      const closed = bars.length;
+      const forming = await formingBarService(context).load(view, endOfLast(view, bars));
       if (forming.length > 0) {
         const joined = emptyBars(closed + forming.length);
         copyBars(bars, joined, 0);

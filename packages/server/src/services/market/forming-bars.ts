@@ -1,6 +1,9 @@
 import type { Bar } from '@tidebell/analytics/bars';
 import type { Interval } from '@tidebell/shared';
-import type { Sql } from '../../ports/database.port';
+import { LRUCache } from 'lru-cache';
+import { defineService } from '../../context';
+import { MINUTE } from '../../lib/time';
+import { LEVELS } from '../../repositories/market/bar-levels';
 import { listPieces } from '../../repositories/market/bar-read.repository';
 import { listSlots, type QuoteRow, type QuoteSlot } from '../../repositories/market/quote.repository';
 import { mergeBars } from './merge-bars';
@@ -45,23 +48,44 @@ const withDayFigures = (day: Bar, quote: QuoteRow): Bar => ({
   volume: Math.max(day.volume, quote.volume ?? 0),
 });
 
-/** The candles after `since`, from finer bars and, in real time, from the quotes that no bar covers yet. */
-export async function loadForming(
-  sql: Sql,
-  { market, symbol, level, cutoff }: View,
-  since: number | null,
-): Promise<Bar[]> {
-  const calendar = market.calendarOf(symbol);
-  const pieces = await listPieces(sql, level, [{ symbol, since }], cutoff);
-  const [stored] = await withAdjustments(sql, market, [{ symbol }], pieces);
+const MOST_VIEWS_KEPT = 2000;
 
-  const { passed } = market.progress[venueOf(market.security(symbol))];
-  const uncovered = Math.max(pieces[0].tradedThrough ?? since ?? 0, passed, calendar.latestDay(market.now)?.open ?? 0);
-  const ticks = cutoff === Infinity ? ticksAsBars(calendar, await listSlots(sql, symbol, uncovered), uncovered) : [];
+export const formingBarService = defineService(({ db }) => {
+  const kept = new LRUCache<string, Awaited<ReturnType<typeof listPieces>>>({ max: MOST_VIEWS_KEPT });
 
-  const candles = mergeBars(calendar, level, [...asRows(stored), ...ticks]);
-  const newest = ticks.at(-1);
-  return level === 'day' && newest
-    ? candles.with(-1, withDayFigures(candles[candles.length - 1], newest.quote))
-    : candles;
-}
+  /** A chart's candles, indicators, patterns and levels all ask for these, and they change only when bars are written. */
+  async function finerBars({ market, symbol, level, cutoff }: View, since: number | null) {
+    const venue = venueOf(market.security(symbol));
+    const revisions = LEVELS.map((each) => market.revision(`${venue} ${each}`));
+    // Every bar ends on a whole minute.
+    const key = [symbol, level, since, Math.floor(cutoff / MINUTE), ...revisions].join();
+    const pieces = kept.get(key) ?? (await listPieces(db, level, [{ symbol, since }], cutoff));
+    kept.set(key, pieces);
+    return pieces;
+  }
+
+  return {
+    /** The candles after `since`, from finer bars and, in real time, from the quotes that no bar covers yet. */
+    async load(view: View, since: number | null): Promise<Bar[]> {
+      const { market, symbol, level, cutoff } = view;
+      const calendar = market.calendarOf(symbol);
+      const pieces = await finerBars(view, since);
+      const [stored] = await withAdjustments(db, market, [{ symbol }], pieces);
+
+      const { passed, quotes: newestQuote } = market.progress[venueOf(market.security(symbol))];
+      const uncovered = Math.max(
+        pieces[0].tradedThrough ?? since ?? 0,
+        passed,
+        calendar.latestDay(market.now)?.open ?? 0,
+      );
+      const mayHaveTicks = cutoff === Infinity && newestQuote >= uncovered;
+      const ticks = mayHaveTicks ? ticksAsBars(calendar, await listSlots(db, symbol, uncovered), uncovered) : [];
+
+      const candles = mergeBars(calendar, level, [...asRows(stored), ...ticks]);
+      const newest = ticks.at(-1);
+      return level === 'day' && newest
+        ? candles.with(-1, withDayFigures(candles[candles.length - 1], newest.quote))
+        : candles;
+    },
+  };
+});

@@ -1,7 +1,7 @@
 const MOST_KEPT = 20_000;
 const written = new Map<number, string>();
 
-/** A bar's time in ISO 8601. Writing one costs more than thirty trades do, and a market's stocks share theirs. */
+/** A bar's time in ISO 8601. Writing one is slow, and a market's stocks share theirs. */
 export function barInstant(ts: number): string {
   // Small whole numbers make much quicker keys than milliseconds do.
   const minute = ts / 60_000;
