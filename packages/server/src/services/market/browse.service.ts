@@ -7,6 +7,7 @@ import {
   type SecurityDetail,
 } from '@tidebell/shared';
 import { defineService } from '../../context';
+import { groupBy } from '../../lib/collections';
 import { keepLatest } from '../../lib/latest';
 import { DAY } from '../../lib/time';
 import type { Viewer } from '../viewer';
@@ -14,8 +15,10 @@ import { candleService } from './candle.service';
 import { quoteService } from './quote.service';
 import { createSearch } from './search';
 import { securitiesOf } from './security.service';
+import { shareByView } from './shared-views';
 import { snapshotService, type MarketSnapshot } from './snapshot.service';
 import { statusService } from './status.service';
+import { venueOf } from './venues';
 
 const YEAR = 52 * 7 * DAY;
 const SPARKLINE_DAYS = 30;
@@ -50,6 +53,8 @@ export const browseService = defineService((context) => {
   const quotes = quoteService(context);
   const candles = candleService(context);
   const keepSearch = keepLatest<ReturnType<typeof createSearch>>();
+  const keepHeadlines = keepLatest<string[]>();
+  const sharedSparklines = shareByView<number[][]>();
 
   /** The quote's own day in 5-minute steps or, where that has hardly begun or has no minutes, the last month. */
   async function sparkline(viewer: Viewer, snapshot: MarketSnapshot, { symbol, quote }: QuotedSecurity) {
@@ -65,7 +70,7 @@ export const browseService = defineService((context) => {
   return {
     async search(viewer: Viewer, text: string): Promise<QuotedSecurity[]> {
       const { securities, revision } = await snapshots.take();
-      const find = await keepSearch(revision('securities'), async () => createSearch(securities.values()));
+      const find = await keepSearch(revision('securities'), async () => createSearch(securities));
       return quotes.quoted(
         viewer,
         find(text).map(({ symbol }) => symbol),
@@ -91,11 +96,18 @@ export const browseService = defineService((context) => {
 
     async overview(viewer: Viewer): Promise<MarketOverview> {
       const snapshot = await snapshots.take();
-      const rows = await quotes.quoted(viewer, headlineSymbols(snapshot));
-      const indices = rows
-        .filter(({ type }) => type === 'index')
-        .map(async (row) => ({ ...row, sparkline: await sparkline(viewer, snapshot, row) }));
-      return { indices: await Promise.all(indices), futures: rows.filter(({ type }) => type === 'future') };
+      const symbols = await keepHeadlines(snapshot.revision('securities'), async () => headlineSymbols(snapshot));
+      const rows = await quotes.quoted(viewer, symbols);
+      const byVenue = groupBy(
+        rows.filter(({ type }) => type === 'index'),
+        venueOf,
+      );
+      const indices = Array.from(byVenue, async ([venue, ofVenue]) => {
+        const load = () => Promise.all(ofVenue.map((row) => sparkline(viewer, snapshot, row)));
+        const sparklines = await sharedSparklines(viewer, snapshot, venue, load);
+        return ofVenue.map((row, place) => ({ ...row, sparkline: sparklines[place] }));
+      });
+      return { indices: (await Promise.all(indices)).flat(), futures: rows.filter(({ type }) => type === 'future') };
     },
   };
 });
