@@ -7,7 +7,7 @@ import { FEED_KEY } from '../../support/callers';
 import { bar, hk, marketOf } from '../../support/market';
 import { CLIENT_EVENTS } from '../../support/routes/events';
 import { BOOK, published } from '../../support/routes/samples/content';
-import { firedAlert } from '../../support/routes/samples/rules';
+import { fireAlerts } from '../../support/routes/samples/rules';
 import { ALL_RIGHTS, createMember, DELAYED, EDITOR, PREMIUM, STOCK, TODAY } from '../../support/routes/world';
 import { startTestServer } from '../../support/server';
 
@@ -59,7 +59,7 @@ beforeAll(async () => {
 
   await feedAll('quotes', [{ symbol: STOCK, ts: hk(`${TODAY} 10:30:30`), last: 51 }]);
   await feedAll('depth', BOOK);
-  await firedAlert({ server, owner: members.free });
+  await fireAlerts({ server, size: { items: 1 }, owner: members.free });
   for (const kind of ['posts', 'topics', 'reports', 'briefings']) await published(kind)({ member });
   await vi.waitUntil(() => HEARD.every(([event, , isIt]) => hearersOf(event, isIt).length > 0), 20_000);
   // Each has been sent by now, so a round trip brings in whatever else is on its way to a socket.

@@ -1,3 +1,4 @@
+import * as watchlist from '@tidebell/server/repositories/market/watchlist.repository';
 import { bar, hk } from '../../market';
 import { STOCK, TODAY, YESTERDAY } from '../world';
 import { sample } from './sample';
@@ -14,8 +15,8 @@ const ofStock = { params: { symbol: STOCK } };
 /** Leaves room for `STOCK`, the first. */
 const watching =
   (requestFor) =>
-  async ({ owner, symbols: [, ...others] }) => {
-    for (const symbol of others) await owner.data('post', '/watchlist', { symbol });
+  async ({ server, owner, symbols: [, ...others] }) => {
+    if (others.length > 0) await watchlist.replace(server.context.db, owner.user.id, others, hk(`${YESTERDAY} 12:00`));
     return requestFor(others);
   };
 

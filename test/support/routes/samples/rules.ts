@@ -37,12 +37,12 @@ const premiumStrategy = saved('/strategies', strategyOf(PREMIUM_CONDITIONS));
 
 let volume = 0;
 
-/** On a stock of its own, by the minute in progress. Each volume is new, as a bar that is sent again changes nothing. */
-export async function firedAlert(scene) {
+/** On a symbol of their own, by the minute in progress. Each volume is new, as a bar sent again changes nothing. */
+export async function fireAlerts(scene) {
   const { feed, clock } = scene.server;
   const symbol = '9999.HK';
   await feed('securities', [{ symbol, type: 'warrant' }]);
-  await saved('/alerts', { symbol, kind: 'priceAbove', threshold: 1, note: scene.owner.user.id })(scene);
+  await afterMany(saved('/alerts', { symbol, kind: 'priceAbove', threshold: 1, note: scene.owner.user.id }))(scene);
   await feed('bars', [bar(symbol, clock.now() - (clock.now() % MINUTE), 2, ++volume)]);
 }
 
@@ -68,14 +68,13 @@ export const ruleSamples = [
   sample('PATCH /alerts/:id, its rule', 'realTimeOwner', about(alert, { body: { threshold: 60, state: 'active' } })),
   sample('DELETE /alerts/:id', 'owner', about(alert)),
 
-  sample(
-    'GET /alert-events',
-    'ownEvents',
-    afterMany(firedAlert, { query: { market: 'HK', kind: 'fired', limit: 100 } }),
-  ),
+  sample('GET /alert-events', 'ownEvents', async (scene) => {
+    await fireAlerts(scene);
+    return { query: { market: 'HK', kind: 'fired', limit: 100 } };
+  }),
   sample('GET /alert-events/unread', 'members'),
   sample('POST /alert-events/read', 'members', async (scene) => {
-    await firedAlert(scene);
+    await fireAlerts(scene);
     return { body: { upTo: (await scene.owner.data('get', '/alert-events'))[0]?.id } };
   }),
   sample('GET /notification-settings', 'members'),
