@@ -45,7 +45,7 @@ test('a new investor finds a stock, sets an alert, and gets the push and the his
   await expect(alerts).toContainText('Triggered');
   await expect(alerts.getByRole('switch')).not.toBeChecked();
 
-  await tab('History · 1 new').click();
+  await tab('History (1)').click();
   await expect(events).toContainText(FIRED);
   await expect(events).toContainText('Delivered');
   await expect(tab('Alerts')).toBeVisible();
@@ -115,7 +115,7 @@ test('offline, alerts show but cannot be changed, and an event missed meanwhile 
   await expect.poll(() => member.data('get', '/alert-events')).toHaveLength(1);
   await page.context().setOffline(false);
   await expect(alerts.filter({ hasText: 'Triggered' })).toBeVisible();
-  await tab('History · 1 new').click();
+  await tab('History (1)').click();
   await expect(events).toHaveText([FIRED]);
 });
 

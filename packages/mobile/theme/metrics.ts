@@ -6,3 +6,5 @@ export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 480;
 /** How far text follows the system's size setting. Past this, rows of figures no longer fit a phone. */
 export const LARGEST_TEXT_SCALE = 1.6;
+/** The same for tabs and segments, which share one row. */
+export const LARGEST_TAB_SCALE = 1.2;

@@ -89,6 +89,7 @@ describe('Markets', () => {
     [{ realtime: false }, 'Prices are 15 minutes behind.'],
     [{ phase: 'lunch' }, 'Lunch break'],
     [{ phase: 'closed' }, 'Closed'],
+    [{ now: '2026-11-05T02:00:00.000Z' }, 'As of 3 Nov'],
   ])('%j reads "%s"', async (state, text) => {
     await openApp('/', {
       prepare: (server) => server.answer(marketEndpoints.status, [{ ...statusOf('HK', true), ...state }]),

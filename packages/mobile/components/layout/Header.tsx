@@ -5,6 +5,8 @@ import { goBack } from '../../lib/navigation';
 import { themedStyles } from '../../theme';
 import { Column, IconButton, Row, Text } from '../ui';
 
+const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.8 };
+
 interface HeaderProps {
   title?: string;
   subtitle?: string;
@@ -22,12 +24,12 @@ export function Header({ title, subtitle, actions, onBack = goBack, children }: 
       <IconButton icon={ChevronLeft} label={t('back')} onPress={() => onBack()} />
       <Column fill>
         {title ? (
-          <Text size={18} weight={700} role="heading" numberOfLines={1}>
+          <Text size={18} weight={700} role="heading" {...ONE_LINE}>
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text size={11} tone="secondary" numberOfLines={1}>
+          <Text size={11} tone="secondary" {...ONE_LINE}>
             {subtitle}
           </Text>
         ) : null}

@@ -7,7 +7,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from 'react-native-paper';
-import { COLUMN_WIDTH, fontFamily, themedStyles, useTheme } from '../../theme';
+import { COLUMN_WIDTH, fontFamily, LARGEST_TAB_SCALE, themedStyles, useTheme } from '../../theme';
 import { useUnreadAlertCount } from '../features/alerts/useUnreadAlertCount';
 import { Text, Touchable } from '../ui';
 
@@ -43,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={styles.tab}
             >
               <Icon size={22} color={colors[tone].text} />
-              <Text size={11} weight={600} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <Text size={11} weight={600} tone={tone} numberOfLines={1} maxFontSizeMultiplier={LARGEST_TAB_SCALE}>
                 {t(label)}
               </Text>
               <View style={[styles.dot, active && styles.activeDot]} />

@@ -2,6 +2,7 @@ export { ChangePill } from './ChangePill';
 export { Disclaimer, FinePrint, SourceLabel } from './FinePrint';
 export { GuestPrompt } from './GuestPrompt';
 export { LivePrice } from './LivePrice';
+export { MarketChips, type MarketFilter } from './MarketChips';
 export { DelayBanner, MarketPhasePill } from './MarketState';
 export { PagedList } from './PagedList';
 export { PremiumBlur } from './PremiumBlur';

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useTheme, type Tone } from '../../theme';
-import { Column } from './Flex';
+import { Column, Row } from './Flex';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -27,20 +27,22 @@ export function MenuRow({ title, hint, icon, tone, value, trailing, destructive,
     <>
       {icon && <IconTile icon={icon} tone={destructive ? 'red' : tone} />}
       <Column fill>
-        <Text weight={600} tone={destructive ? 'red' : 'text'}>
-          {title}
-        </Text>
+        <Row wrap gap="none" justify="space-between" style={styles.line}>
+          <Text weight={600} tone={destructive ? 'red' : 'text'} style={styles.words}>
+            {title}
+          </Text>
+          {value ? (
+            <Text size={13} tone="secondary" style={styles.words}>
+              {value}
+            </Text>
+          ) : null}
+        </Row>
         {hint ? (
           <Text size={13} tone="secondary">
             {hint}
           </Text>
         ) : null}
       </Column>
-      {value ? (
-        <Text size={13} tone="secondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing === undefined ? chevron : trailing}
     </>
   );
@@ -64,5 +66,6 @@ const useStyles = themedStyles(({ space }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: 10,
   },
-  value: { maxWidth: '45%' },
+  line: { columnGap: space.md },
+  words: { flexShrink: 1 },
 }));

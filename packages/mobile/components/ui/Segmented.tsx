@@ -1,9 +1,9 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { themedStyles, TOUCH_TARGET } from '../../theme';
+import { LARGEST_TAB_SCALE, themedStyles, TOUCH_TARGET } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** With more than this, each segment is as wide as its label needs. */
+/** With more than this, each segment is as wide as its label needs, and those that don't fit take a second row. */
 const MOST_EQUAL_SEGMENTS = 2;
 
 interface SegmentedProps<Value> {
@@ -44,7 +44,13 @@ export function Segmented<Value extends string | number>({
             style={[styles.target, options.length <= MOST_EQUAL_SEGMENTS && styles.equal]}
           >
             <View style={[styles.segment, chosen && styles.chosen]}>
-              <Text size={13} weight={600} tone={chosen ? 'accent' : 'secondary'} align="center">
+              <Text
+                size={13}
+                weight={600}
+                tone={chosen ? 'accent' : 'secondary'}
+                align="center"
+                maxFontSizeMultiplier={LARGEST_TAB_SCALE}
+              >
                 {option.label}
               </Text>
             </View>
@@ -55,9 +61,10 @@ export function Segmented<Value extends string | number>({
   );
 }
 
-const useStyles = themedStyles(({ colors, space }) => ({
+const useStyles = themedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: 14,
     borderWidth: 1,
     borderColor: colors.border,
@@ -65,6 +72,6 @@ const useStyles = themedStyles(({ colors, space }) => ({
   },
   target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, padding: 3 },
   equal: { flexBasis: 0 },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: 11 },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: 11 },
   chosen: { backgroundColor: colors.accent.tint },
 }));

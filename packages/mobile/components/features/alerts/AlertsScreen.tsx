@@ -1,4 +1,4 @@
-import { MARKETS, type Market } from '@tidebell/shared';
+import { MARKETS } from '@tidebell/shared';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings-2';
@@ -7,17 +7,21 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../store/connection';
 import { useUser } from '../../../store/session';
 import { TabScreen } from '../../layout';
-import { Chip, ChipRow, Column, IconButton, Row, Segmented } from '../../ui';
+import { MarketChips, type MarketFilter } from '../../shared';
+import { Column, IconButton, Row, Segmented } from '../../ui';
 import { AlertsGuestPrompt } from './AlertsGuestPrompt';
 import { openAlertEditor } from './editor-link';
 import { History } from './history/History';
 import { AlertList } from './list/AlertList';
+import { useAlerts } from './useAlerts';
 import { useUnreadAlertCount } from './useUnreadAlertCount';
 
 function MemberAlerts() {
   const { t } = useTranslation(['alerts', 'common']);
   const tab = useLocalSearchParams().tab === 'history' ? 'history' : 'alerts';
-  const [market, setMarket] = useState<Market>();
+  const [filter, setFilter] = useState<MarketFilter>('all');
+  const market = filter === 'all' ? undefined : filter;
+  const hasAlerts = useAlerts().data?.length !== 0;
   const online = useOnline();
   const unread = useUnreadAlertCount();
 
@@ -41,16 +45,9 @@ function MemberAlerts() {
           onPress={() => router.push('/alerts/settings')}
         />
       </Row>
-      <ChipRow>
-        {[undefined, ...MARKETS].map((option) => (
-          <Chip
-            key={option ?? 'all'}
-            label={option ? t(`common:market.${option}`) : t('allMarkets')}
-            selected={option === market}
-            onPress={() => setMarket(option)}
-          />
-        ))}
-      </ChipRow>
+      {(hasAlerts || tab === 'history' || market) && (
+        <MarketChips markets={MARKETS} value={filter} onChange={setFilter} />
+      )}
     </Column>
   );
 

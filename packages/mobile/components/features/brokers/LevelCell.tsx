@@ -33,12 +33,12 @@ export function LevelCell({
   const frame = { testID: `${side}-${level}`, style: styles.cell };
 
   const figures = (
-    <Row wrap gap="xs" style={styles.line}>
+    <Row wrap gap="xs" justify="flex-end" style={styles.line}>
       <View style={bar} />
       <Text size={11} tone="secondary" aria-label={t('level', { side: t(`side.${side}`), level })} style={styles.rank}>
         {level}
       </Text>
-      <Text weight={700} tone={SIDE_TONES[side]} style={styles.price}>
+      <Text size={13} weight={700} tone={SIDE_TONES[side]} style={styles.price}>
         {formatLevel(symbol, price)}
       </Text>
       <Text size={13} weight={600}>

@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
+import { useServerNow } from '../../../hooks/useMarketStatus';
 import { formatChange } from '../../../lib/format';
 import { openStock } from '../../../lib/navigation';
 import { brand, ThemeContext, themedStyles, themes, useTheme } from '../../../theme';
@@ -15,6 +16,9 @@ import { useLiveIndex, type MarketIndex } from './useLiveIndex';
 function Figures({ index }: { index: MarketIndex }) {
   const { t } = useTranslation('markets');
   const { quote, level, tone, trail } = useLiveIndex(index);
+  const format = useFormat();
+  const now = useServerNow();
+  const [day, today] = [quote?.ts, now].map((instant) => instant && format.time(instant, 'day', index.timeZone));
   return (
     <>
       <Row wrap align="flex-end" justify="space-between">
@@ -23,16 +27,21 @@ function Figures({ index }: { index: MarketIndex }) {
             {level}
           </Text>
           {quote && (
-            <Row>
+            <Row wrap>
               <Text weight={600} tone={tone}>
                 {formatChange(quote)}
               </Text>
               <ChangePill size={13} percent={quote.changePct} />
+              {today && day !== today ? (
+                <Text size={11} tone="secondary">
+                  {t('asOf', { day })}
+                </Text>
+              ) : null}
             </Row>
           )}
         </Column>
         {quote && (
-          <Column gap="xs" align="flex-end">
+          <Column gap="xs">
             {(['high', 'low'] as const).map((end) => (
               <Text key={end} size={11} tone="secondary">
                 {t(end, { price: formatPrice(index.symbol, quote[end]) })}

@@ -4,8 +4,9 @@ import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narro
 import ArrowUpNarrowWide from 'lucide-react-native/icons/arrow-up-narrow-wide';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, IconButton, OptionSheet, Row } from '../../ui';
-import { ORDERS, type MarketFilter, type Order } from './arrange';
+import { MarketChips, type MarketFilter } from '../../shared';
+import { Column, IconButton, OptionSheet, Row } from '../../ui';
+import { ORDERS, type Order } from './arrange';
 
 const ORDER_ICONS = { own: ArrowDownUp, gainers: ArrowDownWideNarrow, losers: ArrowUpNarrowWide };
 
@@ -22,17 +23,9 @@ export function WatchlistToolbar({ markets, market, order, onMarket, onOrder }: 
   const [choosing, setChoosing] = useState(false);
   return (
     <Row>
-      <Row fill wrap role="radiogroup">
-        {(['all', ...markets] as const).map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={t(`filter.${value}`)}
-            selected={value === market}
-            onPress={() => onMarket(value)}
-          />
-        ))}
-      </Row>
+      <Column fill>
+        <MarketChips markets={markets} value={market} onChange={onMarket} />
+      </Column>
       <IconButton
         variant="plain"
         icon={ORDER_ICONS[order]}

@@ -1,9 +1,9 @@
-import type { Market, WatchItem } from '@tidebell/shared';
+import type { WatchItem } from '@tidebell/shared';
 import { latestQuote, newerQuote } from '../../../lib/quotes';
+import type { MarketFilter } from '../../shared';
 
 export const ORDERS = ['own', 'gainers', 'losers'] as const;
 export type Order = (typeof ORDERS)[number];
-export type MarketFilter = Market | 'all';
 
 /** The rows to show. Sorting takes the prices of this moment, so that rows do not jump under a finger. */
 export function arrange(items: WatchItem[], market: MarketFilter, order: Order): WatchItem[] {

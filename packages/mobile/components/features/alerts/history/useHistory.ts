@@ -41,5 +41,5 @@ export function useHistory(market: Market | undefined) {
     return () => clearInterval(timer);
   }, [sending, refetch]);
 
-  return { query, events };
+  return query;
 }

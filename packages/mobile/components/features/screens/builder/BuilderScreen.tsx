@@ -63,7 +63,7 @@ function Builder({ saved }: { saved?: Strategy }) {
         />
       }
       footer={
-        <Row>
+        <Row wrap>
           <Button
             variant="tonal"
             label={user ? t('common:save') : t('builder.signInToSave')}
@@ -116,4 +116,4 @@ export function BuilderScreen() {
   );
 }
 
-const useStyles = themedStyles(() => ({ action: { flex: 1 } }));
+const useStyles = themedStyles(() => ({ action: { flexGrow: 1 } }));
