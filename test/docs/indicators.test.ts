@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { CATALOGUE_PAGE, renderCataloguePage } from '../../scripts/catalogue-page';
 import { describeLanguage } from '../support/formula-words';
 
-it('has a catalogue page as scripts/write-catalogue.ts would write it now', async () => {
+it('has a catalogue page as `npm run docs` would write it now', async () => {
   expect(await readFile(CATALOGUE_PAGE, 'utf8')).toBe(await renderCataloguePage());
 });
 

@@ -1,16 +1,6 @@
 import { z } from 'zod';
-import { defineEndpoints } from '../../endpoint';
 import { REQUEST_LIMITS } from '../../limits';
-import {
-  dateSchema,
-  instantSchema,
-  intervalSchema,
-  marketSchema,
-  pageSize,
-  stockMarketSchema,
-  symbolParams,
-  symbolSchema,
-} from '../common';
+import { dateSchema, instantSchema, intervalSchema, marketSchema, pageSize, symbolSchema } from '../common';
 
 export const SECURITY_TYPES = ['stock', 'warrant', 'cbbc', 'index', 'future'] as const;
 export const SECURITY_STATUSES = ['listed', 'suspended', 'delisted'] as const;
@@ -56,7 +46,7 @@ export const quoteSchema = z.object({
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
-const candleSchema = z.object({
+export const candleSchema = z.object({
   symbol: z.string(),
   interval: intervalSchema,
   ts: instantSchema,
@@ -74,7 +64,7 @@ export type Candle = z.infer<typeof candleSchema>;
 export const quotedSecuritySchema = securitySchema.extend({ quote: quoteSchema.nullable() });
 export type QuotedSecurity = z.infer<typeof quotedSecuritySchema>;
 
-const marketStatusSchema = z.object({
+export const marketStatusSchema = z.object({
   market: marketSchema,
   phase: z.enum(['preOpen', 'open', 'lunch', 'closingAuction', 'closed']),
   nextOpen: instantSchema.nullable(),
@@ -86,20 +76,20 @@ const marketStatusSchema = z.object({
 });
 export type MarketStatus = z.infer<typeof marketStatusSchema>;
 
-const securityDetailSchema = quotedSecuritySchema.extend({
+export const securityDetailSchema = quotedSecuritySchema.extend({
   yearHigh: z.number().nullable(),
   yearLow: z.number().nullable(),
   marketStatus: marketStatusSchema,
 });
 export type SecurityDetail = z.infer<typeof securityDetailSchema>;
 
-const marketOverviewSchema = z.object({
+export const marketOverviewSchema = z.object({
   indices: z.array(quotedSecuritySchema.extend({ sparkline: z.array(z.number()) })),
   futures: z.array(quotedSecuritySchema),
 });
 export type MarketOverview = z.infer<typeof marketOverviewSchema>;
 
-const moversSchema = z.object({
+export const moversSchema = z.object({
   gainers: z.array(quotedSecuritySchema),
   losers: z.array(quotedSecuritySchema),
   breadth: z.object({ up: z.int(), flat: z.int(), down: z.int() }),
@@ -121,62 +111,3 @@ export const barPageQuery = z.object({
   limit: pageSize(300, REQUEST_LIMITS.candlesPerPage),
 });
 export type BarPage = z.infer<typeof barPageQuery>;
-
-export const marketEndpoints = defineEndpoints({
-  search: {
-    method: 'get',
-    path: '/search',
-    summary: 'Find securities by code or name',
-    access: 'public',
-    query: z.object({ q: z.string().trim().min(1).max(60) }),
-    response: z.array(quotedSecuritySchema),
-  },
-  quotes: {
-    method: 'get',
-    path: '/quotes',
-    summary: 'The latest quote of each symbol',
-    access: 'public',
-    query: z.object({ symbols: symbolListSchema }),
-    response: z.array(quoteSchema),
-  },
-  candles: {
-    method: 'get',
-    path: '/candles',
-    summary: 'Adjusted candles, oldest first',
-    access: 'public',
-    query: barPageQuery.extend({
-      after: instantSchema.optional().describe('Asks for the oldest candles that start after this, not the newest.'),
-    }),
-    response: z.array(candleSchema),
-  },
-  security: {
-    method: 'get',
-    path: '/securities/:symbol',
-    summary: 'One security with its quote and 52-week range',
-    access: 'public',
-    params: symbolParams,
-    response: securityDetailSchema,
-  },
-  status: {
-    method: 'get',
-    path: '/markets/status',
-    summary: 'Trading phase and feed health of each market',
-    access: 'public',
-    response: z.array(marketStatusSchema),
-  },
-  overview: {
-    method: 'get',
-    path: '/markets/overview',
-    summary: 'Indices and index futures',
-    access: 'public',
-    response: marketOverviewSchema,
-  },
-  movers: {
-    method: 'get',
-    path: '/markets/movers',
-    summary: "A market's top gainers and losers",
-    access: 'public',
-    query: z.object({ market: stockMarketSchema }),
-    response: moversSchema,
-  },
-});

@@ -1,3 +1,4 @@
 export * from './data';
+export * from './endpoints';
 export * from './events';
 export * from './feed';
