@@ -1,4 +1,4 @@
-export { brand, withOpacity, type Hue } from './colors';
+export { brand, withOpacity } from './colors';
 export * from './fonts';
 export * from './metrics';
 export * from './theme';

@@ -1,4 +1,5 @@
 export { ChangePill } from './ChangePill';
+export { DIRECTION_LOOKS } from './direction-looks';
 export { Disclaimer, FinePrint, SourceLabel } from './FinePrint';
 export { GuestPrompt } from './GuestPrompt';
 export { LivePrice } from './LivePrice';
@@ -12,4 +13,3 @@ export { SkeletonRows } from './SkeletonRows';
 export { StarButton } from './StarButton';
 export { StockRow } from './StockRow';
 export { SymbolPicker } from './SymbolPicker';
-export { SymbolTile } from './SymbolTile';

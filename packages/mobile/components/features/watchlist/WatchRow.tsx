@@ -1,6 +1,4 @@
 import type { SignalBadge, WatchItem } from '@tidebell/shared';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,15 +6,9 @@ import Sortable from 'react-native-sortables';
 import { openStock } from '../../../lib/navigation';
 import { useOnline } from '../../../store/connection';
 import { themedStyles, TOUCH_TARGET, useTheme } from '../../../theme';
-import { StockRow } from '../../shared';
+import { DIRECTION_LOOKS, StockRow } from '../../shared';
 import { Pill } from '../../ui';
 import { SwipeToRemove } from '../../ui/SwipeToRemove';
-
-const SIGNAL_LOOKS = {
-  up: { tone: 'rise', icon: ArrowUp },
-  down: { tone: 'fall', icon: ArrowDown },
-  neutral: { tone: 'neutral' },
-} as const;
 
 interface WatchRowProps {
   item: WatchItem;
@@ -45,7 +37,7 @@ export function WatchRow({ item, signal, draggable, onRemove, onMenu }: WatchRow
       {(swiping) => (
         <StockRow
           security={item}
-          badge={signal && <Pill {...SIGNAL_LOOKS[signal.direction]} label={signal.label} style={styles.signal} />}
+          badge={signal && <Pill {...DIRECTION_LOOKS[signal.direction]} label={signal.label} style={styles.signal} />}
           accessory={draggable && handle}
           onPress={() => swiping || openStock(item.symbol)}
           onLongPress={() => swiping || onMenu(item)}

@@ -1,8 +1,6 @@
 import { ALERT_DIRECTIONS, type AlertDirection, type IndicatorDef, type SignalDef } from '@tidebell/shared';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '../../../shared';
+import { DIRECTION_LOOKS, QueryView } from '../../../shared';
 import { Chip, ChipRow, Column, IconTile, Row, Skeleton, Text } from '../../../ui';
 import { CatalogueSelect } from '../../conditions/CatalogueSelect';
 import { Choice } from '../../conditions/Choice';
@@ -11,7 +9,6 @@ import { ParamFields } from '../../conditions/ParamFields';
 import type { AlertForm } from './useAlertForm';
 
 const USUAL_INDICATORS = ['macd', 'kdj', 'rsi', 'boll', 'sar', 'two-colour'];
-const SIGNAL_LOOKS = { up: { icon: ArrowUp, tone: 'rise' }, down: { icon: ArrowDown, tone: 'fall' } } as const;
 
 const signalsTowards = ({ signals }: IndicatorDef, direction: AlertDirection) =>
   signals.filter((signal) => direction === 'either' || signal.direction === direction);
@@ -19,7 +16,7 @@ const signalsTowards = ({ signals }: IndicatorDef, direction: AlertDirection) =>
 function SignalMeaning({ signal }: { signal: SignalDef }) {
   return (
     <Row gap="md">
-      <IconTile {...SIGNAL_LOOKS[signal.direction]} size={26} />
+      <IconTile {...DIRECTION_LOOKS[signal.direction]} size={26} />
       <Column fill>
         <Text size={13} weight={600}>
           {signal.label}
