@@ -1,9 +1,11 @@
+import { DISCLAIMER, inLocale } from '@tidebell/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import Database from 'lucide-react-native/icons/database';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMarketStatuses } from '../../hooks/useMarketStatus';
+import { useLocale } from '../../store/preferences';
 import { themedStyles, useTheme } from '../../theme';
 import { Row, Text } from '../ui';
 
@@ -24,7 +26,8 @@ export function FinePrint({ icon: Icon, text }: { icon: LucideIcon; text: string
 
 export function Disclaimer() {
   const { t } = useTranslation();
-  return <FinePrint icon={Info} text={t('disclaimer')} />;
+  const notice = inLocale(DISCLAIMER, useLocale());
+  return <FinePrint icon={Info} text={t('disclaimer', { notice })} />;
 }
 
 /** Names the feed, which is the live one unless another is given. */
