@@ -6,6 +6,7 @@ export { LivePrice } from './LivePrice';
 export { MarketChips, type MarketFilter } from './MarketChips';
 export { DelayBanner, MarketPhasePill } from './MarketState';
 export { PagedList } from './PagedList';
+export { pathThrough, Plot, PlotLabel } from './Plot';
 export { PremiumBlur } from './PremiumBlur';
 export { ErrorState, QueryView } from './QueryView';
 export { SectionHeader } from './SectionHeader';

@@ -1,7 +1,7 @@
-import { useId, useState } from 'react';
-import { View } from 'react-native';
+import { useId } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop, Svg } from 'react-native-svg';
-import { themedStyles, useTheme, type Tone } from '../../../theme';
+import { useTheme, type Tone } from '../../../theme';
+import { pathThrough, Plot } from '../../shared';
 
 const DOT_RADIUS = 2.5;
 
@@ -25,7 +25,7 @@ function Drawing({ values, tone, height, width }: SparklineProps & { width: numb
   const fade = useId();
   const points = plot(values, width, height);
   const end = points[points.length - 1];
-  const line = `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+  const line = pathThrough(points);
 
   return (
     <Svg width={width} height={height}>
@@ -44,13 +44,7 @@ function Drawing({ values, tone, height, width }: SparklineProps & { width: numb
 
 /** Drawn in SVG, because on the web each Skia canvas takes one of a page's few WebGL contexts. */
 export function Sparkline(props: SparklineProps) {
-  const styles = useStyles(props.height);
-  const [width, setWidth] = useState(0);
   return (
-    <View aria-hidden style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      {width > 0 && props.values.length > 1 && <Drawing {...props} width={width} />}
-    </View>
+    <Plot height={props.height}>{(width) => props.values.length > 1 && <Drawing {...props} width={width} />}</Plot>
   );
 }
-
-const useStyles = themedStyles((_, height: number) => ({ frame: { height, overflow: 'hidden' } }));

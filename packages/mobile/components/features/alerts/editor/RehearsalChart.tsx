@@ -1,10 +1,9 @@
 import { formatLevel, formatPrice, type AlertRehearsal, type Security } from '@tidebell/shared';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Line, Path, Svg, Text as SvgText } from 'react-native-svg';
+import { Line, Path, Svg } from 'react-native-svg';
 import { useFormat } from '../../../../hooks/useFormat';
-import { fontFamily, themedStyles, useTheme } from '../../../../theme';
+import { useTheme } from '../../../../theme';
+import { pathThrough, Plot, PlotLabel } from '../../../shared';
 import { Column, Row, Text } from '../../../ui';
 
 const HEIGHT = 132;
@@ -44,10 +43,10 @@ function Drawing({
 
   const right = width - INSET - Math.max(...labels.map(({ text }) => text.length)) * DIGIT_WIDTH;
   const xOf = (index: number) => INSET / 2 + (index / (series.close.length - 1)) * (right - INSET / 2);
-  const pointAt = (price: number, index: number) => `${xOf(index).toFixed(1)} ${yOf(price).toFixed(1)}`;
-  const line = `M${series.close.map(pointAt).join('L')}`;
+  const pointAt = (price: number, index: number) => ({ x: xOf(index), y: yOf(price) });
+  const line = pathThrough(series.close.map(pointAt));
   // Round caps on strokes of no length draw hundreds of dots as one shape.
-  const dots = firings.map(({ price, index }) => `M${pointAt(price, index)}h0.01`).join('');
+  const dots = firings.map(({ price, index }) => `${pathThrough([pointAt(price, index)])}h0.01`).join('');
   const dotSize = firings.length > CROWDED ? 3 : 6;
 
   return (
@@ -64,17 +63,9 @@ function Drawing({
         </>
       )}
       {labels.map(({ price, text, color }) => (
-        <SvgText
-          key={price}
-          x={width}
-          y={yOf(price) + 4}
-          textAnchor="end"
-          fontSize={LABEL_SIZE}
-          fontFamily={fontFamily(400)}
-          fill={color}
-        >
+        <PlotLabel key={price} x={width} y={yOf(price) + 4} textAnchor="end" fontSize={LABEL_SIZE} fill={color}>
           {text}
-        </SvgText>
+        </PlotLabel>
       ))}
     </Svg>
   );
@@ -84,8 +75,6 @@ function Drawing({
 export function RehearsalChart(props: RehearsalChartProps) {
   const { t } = useTranslation(['alerts', 'common']);
   const format = useFormat();
-  const styles = useStyles();
-  const [width, setWidth] = useState(0);
   const { series, interval } = props.rehearsal;
   if (series.ts.length < 2) return null;
   const dateAt = (index: number) => format.time(series.ts[index], 'date', props.security.timeZone);
@@ -93,9 +82,7 @@ export function RehearsalChart(props: RehearsalChartProps) {
 
   return (
     <Column gap="xs" accessible role="img" aria-label={t('rehearsal.chart')}>
-      <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {width > 0 && <Drawing {...props} width={width} />}
-      </View>
+      <Plot height={HEIGHT}>{(width) => <Drawing {...props} width={width} />}</Plot>
       <Row justify="space-between">
         {captions.map((caption, index) => (
           <Text key={index} size={11} tone="secondary">
@@ -106,5 +93,3 @@ export function RehearsalChart(props: RehearsalChartProps) {
     </Column>
   );
 }
-
-const useStyles = themedStyles(() => ({ frame: { height: HEIGHT, overflow: 'hidden' } }));

@@ -4,8 +4,8 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Line, Rect, Svg } from 'react-native-svg';
 import { useTheme } from '../../../../theme';
+import { Plot, PlotLabel } from '../../../shared';
 import { Row, Text } from '../../../ui';
-import { Plot, PlotLabel } from '../charts/Plot';
 import { formatCount, formatReturn } from '../figures';
 import { TitledCard } from '../TitledCard';
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle, Line, Path, Svg } from 'react-native-svg';
 import { themedStyles, useTheme, type Tone } from '../../../../theme';
+import { pathThrough, Plot, PlotLabel } from '../../../shared';
 import { Column, Row, Text } from '../../../ui';
-import { Plot, PlotLabel } from './Plot';
 
 const HEIGHT = 150;
 const INSET = 8;
@@ -37,8 +37,7 @@ function Drawing({ lines, ticks, formatValue, width, point, onPoint }: DrawingPr
   const span = width - AXIS_WIDTH - DOT_RADIUS;
   const xOf = (index: number) => DOT_RADIUS + (index / last) * span;
   const yOf = (value: number) => INSET + ((high - value) / (high - low || 1)) * (HEIGHT - 2 * INSET);
-  const pathOf = (values: number[]) =>
-    `M${values.map((value, index) => `${xOf(index).toFixed(1)} ${yOf(value).toFixed(1)}`).join('L')}`;
+  const pathOf = (values: number[]) => pathThrough(values.map((value, index) => ({ x: xOf(index), y: yOf(value) })));
 
   const scrub = Gesture.Pan()
     .runOnJS(true)

@@ -1,4 +1,4 @@
-import type { Interval, TrackRecord } from '@tidebell/shared';
+import { isIntraday, type Interval, type TrackRecord } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../hooks/useFormat';
 import { Column, Text } from '../../../ui';
@@ -21,7 +21,7 @@ export function TrackRecordView({ record, interval = 'day', subject, timeZone }:
   const format = useFormat();
   const { verdict, signal, side, from, to } = record;
   const baseline = interval === 'day' ? 'day' : 'time';
-  const unit = interval === 'day' || interval === 'week' ? interval : 'bar';
+  const unit = isIntraday(interval) ? 'bar' : interval;
 
   const method = t(`record.method.${side}`, {
     hold: t(`record.hold.${unit}`, { count: record.holdBars }),

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text as SvgText, type TextProps } from 'react-native-svg';
-import { fontFamily, themedStyles, useTheme } from '../../../../theme';
+import { fontFamily, themedStyles, useTheme } from '../../theme';
 
 interface PlotProps {
   height: number;
-  /** What the picture shows, for screen readers. */
-  label: string;
+  /** What the picture shows, for screen readers. Without it they pass the picture over. */
+  label?: string;
   children(width: number): ReactNode;
 }
 
@@ -16,9 +16,7 @@ export function Plot({ height, label, children }: PlotProps) {
   const [width, setWidth] = useState(0);
   return (
     <View
-      accessible
-      role="img"
-      aria-label={label}
+      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
       style={styles.frame}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
@@ -31,5 +29,9 @@ export function PlotLabel(props: TextProps) {
   const { colors } = useTheme();
   return <SvgText fontSize={11} fontFamily={fontFamily(400)} fill={colors.secondary} textAnchor="middle" {...props} />;
 }
+
+/** An SVG path through these points. */
+export const pathThrough = (points: { x: number; y: number }[]): string =>
+  `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 
 const useStyles = themedStyles((_, height: number) => ({ frame: { height, overflow: 'hidden' } }));
