@@ -1,11 +1,10 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
-import type { Context } from '../context';
 import { SetupError } from '../lib/errors';
 import { groupBy } from '../lib/collections';
 import { areNamedApart } from '../services/import/files';
-import { importService, type FileListener, type ImportTask } from '../services/import/import.service';
+import type { FileListener, ImportTask } from '../services/import/import.service';
 
 const MOST_PROCESSES = 4;
 /** Less than this is read sooner than a process starts. */
@@ -18,21 +17,37 @@ function processCount({ kind, files }: ImportTask): number {
   return Math.min(Math.floor(bytes / SMALLEST_SHARE_BYTES) || 1, availableParallelism(), MOST_PROCESSES);
 }
 
-async function runInChild(task: ImportTask, onFile: FileListener): Promise<void> {
+function startChild(task: ImportTask, onFile: FileListener) {
   const child = fork(new URL('import-share.ts', import.meta.url)).on('message', onFile);
-  child.send(task);
-  const [exitCode] = await once(child, 'close');
-  if (exitCode !== 0) throw new SetupError('Part of the import stopped early. Running it again is safe.');
+  const closed = once(child, 'close');
+  return {
+    stop: () => child.kill(),
+    async run(): Promise<void> {
+      if (child.connected) child.send(task);
+      const [exitCode] = await closed;
+      if (exitCode !== 0) throw new SetupError('Part of the import stopped early. Running it again is safe.');
+    },
+  };
 }
 
 /** Reading and checking rows costs more than storing them, so a large folder is shared between processes. */
-export async function importAcrossCores(context: Context, task: ImportTask, onFile: FileListener): Promise<void> {
+export async function importAcrossCores(task: ImportTask, onFile: FileListener): Promise<void> {
   const count = processCount(task);
   let turn = 0;
   const [own, ...others] = groupBy(task.files, () => turn++ % count).values();
-  const results = await Promise.allSettled([
-    ...others.map((files) => runInChild({ ...task, files }, onFile)),
-    importService(context).run({ ...task, files: own }, onFile),
-  ]);
-  for (const result of results) if (result.status === 'rejected') throw result.reason;
+  const children = others.map((files) => startChild({ ...task, files }, onFile));
+  try {
+    // The server's code takes seconds to load, so every process loads it at the same time.
+    const { withContext } = await import('./with-context');
+    const { importService } = await import('../services/import/import.service');
+    await withContext(async (context) => {
+      const results = await Promise.allSettled([
+        ...children.map((child) => child.run()),
+        importService(context).run({ ...task, files: own }, onFile),
+      ]);
+      for (const result of results) if (result.status === 'rejected') throw result.reason;
+    });
+  } finally {
+    for (const child of children) child.stop();
+  }
 }

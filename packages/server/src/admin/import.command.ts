@@ -7,7 +7,6 @@ import type { ImportKind } from '../services/import/importers';
 import { importOptionsSchema } from '../services/import/options';
 import { importAcrossCores } from './import-across-cores';
 import { printOutcome, printTotals } from './import-report';
-import { withContext } from './with-context';
 
 const FILE_OPTIONS = {
   '--columns <names>': 'the columns in order, for a file with no header; - skips one',
@@ -28,16 +27,14 @@ function kindCommand(kind: ImportKind, description: string, ownOptions: Record<s
     const files = await listFiles(location);
     if (options.symbol && files.length > 1) throw new SetupError('--symbol is for one file, not for a folder');
 
-    await withContext(async (context) => {
-      const outcomes: FileOutcome[] = [];
-      await importAcrossCores(context, { kind, files, options }, (outcome) => {
-        outcomes.push(outcome);
-        const below = path.relative(location, outcome.file);
-        printOutcome(below ? `[${outcomes.length}/${files.length}] ${below}` : path.basename(location), outcome);
-      });
-      if (outcomes.length > 1) printTotals(outcomes);
-      if (outcomes.some(({ failure }) => failure)) process.exitCode = 1;
+    const outcomes: FileOutcome[] = [];
+    await importAcrossCores({ kind, files, options }, (outcome) => {
+      outcomes.push(outcome);
+      const below = path.relative(location, outcome.file);
+      printOutcome(below ? `[${outcomes.length}/${files.length}] ${below}` : path.basename(location), outcome);
     });
+    if (outcomes.length > 1) printTotals(outcomes);
+    if (outcomes.some(({ failure }) => failure)) process.exitCode = 1;
   });
 }
 

@@ -1,10 +1,15 @@
 import { Command } from 'commander';
 import { runCommand } from '../lib/process';
-import { grantCommand } from './grant.command';
 import { importCommands } from './import.command';
-import { modelCommands } from './model.command';
 
 const program = new Command('npm run admin --').description('Operate the Tidebell database at DATABASE_URL');
-for (const command of [...importCommands, grantCommand, ...modelCommands]) program.addCommand(command);
+for (const command of importCommands) program.addCommand(command);
+
+// These bring in the server's code, and an import starts its other processes before it waits for that.
+if (process.argv[2] !== 'import') {
+  const { grantCommand } = await import('./grant.command');
+  const { modelCommands } = await import('./model.command');
+  for (const command of [grantCommand, ...modelCommands]) program.addCommand(command);
+}
 
 await runCommand(() => program.parseAsync());
