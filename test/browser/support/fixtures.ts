@@ -40,6 +40,8 @@ export function appIn(page, server) {
 
     /** Starts the app at a route. `as` is an account from `server.signUp()`, 'guest', or null for a first start. */
     async open(route, { as = 'guest', ...preferences } = {}) {
+      // A development bundle reloads the page on loading a chunk, unless it believes that hot reloading is connected.
+      if (process.env.BUNDLER_URL) await page.context().routeWebSocket(/\/(hot|message)$/, () => {});
       if (process.env.BUNDLER_URL && !installed) await page.context().route(isOwnFile, passToBundler);
       if (as?.user)
         await page.request.post(`${server.url}/api/auth/sign-in`, {
