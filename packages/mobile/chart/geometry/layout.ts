@@ -2,7 +2,7 @@ import { clamp, writeNumber } from '../scales/numbers';
 import { VOLUME_PANE, type ChartModel, type Pane, type Size } from '../types';
 import { roomForText } from './boxes';
 
-export const TIME_AXIS_HEIGHT = 22;
+const TIME_AXIS_HEIGHT = 22;
 const STRIP_ROW_HEIGHT = 13;
 const AXIS_PADDING = 11;
 const LEAST_PRICE_SHARE = 0.4;

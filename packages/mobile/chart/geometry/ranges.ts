@@ -9,7 +9,7 @@ export interface Span {
   last: number;
 }
 
-export const NO_RANGE: Range = { low: Infinity, high: -Infinity };
+const NO_RANGE: Range = { low: Infinity, high: -Infinity };
 
 export const joined = (a: Range, b: Range): Range => ({ low: Math.min(a.low, b.low), high: Math.max(a.high, b.high) });
 

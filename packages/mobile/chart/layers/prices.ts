@@ -62,8 +62,10 @@ export function paintLastPrice(pen: Pen, frame: Frame): void {
 }
 
 export function paintExtremes(pen: Pen, { extremes, model }: Frame): void {
-  pen.ink(model.palette.text, 0.85);
   for (const { tip, text, box } of extremes) {
+    pen.ink(model.palette.background, 0.8);
+    pen.roundRect(box, 2);
+    pen.ink(model.palette.text);
     const toRight = box.x > tip.x;
     const end = toRight ? box.x : box.x + box.width;
     const inset = toRight ? 2 : -2;

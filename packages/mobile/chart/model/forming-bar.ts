@@ -1,11 +1,10 @@
-import type { Interval, Quote } from '@tidebell/shared';
+import { isIntraday, type Interval, type Quote } from '@tidebell/shared';
 import type { Bar } from '../types';
 
 const MINUTE = 60_000;
 const MINUTES = { '1m': 1, '5m': 5, '15m': 15, '60m': 60, day: 24 * 60, week: 7 * 24 * 60 };
 
 export const longestBar = (interval: Interval): number => MINUTES[interval] * MINUTE;
-export const isIntraday = (interval: Interval): boolean => MINUTES[interval] < MINUTES.day;
 
 /** The forming bar after a tick. Only the server knows the calendar, so only it ever starts a new bar. */
 export function withTick(bar: Bar, interval: Interval, { ts, last, volume }: Quote): Bar {

@@ -3,7 +3,7 @@
 import { directionOf } from '../geometry/axis';
 import { VOLUME_PANE, type Bar, type BarField, type ChartModel } from '../types';
 
-export const BAR_FIELDS: BarField[] = ['ts', 'open', 'high', 'low', 'close', 'volume'];
+const BAR_FIELDS: BarField[] = ['ts', 'open', 'high', 'low', 'close', 'volume'];
 
 /** One bar across every pane. */
 export interface Reading {

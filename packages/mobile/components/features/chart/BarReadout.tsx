@@ -1,10 +1,9 @@
-import { formatPercent, formatPrice, type Interval, type Security } from '@tidebell/shared';
+import { formatPercent, formatPrice, isIntraday, type Interval, type Security } from '@tidebell/shared';
 import { selectionAsync } from 'expo-haptics';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { isIntraday } from '../../../chart/model/forming-bar';
 import type { Chart } from '../../../chart/useChart';
 import { useFormat } from '../../../hooks/useFormat';
 import { formatChange } from '../../../lib/format';

@@ -1,7 +1,7 @@
 import { INTERVALS, type Interval } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { themedStyles, TOUCH_TARGET } from '../../../theme';
+import { LARGEST_TAB_SCALE, themedStyles, TOUCH_TARGET } from '../../../theme';
 import { Row, Text, Touchable } from '../../ui';
 import { chooseInterval } from './useChartPlace';
 
@@ -27,7 +27,7 @@ export function PeriodTabs({ value }: { value: Interval }) {
                 weight={600}
                 tone={chosen ? 'accent' : 'secondary'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={LARGEST_TAB_SCALE}
               >
                 {t(`common:interval.${interval}`)}
               </Text>

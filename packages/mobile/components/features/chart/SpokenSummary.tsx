@@ -1,10 +1,9 @@
-import { formatPercent, formatPrice, type Interval, type Security } from '@tidebell/shared';
+import { formatPercent, formatPrice, isIntraday, type Interval, type Security } from '@tidebell/shared';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 import { stepCrosshair } from '../../../chart/gestures/view';
-import { isIntraday } from '../../../chart/model/forming-bar';
 import type { Chart } from '../../../chart/useChart';
 import { useFormat } from '../../../hooks/useFormat';
 import { themedStyles } from '../../../theme';

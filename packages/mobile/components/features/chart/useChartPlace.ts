@@ -2,10 +2,10 @@ import { dateSchema, instantSchema, intervalSchema, type Interval } from '@tideb
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { z } from 'zod';
+import { useIndicatorDefs } from '../../../hooks/useIndicatorDefs';
 import { addIndicator, setChartSettings, setIndicatorParams, useChartSettings } from '../../../store/chart-settings';
 import { settleParams } from '../conditions/params';
 import type { ChartPlace } from './data/candle-pages';
-import { useCatalogue } from './indicators/useCatalogue';
 
 /** Noon in UTC falls on the same date in Hong Kong and in New York. */
 const dayAsInstant = dateSchema.transform((date) => `${date}T12:00:00Z`);
@@ -20,7 +20,7 @@ const linkSchema = z.object({
 
 /** A link from a signal's alert puts that indicator on the chart, so that its marker shows. */
 function useLinkedIndicator(id: string | undefined, values: string | undefined): void {
-  const def = useCatalogue().data?.find((indicator) => indicator.id === id);
+  const def = useIndicatorDefs().data?.find((indicator) => indicator.id === id);
   useEffect(() => {
     if (!def) return;
     const pairs = values?.split(',').map((pair) => pair.split(':')) ?? [];

@@ -1,12 +1,11 @@
-import { priceDecimals, type Security } from '@tidebell/shared';
+import { priceDecimals, isIntraday, type Security } from '@tidebell/shared';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isIntraday } from '../../../../chart/model/forming-bar';
 import { barePricePane, volumePane } from '../../../../chart/model/panes';
 import { buildTimeAxis } from '../../../../chart/scales/time-axis';
 import type { Chart } from '../../../../chart/useChart';
 import { useLocale } from '../../../../store/preferences';
-import { useChosenIndicators } from '../indicators/useCatalogue';
+import { useChosenIndicators } from '../indicators/useChosenIndicators';
 import type { ChartPlace } from './candle-pages';
 import { useAnnotations } from './useAnnotations';
 import { useBars } from './useBars';

@@ -4,12 +4,13 @@ import SquareFunction from 'lucide-react-native/icons/square-function';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useIndicatorDefs } from '../../../../hooks/useIndicatorDefs';
 import { useChartSettings } from '../../../../store/chart-settings';
 import { themedStyles, TOUCH_TARGET, useTheme } from '../../../../theme';
 import { IconButton, Row, Text, Touchable } from '../../../ui';
 import { IndicatorPicker } from './IndicatorPicker';
 import { IndicatorSheet } from './IndicatorSheet';
-import { useCatalogue, useIsLocked } from './useCatalogue';
+import { useIsLocked } from './useChosenIndicators';
 import { useIndicatorToggle } from './useIndicatorToggle';
 
 /** The favourite overlays, then the favourite panels, one tap each, and the way to all the others. */
@@ -18,7 +19,7 @@ export function IndicatorBar() {
   const { colors } = useTheme();
   const styles = useStyles();
   const [picking, setPicking] = useState(false);
-  const { data: catalogue = [] } = useCatalogue();
+  const { data: catalogue = [] } = useIndicatorDefs();
   const { chosen, toggle, opened, open } = useIndicatorToggle();
   const isLocked = useIsLocked();
   const favourites = useChartSettings((settings) => settings.favourites);

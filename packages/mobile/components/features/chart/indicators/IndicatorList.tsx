@@ -4,12 +4,12 @@ import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { useIndicatorDefs } from '../../../../hooks/useIndicatorDefs';
 import { searchCatalogue } from '../../../../lib/search-catalogue';
 import { isOnChart, useChartSettings } from '../../../../store/chart-settings';
 import { themedStyles } from '../../../../theme';
 import { QueryView } from '../../../shared';
 import { Chip, ChipRow, Divider, EmptyState, SearchInput } from '../../../ui';
-import { useCatalogue } from './useCatalogue';
 
 interface IndicatorListProps {
   renderRow(def: IndicatorDef): ReactElement;
@@ -19,7 +19,7 @@ interface IndicatorListProps {
 export function IndicatorList({ renderRow }: IndicatorListProps) {
   const { t } = useTranslation('chart');
   const styles = useStyles();
-  const catalogue = useCatalogue();
+  const catalogue = useIndicatorDefs();
   const [typed, setTyped] = useState('');
   // The favourites are those of when the shelf was chosen, so that a row does not vanish under the finger.
   const [shelf, setShelf] = useState(() => ({ id: 'favourites', settings: useChartSettings.getState() }));

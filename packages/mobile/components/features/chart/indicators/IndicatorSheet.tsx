@@ -8,7 +8,7 @@ import { ParamFields } from '../../conditions/ParamFields';
 import { settleParams, type TypedParams } from '../../conditions/params';
 import { SignalPill } from '../markers/SignalPill';
 import { PreviewShapes } from './PreviewShapes';
-import { useIsLocked } from './useCatalogue';
+import { useIsLocked } from './useChosenIndicators';
 
 interface IndicatorSheetProps {
   def: IndicatorDef;

@@ -1,7 +1,7 @@
 import type { IndicatorDef } from '@tidebell/shared';
 import { useState } from 'react';
 import { addIndicator, removeIndicator } from '../../../../store/chart-settings';
-import { useChosenIndicators, useIsLocked } from './useCatalogue';
+import { useChosenIndicators, useIsLocked } from './useChosenIndicators';
 
 /** Puts indicators on the chart and takes them off. One that is locked is `opened` for its preview instead. */
 export function useIndicatorToggle() {

@@ -1,8 +1,7 @@
-import type { AlertEvent } from '@tidebell/shared';
+import { isIntraday, type AlertEvent } from '@tidebell/shared';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isIntraday } from '../../../../chart/model/forming-bar';
 import { useFormat } from '../../../../hooks/useFormat';
 import { Disclaimer } from '../../../shared';
 import { Button, Card, Chip, ChipRow, Row, Sheet, Text } from '../../../ui';

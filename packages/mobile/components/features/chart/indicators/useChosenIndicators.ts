@@ -1,9 +1,7 @@
-import { indicatorEndpoints, type IndicatorDef } from '@tidebell/shared';
-import { useApiQuery } from '../../../../hooks/useApi';
+import type { IndicatorDef } from '@tidebell/shared';
+import { useIndicatorDefs } from '../../../../hooks/useIndicatorDefs';
 import { useChartSettings } from '../../../../store/chart-settings';
 import { useIsPremium } from '../../../../store/session';
-
-export const useCatalogue = () => useApiQuery(indicatorEndpoints.list, {}, { offline: true, staleTime: Infinity });
 
 export function useIsLocked(): (def: IndicatorDef) => boolean {
   const premium = useIsPremium();
@@ -12,7 +10,7 @@ export function useIsLocked(): (def: IndicatorDef) => boolean {
 
 /** The indicators on the chart. A premium one stays chosen through a lapsed plan, and comes back with it. */
 export function useChosenIndicators() {
-  const { data: catalogue } = useCatalogue();
+  const { data: catalogue } = useIndicatorDefs();
   const settings = useChartSettings();
   const isLocked = useIsLocked();
   const usable = (id: string | null) => catalogue?.find((def) => def.id === id && !isLocked(def));
