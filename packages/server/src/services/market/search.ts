@@ -32,16 +32,17 @@ function* matchesOf(tiers: Entry[][], text: string): Generator<Security> {
   const words = query.split(' ').filter(Boolean);
   const wordStarts = words.map((word) => ` ${word}`);
   if (words.length === 0) return;
+  const startsItsCode = ({ code, security }: Entry) => code.startsWith(codeQuery) || security.symbol.startsWith(text);
   const ways: ((entry: Entry) => boolean)[] = [
     ({ code, names }) => code === codeQuery || names.includes(query),
-    ({ code, security }) => code.startsWith(codeQuery) || security.symbol.startsWith(text),
+    startsItsCode,
     ({ names }) => names.some((name) => name.startsWith(query)),
     ({ names }) => names.some((name) => wordStarts.every((start) => name.includes(start))),
     ({ names }) => names.some((name) => words.every((word) => name.includes(word))),
   ];
 
   for (const tier of tiers) {
-    const candidates = tier.filter(({ code, allNames }) => allNames.includes(words[0]) || code.startsWith(codeQuery));
+    const candidates = tier.filter((entry) => entry.allNames.includes(words[0]) || startsItsCode(entry));
     for (const matches of ways) for (const entry of candidates) if (matches(entry)) yield entry.security;
   }
 }
