@@ -4,7 +4,7 @@ import { afterAll, expect, test } from 'vitest';
 import { bar, hk, marketOf, minutes } from '../../support/market';
 import { SAMPLES } from '../../support/routes/samples';
 import { ENDPOINTS, send } from '../../support/routes/send';
-import { ALL_RIGHTS, DELAYED, startWorld, TODAY } from '../../support/routes/world';
+import { ALL_RIGHTS, DELAYED, INDICES, startWorld, TODAY } from '../../support/routes/world';
 
 const world = await startWorld();
 const { server } = world;
@@ -43,7 +43,7 @@ async function readEverything() {
   return replies;
 }
 
-const eachSymbol = (recordsOf) => [...world.symbols, 'HSI.IDX'].flatMap(recordsOf);
+const eachSymbol = (recordsOf) => [...world.symbols, ...INDICES].flatMap(recordsOf);
 
 /**
  * Plays the last 15 minutes twice, as a boom and as a crash. A reply that is the same after both tells nothing of those

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { chunksOf } from '@tidebell/server/lib/collections';
 import { sealPassword } from '@tidebell/server/lib/passwords';
 import * as users from '@tidebell/server/repositories/user.repository';
 import { dailyService } from '@tidebell/server/services/diagnosis/daily.service';
@@ -14,6 +15,7 @@ import { storedMarket } from '../stored-market';
 export const TODAY = '2026-11-03';
 export const YESTERDAY = '2026-11-02';
 export const STOCK = '0001.HK';
+export const INDICES = ['HSI.IDX', 'HSCEI.IDX', 'HSTECH.IDX'];
 
 export const PREMIUM = { premiumUntil: '2099-01-01T00:00:00Z' };
 export const EDITOR = { role: 'editor' };
@@ -34,7 +36,7 @@ export async function createMember(context, url, rights = {}) {
 }
 
 async function seedMarket(server, { securities, stocks, days }) {
-  const { feedAll } = marketOf(server);
+  const { feedAll, list } = marketOf(server);
   const history = await storedMarket(server, marketRows({ stocks, days, seed: 11, reversal: 0.05 }), YESTERDAY);
   await history.sendDays(() => []);
   await history.sendIndex();
@@ -55,8 +57,8 @@ async function seedMarket(server, { securities, stocks, days }) {
   );
   await dailyService(server.context).run('HK');
   const morningOf = (symbol) => minutes(symbol, hk(`${TODAY} 09:30`), 60, (minute) => 50 + (minute % 7) / 10);
-  await feedAll('bars', morningOf('HSI.IDX'));
-  await feedAll('bars', symbols.slice(0, 150).flatMap(morningOf));
+  await list(...INDICES);
+  for (const some of chunksOf([...INDICES, ...symbols], 100)) await feedAll('bars', some.flatMap(morningOf));
   return symbols;
 }
 

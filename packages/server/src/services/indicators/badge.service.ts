@@ -35,6 +35,15 @@ function latestSignal(symbol: string, bars: Bars, indicators: Indicator[], local
   return badge;
 }
 
+/** A symbol's stored days stay one object until they change, so its badges are worked out once for all who watch it. */
+const badgesOfDays = new WeakMap<Bars, Map<string, SignalBadge | undefined>>();
+
+function onceFor(days: Bars, view: string, find: () => SignalBadge | undefined): SignalBadge | undefined {
+  const badges = badgesOfDays.get(days) ?? new Map<string, SignalBadge | undefined>();
+  if (!badges.has(view)) badgesOfDays.set(days, badges.set(view, find()));
+  return badges.get(view);
+}
+
 export const badgeService = defineService((context) => ({
   async latest(viewer: Viewer, asked: string[]): Promise<SignalBadge[]> {
     const indicators = BADGE_INDICATORS.map((id) => prepareIndicator(id)).filter(
@@ -51,11 +60,8 @@ export const badgeService = defineService((context) => ({
       const newest = stored[at].ts.at(-1);
       if (newest === undefined) return [];
       const isHeldBack = (market.calendarOf(symbol).periodOf('day', newest)?.end ?? newest) > cutoff;
-      const badge = latestSignal(
-        symbol,
-        sliceBars(stored[at], -length, isHeldBack ? -1 : undefined),
-        indicators,
-        viewer.locale,
+      const badge = onceFor(stored[at], [symbol, isPremium(viewer), isHeldBack, viewer.locale].join(), () =>
+        latestSignal(symbol, sliceBars(stored[at], -length, isHeldBack ? -1 : undefined), indicators, viewer.locale),
       );
       return badge && market.now - Date.parse(badge.ts) <= FRESH_TIME ? [badge] : [];
     });
