@@ -215,3 +215,11 @@ describe('a file that could be misread', () => {
     expect(await candlesOf('0016.HK')).toEqual(EXPECTED);
   });
 });
+
+test('days before 1970, whose times are negative, keep their dates', async () => {
+  await importFile('candles', rowsAt(['1969-12-30', '1970-01-05']), { symbol: 'IBM' });
+  expect(await candlesOf('IBM')).toEqual([
+    [new Date('1969-12-30T00:00-05:00'), 10, 11, 9, 10.5, 100],
+    [new Date('1970-01-05T00:00-05:00'), 10, 11, 9, 10.5, 100],
+  ]);
+});

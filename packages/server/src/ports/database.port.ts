@@ -8,8 +8,8 @@ export interface Sql {
 }
 
 export interface Transaction extends Sql {
-  /** Runs `COPY … FROM STDIN` on the given text. */
-  copyIn(statement: string, chunks: Iterable<string> | AsyncIterable<string>): Promise<void>;
+  /** Runs `COPY … FROM STDIN` on the given bytes. */
+  copyIn(statement: string, chunks: Iterable<Buffer>): Promise<void>;
   /** Runs once the transaction has committed, and never if it rolls back. */
   afterCommit(action: () => void): void;
 }

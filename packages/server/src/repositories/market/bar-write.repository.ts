@@ -1,4 +1,5 @@
 import type { Bar } from '@tidebell/analytics/bars';
+import { BinaryRows } from '../../db/binary-rows';
 import { chunksOf } from '../../lib/collections';
 import type { Sql, Transaction } from '../../ports/database.port';
 import { LEVELS, type Level } from './bar-levels';
@@ -81,23 +82,37 @@ export async function listStoppedEarly(sql: Sql, level: Level, symbols: string[]
   return rows.map(({ symbol }) => symbol);
 }
 
-function* copyText(bars: BarRow[], adjustedThrough: number | null) {
-  const line = (bar: BarRow) =>
-    `${bar.level},${bar.symbol},${bar.ts},${bar.end},${bar.open},${bar.high},${bar.low},${bar.close},` +
-    `${bar.volume},${bar.turnover ?? ''},,${adjustedThrough ?? ''}\n`;
-  for (const chunk of chunksOf(bars, 1000)) yield chunk.map(line).join('');
+const BARS_PER_COPY = 20_000;
+
+function asBinary(bars: BarRow[], adjustedThrough: number | null): Buffer {
+  const [level, symbol] = [Buffer.from(bars[0].level), Buffer.from(bars[0].symbol)];
+  const fields = 3 + VALUES.length;
+  const rows = new BinaryRows(bars.length * (12 * fields + level.length + symbol.length));
+  for (const { ts, end, open, high, low, close, volume, turnover = null } of bars) {
+    rows.row(fields).text(level).text(symbol).bigint(ts).bigint(end);
+    rows.float8(open).float8(high).float8(low).float8(close).float8(volume).float8(turnover);
+    rows.bigint(null).bigint(adjustedThrough);
+  }
+  return rows.finish();
 }
 
-/** Writes many bars of one symbol and level, in place of any that have the same times. */
-export async function replace(transaction: Transaction, bars: BarRow[], adjustedThrough: number | null): Promise<void> {
-  const [{ level, symbol }] = bars;
-  await transaction.query('DELETE FROM bars WHERE level = $1 AND symbol = $2 AND ts = ANY ($3::bigint[])', [
-    level,
-    symbol,
-    ...columnsOf(bars, 'ts'),
-  ]);
-  await transaction.copyIn(
-    `COPY bars (level, symbol, ts, ${VALUES.join()}) FROM STDIN (FORMAT csv)`,
-    copyText(bars, adjustedThrough),
-  );
+/** Writes many bars of one symbol and level, oldest first, in place of any that have the same times. */
+export async function replace(transaction: Transaction, all: BarRow[], adjustedThrough: number | null): Promise<void> {
+  const [{ level, symbol }] = all;
+  const series = 'FROM bars WHERE level = $1 AND symbol = $2';
+  for (const bars of chunksOf(all, BARS_PER_COPY)) {
+    const span = [bars[0].ts, bars[bars.length - 1].ts];
+    if (
+      await transaction.first(`SELECT ${series} AND ts BETWEEN $3 AND $4 ORDER BY ts LIMIT 1`, [level, symbol, ...span])
+    ) {
+      await transaction.query(`DELETE ${series} AND ts = ANY ($3::bigint[])`, [
+        level,
+        symbol,
+        ...columnsOf(bars, 'ts'),
+      ]);
+    }
+    await transaction.copyIn(`COPY bars (level, symbol, ts, ${VALUES.join()}) FROM STDIN (FORMAT binary)`, [
+      asBinary(bars, adjustedThrough),
+    ]);
+  }
 }
