@@ -4,7 +4,6 @@ import * as flows from '../../repositories/fundamentals/flow.repository';
 import { screenRecords } from '../market/records';
 import { snapshotService } from '../market/snapshot.service';
 import { refusalOf } from './dated-record';
-import { fundamentalsChanged } from './fundamental.service';
 
 /** Capital flows as the feed measured them, oldest first and optionally from a date on. */
 export const flowService = defineService((context) => ({
@@ -15,10 +14,7 @@ export const flowService = defineService((context) => ({
       records,
       (flow) => refusalOf(market, flow.symbol, flow.date) ?? flow,
     );
-    if (rows.length > 0) {
-      await flows.upsert(context.db, rows);
-      context.bus.publish(fundamentalsChanged, { kind: 'flows' });
-    }
+    if (rows.length > 0) await flows.upsert(context.db, rows);
     return result;
   },
 

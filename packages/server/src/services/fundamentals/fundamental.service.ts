@@ -8,8 +8,8 @@ import { screenRecords } from '../market/records';
 import { snapshotService } from '../market/snapshot.service';
 import { refusalOf } from './dated-record';
 
-/** Fundamentals or capital flows were stored: copies kept in memory are stale. */
-export const fundamentalsChanged = topic<{ kind: 'fundamentals' | 'flows' }>('fundamentals-changed');
+/** Fundamentals were stored: copies kept in memory are stale. */
+export const fundamentalsChanged = topic<null>('fundamentals-changed');
 
 /** A partial report leaves the figures that it does not mention as they were. */
 function carryForward(rows: reports.ReportRow[]): Fundamentals[] {
@@ -30,7 +30,7 @@ export const fundamentalService = defineService((context) => {
     );
     if (rows.length > 0) {
       await reports.upsert(transaction, rows);
-      transaction.afterCommit(() => bus.publish(fundamentalsChanged, { kind: 'fundamentals' }));
+      transaction.afterCommit(() => bus.publish(fundamentalsChanged, null));
     }
     return result;
   }

@@ -12,6 +12,6 @@ export const marketReportsService = defineService((context) => {
     ignoreFetchAbort: true,
     fetchMethod: (market) => fundamentalService(context).marketHistory(market),
   });
-  context.bus.subscribe(fundamentalsChanged, ({ kind }) => kind === 'fundamentals' && reports.clear());
+  context.bus.subscribe(fundamentalsChanged, () => reports.clear());
   return { of: (market: StockMarket) => reports.forceFetch(market) };
 });
