@@ -2,6 +2,7 @@ import type { Series } from '../series';
 import type { Anchor } from './carry';
 import { anchorIndex, runAnchored, runStep, tailStart } from './execute';
 import type { Term } from './graph';
+import { Output } from './output';
 import { schedule, type Step } from './schedule';
 import type { Input, SeriesSource } from './sources';
 
@@ -13,17 +14,21 @@ export class Plan {
   /** Steps for the latest values. */
   readonly work: number;
   private readonly steps: Step[];
-  private readonly results: Step[];
+  private readonly outputs: Output[];
   private readonly running: Step[];
 
   /** `key` names the plan in a carry: plans with the same key must have the same steps. */
   constructor(
     private readonly key: string,
-    private readonly terms: readonly Term[],
+    terms: readonly Term[],
   ) {
     const { steps, results } = schedule(terms);
     this.steps = steps;
-    this.results = results;
+    this.outputs = results.map((step, index) => {
+      const { start } = terms[index];
+      const isShared = Boolean(step.input) || results.some((other, at) => other === step && terms[at].start < start);
+      return new Output(step, start, isShared);
+    });
     this.running = steps.filter((step) => step.carries);
     this.window = Math.max(1, ...steps.map((step) => step.span + step.from), ...terms.map((term) => term.start + 1));
     this.stepsPerBar = steps.reduce((sum, step) => sum + step.cost, 0);
@@ -38,12 +43,7 @@ export class Plan {
   view(source: SeriesSource): Series[] {
     const { length } = source.bars;
     for (const step of this.steps) runStep(step, source, step.from);
-    return this.results.map((step, index) => {
-      const { start } = this.terms[index];
-      const values = step.values.subarray(0, length);
-      const isShared = step.input || this.results.some((other, at) => other === step && this.terms[at].start < start);
-      return start === 0 ? values : (isShared ? values.slice() : values).fill(NaN, 0, start);
-    });
+    return this.outputs.map((output) => output.lend(length));
   }
 
   /** Each term on the last bar. Every step runs only over the bars that still matter to it. */
@@ -58,7 +58,7 @@ export class Plan {
       else runStep(step, source, from);
     }
     const last = bars.length - 1;
-    return this.results.map((step, index) => (last < this.terms[index].start ? NaN : step.values[last]));
+    return this.outputs.map((output) => output.at(last));
   }
 
   /** True if it has a running total whose level the source does not carry, so that these bars must be all there are. */

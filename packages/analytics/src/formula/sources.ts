@@ -65,9 +65,16 @@ function alignFundamentals(out: Series, source: SeriesSource, field: Fundamental
   out.fill(NaN, from, until);
 }
 
+/** Nearly every formula reads these three, and a property named outright is found much sooner than by a key. */
+function columnOf(bars: Bars, column: BarColumn): Series {
+  if (column === 'close') return bars.close;
+  if (column === 'high') return bars.high;
+  return column === 'low' ? bars.low : bars[column];
+}
+
 /** An input's values from `from` on: the bars' own column, or `spare` filled in. */
 export function readInput(input: Input, source: SeriesSource, spare: Series, from: number): Series {
-  if (input.origin === 'bars') return source.bars[input.column];
+  if (input.origin === 'bars') return columnOf(source.bars, input.column);
   if (input.origin === 'fundamentals') alignFundamentals(spare, source, input.column, from);
   else alignBenchmark(spare, source, input.column, from);
   return spare;

@@ -14,7 +14,8 @@ export const lag = (bars: number): Primitive => ({
   },
 });
 
-const sumBlock: Block = (out, x, first, end, period, scale) => {
+const sumBlock: Block = (out, x, first, end, period, factor) => {
+  const scale = +factor;
   let sum = 0;
   let i = first - period + 1;
   for (; i <= first; i++) sum += x[i];
@@ -35,12 +36,17 @@ const deviationBlock: Block = (out, x, first, end, period) => {
   const origin = x[first];
   let sum = 0;
   let squares = 0;
-  for (let i = first - period + 1; i < end; i++) {
+  for (let i = first - period + 1; i < first; i++) {
+    const value = x[i] - origin;
+    sum += value;
+    squares += value * value;
+  }
+  for (let i = first, leaving = 0; i < end; i++) {
     const entering = x[i] - origin;
-    const leaving = i > first ? x[i - period] - origin : 0;
     sum += entering - leaving;
     squares += (entering - leaving) * (entering + leaving);
-    if (i >= first) out[i] = Math.sqrt(Math.abs(squares - sum * sum * share) * share);
+    out[i] = Math.sqrt(Math.abs(squares - sum * sum * share) * share);
+    leaving = x[i - period + 1] - origin;
   }
 };
 
