@@ -23,8 +23,9 @@ function verdictOf(avgReturn: number): TrackVerdict {
 /** Adds one subject's trades to the ledgers, and says whether it gave any case. */
 function replayOne(trader: Trader, subject: Subject, stock: number): boolean {
   const [firstCase, firstDay] = [cases.length, anyDay.length];
-  trader.followSignals(cases, subject);
+  // Any day goes first: reading the bars in order brings them into the processor's cache sooner than jumping about.
   trader.followAnyDay(anyDay, subject);
+  trader.followSignals(cases, subject);
   const usual = meanOf(anyDay.netReturn, firstDay, anyDay.length);
   for (let row = firstCase; row < cases.length; row++) {
     cases.stock[row] = stock;
