@@ -28,7 +28,7 @@ function StrategyRow(strategy: Strategy) {
   const styles = useStyles();
   return (
     <Touchable testID="strategy" onPress={() => openResults(strategy.id)} style={styles.row}>
-      <Row>
+      <Row wrap gap="xs">
         <Text weight={600} numberOfLines={2} style={styles.name}>
           {strategy.name}
         </Text>
@@ -77,5 +77,5 @@ export function SavedStrategies() {
 
 const useStyles = themedStyles(({ space }) => ({
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -14,8 +14,9 @@ interface FigureProps {
 
 function Figure({ measure, value, beside }: FigureProps) {
   const { t } = useTranslation('diagnosis');
+  const styles = useStyles();
   return (
-    <Column fill>
+    <Column style={styles.figure}>
       <Text size={11} tone="secondary">
         {t(`record.${measure}`)}
       </Text>
@@ -48,7 +49,7 @@ export function BacktestGlance({ backtest, onPress }: Pick<ScoredDiagnosis, 'bac
         <ChevronRight size={16} color={colors.secondary} />
       </Row>
       {signal && anyDay && (
-        <Row align="flex-start">
+        <Row wrap align="flex-start">
           <Figure measure="winRate" value={formatRate(signal.winRate)} beside={usually(formatRate(anyDay.winRate))} />
           <Figure
             measure="avgReturn"
@@ -67,5 +68,6 @@ export function BacktestGlance({ backtest, onPress }: Pick<ScoredDiagnosis, 'bac
 }
 
 const useStyles = themedStyles(({ space }) => ({
+  figure: { flexGrow: 1 },
   glance: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

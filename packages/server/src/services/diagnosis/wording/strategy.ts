@@ -59,7 +59,7 @@ function trendSentence({ shortTrend, midTrend }: Findings): Bilingual | null {
 function leanSentence({ lean }: Findings): Bilingual | null {
   if (!lean) return null;
   const [side, period, periodZh] =
-    lean.short === 'neutral' ? [lean.mid, 'month', '一個月'] : [lean.short, 'week', '一周'];
+    lean.short === 'neutral' ? [lean.mid, 'month', '一個月'] : [lean.short, 'week', '一週'];
   if (side === 'neutral') return ['The model has no clear lean.', '模型沒有明顯傾向。'];
   const [verb, verbZh] = side === 'positive' ? ['beating', '跑贏'] : ['trailing', '跑輸'];
   return [
