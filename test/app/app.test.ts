@@ -8,3 +8,5 @@ import './screens/screens';
 import './screens/stock';
 import './screens/account';
 import './screens/sign-in';
+import './screens/routes';
+import './screens/phone';

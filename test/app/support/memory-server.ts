@@ -30,6 +30,7 @@ export function createMemoryServer() {
 
   const server = {
     accounts,
+    calls,
     watchlist: [],
     /** `reply` is the data, or a function of `{ params, query, body, user }` that returns it or throws an ApiFailure. */
     answer: (endpoint, reply) => void answers.set(endpoint, typeof reply === 'function' ? reply : () => reply),

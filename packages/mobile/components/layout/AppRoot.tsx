@@ -16,6 +16,7 @@ import { SignInGate } from '../features/auth/SignInGate';
 import { AccountRoot } from '../features/profile/AccountRoot';
 import { Overlays } from '../ui/Overlays';
 import { Appearance } from './Appearance';
+import { BackToMarkets } from './BackToMarkets';
 
 const POLL_MS = 20_000;
 const OFFLINE_POLL_MS = 5000;
@@ -55,6 +56,7 @@ export function AppRoot() {
             <AccountRoot>
               <Stack screenOptions={{ headerShown: false, orientation: 'portrait_up' }} />
               <SignInGate />
+              <BackToMarkets />
               <StatusPoll />
               <ScreenInFront />
               <AlertsRoot />
