@@ -38,9 +38,10 @@ function drawPath(canvas: SkCanvas, points: number[], paint: SkPaint): void {
   builder.dispose();
 }
 
-function createPen(canvas: SkCanvas, faces: Faces, [fill, solid, dashes]: SkPaint[]): Pen {
+function createPen(canvas: SkCanvas, faces: Faces, [fill, sharp, solid, dashes]: SkPaint[]): Pen {
   const parsed: Record<string, SkColor> = {};
   const current = new Float32Array(4);
+  const bounds = Skia.XYWHRect(0, 0, 0, 0);
   const strokePaint = (paint: SkPaint, width: number) => {
     paint.setColor(current);
     paint.setStrokeWidth(width);
@@ -53,8 +54,12 @@ function createPen(canvas: SkCanvas, faces: Faces, [fill, solid, dashes]: SkPain
       current.set(parsed[color]);
       current[3] *= opacity ?? 1;
       fill.setColor(current);
+      sharp.setColor(current);
     },
-    rect: (x, y, width, height) => canvas.drawRect({ x, y, width, height }, fill),
+    rect: (x, y, width, height) => {
+      bounds.setXYWH(x, y, width, height);
+      canvas.drawRect(bounds, sharp);
+    },
     roundRect: (rect, radius) => canvas.drawRRect({ rect, rx: radius, ry: radius }, fill),
     circle: (x, y, radius) => canvas.drawCircle(x, y, radius, fill),
     line: (x1, y1, x2, y2, { width, dashed }) =>
@@ -95,13 +100,16 @@ function createPen(canvas: SkCanvas, faces: Faces, [fill, solid, dashes]: SkPain
 /** On the web, Skia's objects live in WebAssembly memory that no garbage collector frees, so each is disposed of. */
 export function recordPicture(faces: Faces, draw: (pen: Pen) => void): SkPicture {
   const recorder = Skia.PictureRecorder();
-  const paints = [Skia.Paint(), Skia.Paint(), Skia.Paint()];
+  const paints = [Skia.Paint(), Skia.Paint(), Skia.Paint(), Skia.Paint()];
+  const [, sharp, solid, dashes] = paints;
   const dash = Skia.PathEffect.MakeDash([3, 3], 0);
-  for (const stroke of paints.slice(1)) {
+  for (const stroke of [solid, dashes]) {
     stroke.setStyle(PaintStyle.Stroke);
     stroke.setStrokeJoin(StrokeJoin.Bevel);
   }
-  paints[2].setPathEffect(dash);
+  dashes.setPathEffect(dash);
+  // Rectangles lie on whole pixels, so smoothing their edges would only cost time.
+  sharp.setAntiAlias(false);
 
   draw(createPen(recorder.beginRecording(), faces, paints));
   const picture = recorder.finishRecordingAsPicture();

@@ -19,8 +19,9 @@ export function firstWhere(count: number, reached: (index: number) => boolean): 
 /** Written by hand because an Intl formatter cannot be sent to the UI thread, and is too slow to build per frame. */
 export function writeNumber(value: number, { decimals, divisor, suffix }: NumberStyle): string {
   const digits = Math.abs(value / divisor).toFixed(decimals);
-  const [whole, fraction] = digits.split('.');
   const sign = value < 0 && Number(digits) > 0 ? '-' : '';
+  if (Number(digits) < 1000) return sign + digits + suffix;
+  const [whole, fraction] = digits.split('.');
   return `${sign}${whole.replace(/\B(?=(\d{3})+$)/g, ',')}${fraction ? `.${fraction}` : ''}${suffix}`;
 }
 
