@@ -130,6 +130,9 @@ test('the crosshair reads what the API gives, at a linked bar however old, and t
   await page.route(/\/api\/candles/, () => {});
   const [quote] = await member.data('get', '/quotes?symbols=0700.HK');
   const closeNow = () => page.getByTestId('bar-close').textContent();
-  await expect.poll(closeNow, { timeout: 90_000, intervals: [200] }).not.toBe(quote.last.toFixed(2));
+  await expect(async () => {
+    server.clock.advance(20_000);
+    expect(await closeNow()).not.toBe(quote.last.toFixed(2));
+  }).toPass({ timeout: 40_000, intervals: [1200] });
   await expect(async () => expect(await closeNow()).toBe(await page.getByTestId('last-price').textContent())).toPass();
 });
