@@ -39,6 +39,7 @@ let volume = 0;
 
 /** On a symbol of their own, by the minute in progress. Each volume is new, as a bar sent again changes nothing. */
 export async function fireAlerts(scene) {
+  if (scene.size.items === 0) return;
   const { feed, clock } = scene.server;
   const symbol = '9999.HK';
   await feed('securities', [{ symbol, type: 'warrant' }]);
