@@ -5,10 +5,14 @@ import type { Config } from './config';
 import type { Context } from './context';
 import { createHttpApp } from './http-app';
 import { SetupError } from './lib/errors';
+import { SECOND } from './lib/time';
 import type { Ports } from './ports';
 import { serveSockets } from './realtime';
 import { openRuntime } from './runtime';
 import { startMarket } from './services/market/start-market';
+
+/** A connection that never finishes its request does not count as idle, and would hold up a shutdown for ever. */
+const LONGEST_DRAIN = 8 * SECOND;
 
 export interface RunningServer {
   context: Context;
@@ -41,8 +45,10 @@ export async function startServer(config: Config, ports: Ports, webAppFolder?: s
       // Closing the transport, unlike a disconnect, tells apps to reconnect, which they do at another server.
       io.engine.close();
       const sweep = setInterval(() => server.closeIdleConnections(), 50);
+      const deadline = setTimeout(() => server.closeAllConnections(), LONGEST_DRAIN);
       await closed;
       clearInterval(sweep);
+      clearTimeout(deadline);
       await runtime.close();
     },
   };
