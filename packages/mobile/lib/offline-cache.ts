@@ -38,20 +38,29 @@ async function load<Value>(key: string): Promise<Value | undefined> {
   }
 }
 
-/** The newest answers that fit. Those that take no request, such as the watchlist, come before any one stock's. */
+/** The answers that fit: those that take no request, such as the watchlist, then those in use, then the newest. */
 function answersToKeep(): Answers {
   const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.offline) && state.data !== undefined,
   });
   const isGeneral = ({ queryKey }: Answers[number]) => Number(JSON.stringify(queryKey.at(-1)) === '{}');
+  const isInUse = ({ queryHash }: Answers[number]) => Number(queryClient.getQueryCache().get(queryHash)?.isActive());
   let room = MOST_CHARACTERS;
+  function takeRoom(query: Answers[number]): boolean {
+    const { length } = JSON.stringify(query);
+    if (length > room) return false;
+    room -= length;
+    return true;
+  }
   return queries
-    .sort((a, b) => isGeneral(b) - isGeneral(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort(
+      (a, b) => isGeneral(b) - isGeneral(a) || isInUse(b) - isInUse(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    )
     .map((query) => ({
       ...query,
       state: { ...query.state, status: 'success' as const, error: null, isInvalidated: true },
     }))
-    .filter((query) => (room -= JSON.stringify(query).length) >= 0);
+    .filter(takeRoom);
 }
 
 const saveQuotes = () =>
