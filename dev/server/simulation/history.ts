@@ -33,7 +33,8 @@ export async function fillHistory(context: Context, { calendar, instruments }: S
       const detail = detailAt(today - day);
       missing[detail].push(...barsOn(day, detail));
     }
-    missing['1m'] = missing['1m'].filter(({ ts }) => ts > (last?.ts ?? 0) && ts + MINUTE <= now);
+    // The last closed minute is left to the feed, so that it counts as alive from the start.
+    missing['1m'] = missing['1m'].filter(({ ts }) => ts > (last?.ts ?? 0) && ts + 2 * MINUTE <= now);
 
     await context.db.transaction(async (transaction) => {
       for (const [interval, bars] of Object.entries(missing) as [Detail, Bar[]][]) {
