@@ -9,7 +9,7 @@ import { createTestDatabase } from '../support/server';
 const database = await createTestDatabase();
 const log = createLogger('error');
 const pool = createPool({ connectionString: database.url }, log);
-const db = { executeSql: (text, values) => pool.query(text, values) };
+const db = pool;
 afterAll(() => pool.end().then(database.drop));
 
 const EVERY_MINUTE = '* * * * *';
@@ -33,7 +33,7 @@ test('two servers share the queued jobs and a scheduled one, and run each once',
   const numbers = [...Array(100).keys()];
 
   await storeSchedule('scheduled');
-  const servers = await Promise.all([0, 1].map(() => createPgBossQueue(db, jobs, log)));
+  const servers = await Promise.all([0, 1].map(() => createPgBossQueue(pool, jobs, log)));
   await Promise.all(
     servers.map(async ({ startWorking, queue }, server) => {
       await startWorking(server);

@@ -21,7 +21,7 @@ export async function openRuntime(config: Config, ports: Ports) {
   );
   const io = createSocketServer(config);
   const messages = await createPostgresBus(io, config.DATABASE_URL, log);
-  const work = await createPgBossQueue({ executeSql: (text, values) => pool.query(text, values) }, jobs, log);
+  const work = await createPgBossQueue(pool, jobs, log);
 
   const cleanUps: (() => unknown)[] = [() => pool.end(), messages.close];
   const context: Context = {

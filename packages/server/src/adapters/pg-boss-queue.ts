@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import type pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { Context } from '../context';
 import type { Job } from '../jobs/job';
@@ -9,17 +10,7 @@ import type { JobQueue } from '../ports/job-queue.port';
 
 const POLL_INTERVAL = 2 * SECOND;
 
-export async function createPgBossQueue(db: PgBoss.Db, jobs: Job[], log: Logger) {
-  const boss = new PgBoss({ db, maintenanceIntervalSeconds: 30 });
-  const warn = (error: unknown) => log.warn('The job queue failed to reach the database', { error });
-  boss.on('error', warn);
-  await boss.start();
-  const wakeUps = new EventEmitter();
-  const wakeAll = () => jobs.forEach(({ queue }) => wakeUps.emit(queue.name));
-  const poll = setInterval(wakeAll, POLL_INTERVAL);
-  let workers: Promise<void>[] = [];
-  let stopping = false;
-
+async function declareQueues(boss: PgBoss, jobs: Job[]): Promise<void> {
   for (const { queue } of jobs) {
     const options = {
       name: queue.name,
@@ -31,6 +22,32 @@ export async function createPgBossQueue(db: PgBoss.Db, jobs: Job[], log: Logger)
     await boss.createQueue(queue.name, options);
     await boss.updateQueue(queue.name, options);
   }
+}
+
+/** Servers that start together would deadlock in creating the same queue's table. */
+async function inTurn(pool: pg.Pool, work: () => Promise<void>): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query("SELECT pg_advisory_lock(hashtext('job queues'))");
+    await work();
+  } finally {
+    // Closing the connection frees the lock.
+    client.release(true);
+  }
+}
+
+export async function createPgBossQueue(pool: pg.Pool, jobs: Job[], log: Logger) {
+  const db: PgBoss.Db = { executeSql: (text, values) => pool.query(text, values) };
+  const boss = new PgBoss({ db, maintenanceIntervalSeconds: 30 });
+  const warn = (error: unknown) => log.warn('The job queue failed to reach the database', { error });
+  boss.on('error', warn);
+  await inTurn(pool, () => boss.start().then(() => declareQueues(boss, jobs)));
+
+  const wakeUps = new EventEmitter();
+  const wakeAll = () => jobs.forEach(({ queue }) => wakeUps.emit(queue.name));
+  const poll = setInterval(wakeAll, POLL_INTERVAL);
+  let workers: Promise<void>[] = [];
+  let stopping = false;
 
   const within = (sql: Sql): PgBoss.Db => ({
     executeSql: async (text, values) => ({ rows: await sql.query(text, values) }),
