@@ -10,7 +10,7 @@ import type { Plot, PlotKinds } from '../types';
 import type { Pen } from './pen';
 import { traces } from './strokes';
 
-const LINE_WIDTH = 1.1;
+const LINE_WIDTH = 1;
 const SIGNS = [1, -1, 0];
 
 /** Calls `draw` with the place of each visible value, having set the ink for its trend. */

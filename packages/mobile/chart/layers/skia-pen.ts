@@ -10,6 +10,7 @@ import {
   type SkColor,
   type SkFont,
   type SkPaint,
+  type SkPathBuilder,
   type SkPicture,
 } from '@shopify/react-native-skia';
 import { LABEL_SIZE } from '../geometry/boxes';
@@ -27,18 +28,12 @@ const ALIGNMENTS = { left: 0, center: 0.5, right: 1 };
 /** Half the height of Inter's figures. */
 const BASELINE_DROP = LABEL_SIZE * 0.364;
 
-function drawPath(canvas: SkCanvas, points: number[], paint: SkPaint): void {
-  if (points.length < 4) return;
-  const builder = Skia.PathBuilder.Make();
-  builder.moveTo(points[0], points[1]);
-  for (let at = 2; at < points.length; at += 2) builder.lineTo(points[at], points[at + 1]);
-  const path = builder.detach();
-  canvas.drawPath(path, paint);
-  path.dispose();
-  builder.dispose();
-}
-
-function createPen(canvas: SkCanvas, faces: Faces, [fill, sharp, solid, dashes]: SkPaint[]): Pen {
+function createPen(
+  canvas: SkCanvas,
+  faces: Faces,
+  builder: SkPathBuilder,
+  [fill, sharp, solid, dashes]: SkPaint[],
+): Pen {
   const parsed: Record<string, SkColor> = {};
   const current = new Float32Array(4);
   const bounds = Skia.XYWHRect(0, 0, 0, 0);
@@ -46,6 +41,14 @@ function createPen(canvas: SkCanvas, faces: Faces, [fill, sharp, solid, dashes]:
     paint.setColor(current);
     paint.setStrokeWidth(width);
     return paint;
+  };
+  const drawPath = (points: number[], paint: SkPaint) => {
+    if (points.length < 4) return;
+    builder.moveTo(points[0], points[1]);
+    for (let at = 2; at < points.length; at += 2) builder.lineTo(points[at], points[at + 1]);
+    const path = builder.detach();
+    canvas.drawPath(path, paint);
+    path.dispose();
   };
 
   return {
@@ -64,8 +67,8 @@ function createPen(canvas: SkCanvas, faces: Faces, [fill, sharp, solid, dashes]:
     circle: (x, y, radius) => canvas.drawCircle(x, y, radius, fill),
     line: (x1, y1, x2, y2, { width, dashed }) =>
       canvas.drawLine(x1, y1, x2, y2, strokePaint(dashed ? dashes : solid, width)),
-    polyline: (points, width) => drawPath(canvas, points, strokePaint(solid, width)),
-    polygon: (points) => drawPath(canvas, points, fill),
+    polyline: (points, width) => drawPath(points, strokePaint(solid, width)),
+    polygon: (points) => drawPath(points, fill),
     fade: (points, top, bottom) => {
       const colors = [1, 0].map((alpha) => Float32Array.of(current[0], current[1], current[2], alpha));
       const shader = Skia.Shader.MakeLinearGradient(
@@ -77,7 +80,7 @@ function createPen(canvas: SkCanvas, faces: Faces, [fill, sharp, solid, dashes]:
       );
       const paint = fill.copy();
       paint.setShader(shader);
-      drawPath(canvas, points, paint);
+      drawPath(points, paint);
       paint.dispose();
       shader.dispose();
     },
@@ -100,6 +103,7 @@ function createPen(canvas: SkCanvas, faces: Faces, [fill, sharp, solid, dashes]:
 /** On the web, Skia's objects live in WebAssembly memory that no garbage collector frees, so each is disposed of. */
 export function recordPicture(faces: Faces, draw: (pen: Pen) => void): SkPicture {
   const recorder = Skia.PictureRecorder();
+  const builder = Skia.PathBuilder.Make();
   const paints = [Skia.Paint(), Skia.Paint(), Skia.Paint(), Skia.Paint()];
   const [, sharp, solid, dashes] = paints;
   const dash = Skia.PathEffect.MakeDash([3, 3], 0);
@@ -111,8 +115,8 @@ export function recordPicture(faces: Faces, draw: (pen: Pen) => void): SkPicture
   // Rectangles lie on whole pixels, so smoothing their edges would only cost time.
   sharp.setAntiAlias(false);
 
-  draw(createPen(recorder.beginRecording(), faces, paints));
+  draw(createPen(recorder.beginRecording(), faces, builder, paints));
   const picture = recorder.finishRecordingAsPicture();
-  for (const used of [...paints, dash, recorder]) used.dispose();
+  for (const used of [...paints, dash, builder, recorder]) used.dispose();
   return picture;
 }
