@@ -1,5 +1,5 @@
 import type { AlertRule, Bilingual, Condition, Interval, TradeSide } from '@tidebell/shared';
-import { barsFromRows } from '../bars';
+import { NO_BARS } from '../bars';
 import { compileConditions, type ConditionSource } from '../conditions';
 import { plotLabel, prepareIndicator, TREND_KEY, type SignalRule } from '../indicators';
 
@@ -32,8 +32,6 @@ export interface SignalWatch {
   history(source: ConditionSource): { index: number; side?: TradeSide }[];
   lacksHistory(source: ConditionSource): boolean;
 }
-
-const NO_BARS = barsFromRows([]);
 
 const finite = (value: number | null) => (Number.isFinite(value) ? value : null);
 

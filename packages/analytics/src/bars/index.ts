@@ -46,3 +46,5 @@ export const sliceBars = (bars: Bars, start: number, end?: number): Bars =>
 
 /** How many of the bars start before `ts`, which is also the index of the first that does not. */
 export const countBefore = (bars: Bars, ts: number): number => placeIn(bars.ts, ts);
+
+export const NO_BARS = barsFromRows([]);

@@ -1,5 +1,5 @@
 import { INTERVALS, type Bilingual, type Condition, type Fundamentals, type Interval } from '@tidebell/shared';
-import { barsFromRows, type Bars } from '../bars';
+import { NO_BARS, type Bars } from '../bars';
 import type { Carry, SeriesSource } from '../formula';
 import { compileCondition, type CompiledCondition, type ConditionReading } from './condition';
 
@@ -33,8 +33,6 @@ export interface ConditionSet {
   /** True if it must see the whole history, because the source does not carry the level of a running total. */
   lacksHistory(source: ConditionSource): boolean;
 }
-
-const NO_BARS = barsFromRows([]);
 
 const seriesSource = (source: ConditionSource, interval: Interval, isCurrent = true): SeriesSource => ({
   bars: source.bars(interval) ?? NO_BARS,

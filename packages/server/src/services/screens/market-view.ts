@@ -1,4 +1,4 @@
-import { barsFromRows, type Bars } from '@tidebell/analytics/bars';
+import { NO_BARS, type Bars } from '@tidebell/analytics/bars';
 import type { ConditionSet, ConditionSource } from '@tidebell/analytics/conditions';
 import { BENCHMARKS, type Interval, type Security, type StockMarket } from '@tidebell/shared';
 import type { Context } from '../../context';
@@ -25,7 +25,6 @@ export interface Reading {
 
 type Shelf = Partial<Record<Interval, Map<string, Bars>>>;
 
-const NO_BARS = barsFromRows([]);
 const HISTORIES_PER_READ = 8;
 
 const bySymbol = new WeakMap<MarketBars, Map<string, Bars>>();
