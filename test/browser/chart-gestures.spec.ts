@@ -136,3 +136,26 @@ test('the crosshair reads what the API gives, at a linked bar however old, and t
   }).toPass({ timeout: 40_000, intervals: [1200] });
   await expect(async () => expect(await closeNow()).toBe(await page.getByTestId('last-price').textContent())).toPass();
 });
+
+test('a tick moves the price without rendering the screen or the chart', async ({ app, page, server }) => {
+  await app.open('/stock/TSLA', { as: await server.signUp() });
+  const chart = await chartIn(page);
+  const price = page.getByTestId('last-price');
+  // React gives an element a new props object whenever the component that holds it renders.
+  const propsOf = (element) => element[Object.keys(element).find((key) => key.startsWith('__reactProps'))];
+  const parts = [chart.canvas, page.getByRole('button', { name: 'Set Alert' })];
+  const readProps = () => Promise.all(parts.map((part) => part.evaluateHandle(propsOf)));
+
+  // A fetch that lands during the tick does render, so that tick is not the one judged.
+  await expect(async () => {
+    const before = await readProps();
+    const shown = await price.innerText();
+    await server.feed('quotes', [{ symbol: 'TSLA', ts: new Date(server.clock.now()), last: Number(shown) + 0.05 }]);
+    await expect(price).not.toHaveText(shown);
+    const kept = await page.evaluate(
+      ([old, now]) => old.map((props, at) => props !== undefined && props === now[at]),
+      [before, await readProps()],
+    );
+    expect(kept).toEqual([true, true]);
+  }).toPass({ intervals: [1300], timeout: 60_000 });
+});
