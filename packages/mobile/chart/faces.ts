@@ -5,7 +5,7 @@ import { fontFiles } from '../theme';
 import { LABEL_SIZE } from './geometry/boxes';
 import type { Face, Faces } from './layers/skia-pen';
 
-const ASCII = Array.from({ length: 127 }, (_, code) => String.fromCharCode(Math.max(code, 32))).join('');
+const CHARACTERS = [...Array.from({ length: 95 }, (_, place) => String.fromCharCode(32 + place)), ...'▲▼◇'];
 
 const useLoadedFaces = create<Faces>(() => ({ regular: null, bold: null }));
 
@@ -14,7 +14,8 @@ async function loadFace(file: DataSourceParam): Promise<Face | null> {
   if (!typeface) return null;
   const font = Skia.Font(typeface, LABEL_SIZE);
   font.setLinearMetrics(true);
-  return { font, advances: font.getGlyphWidths(font.getGlyphIDs(ASCII)) };
+  const widths = font.getGlyphWidths(font.getGlyphIDs(CHARACTERS.join('')));
+  return { font, advances: Object.fromEntries(CHARACTERS.map((character, at) => [character, widths[at]])) };
 }
 
 async function loadMissingFaces(): Promise<void> {

@@ -2,18 +2,16 @@
 
 import { centreOf } from '../geometry/boxes';
 import type { PlacedMarker } from '../geometry/markers';
-import type { Palette, Point } from '../types';
+import type { Palette } from '../types';
 import type { Pen } from './pen';
 import { bell, triangle } from './strokes';
 
 const BADGE_SIZE = 14;
 
-function diamond(pen: Pen, { x, y }: Point, reach: number): void {
-  pen.polygon([x, y - reach, x + reach, y, x, y + reach, x - reach, y]);
-}
-
 export function paintMarker(pen: Pen, palette: Palette, { marker, box, side }: PlacedMarker): void {
   const centre = centreOf(box);
+  // A glyph comes from Skia's atlas, where a path is built and rasterised anew on every frame.
+  const glyph = (shape: string) => pen.text(shape, centre.x, centre.y, { align: 'center', bold: true });
   pen.ink(marker.color);
   switch (marker.shape) {
     case 'badge': {
@@ -29,10 +27,8 @@ export function paintMarker(pen: Pen, palette: Palette, { marker, box, side }: P
       pen.ink(palette.background);
       return bell(pen, centre);
     case 'arrow':
-      return triangle(pen, centre, 9, marker.side === 'below' ? 8 : -8);
+      return glyph(marker.side === 'below' ? '▲' : '▼');
     case 'diamond':
-      diamond(pen, centre, 4.5);
-      pen.ink(palette.background);
-      return diamond(pen, centre, 2.5);
+      return glyph('◇');
   }
 }

@@ -16,10 +16,10 @@ import {
 import { LABEL_SIZE } from '../geometry/boxes';
 import type { Pen } from './pen';
 
-/** A font with the advance of each ASCII character, so that measuring a label costs no call into Skia. */
+/** A font with the advance of each character, so that measuring a label costs no call into Skia. */
 export interface Face {
   font: SkFont;
-  advances: number[];
+  advances: Record<string, number>;
 }
 
 export type Faces = Record<'regular' | 'bold', Face | null>;
@@ -88,7 +88,7 @@ function createPen(
       const face = bold ? faces.bold : faces.regular;
       if (!face) return;
       let width = 0;
-      for (let at = 0; at < text.length; at++) width += face.advances[text.charCodeAt(at)];
+      for (let at = 0; at < text.length; at++) width += face.advances[text[at]];
       canvas.drawText(text, x - width * ALIGNMENTS[align], y + BASELINE_DROP, fill, face.font);
     },
     clipped: (box, draw) => {
