@@ -19,8 +19,9 @@ export function computePage(indicator: Indicator, source: SeriesSource, first: n
   do {
     const block = from - (from % BLOCK_BARS);
     const [start, end] = [Math.max(0, block - lead), Math.min(length, block + BLOCK_BARS)];
-    const { plots, signals } = indicator.compute({ ...source, bars: sliceBars(source.bars, start, end) });
-    for (const [key, values] of Object.entries(plots)) {
+    const stretch = { ...source, bars: sliceBars(source.bars, start, end) };
+    const signals = indicator.findSignals(stretch);
+    for (const [key, values] of Object.entries(indicator.view(stretch))) {
       page.plots[key] ??= new Float64Array(length - first);
       page.plots[key].set(values.subarray(from - start), from - first);
     }
