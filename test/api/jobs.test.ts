@@ -9,13 +9,14 @@ import { createTestDatabase } from '../support/server';
 const database = await createTestDatabase();
 const log = createLogger('error');
 const pool = createPool({ connectionString: database.url }, log);
+const db = { executeSql: (text, values) => pool.query(text, values) };
 afterAll(() => pool.end().then(database.drop));
 
 const EVERY_MINUTE = '* * * * *';
 
 /** As an earlier run leaves it. Servers look at schedules when they start, and then only every half minute. */
 async function storeSchedule(name) {
-  const boss = await new PgBoss({ connectionString: database.url, schedule: false, supervise: false }).start();
+  const boss = await new PgBoss({ db, schedule: false, supervise: false }).start();
   await boss.createQueue(name);
   await boss.schedule(name, EVERY_MINUTE);
   await boss.stop({ graceful: false });

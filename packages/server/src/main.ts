@@ -10,5 +10,7 @@ await runCommand(async () => {
   const webApp = existsSync(WEB_APP_FOLDER) ? WEB_APP_FOLDER : undefined;
   const server = await startServer(config, productionPorts(config), webApp);
   stopOnSignal(server.stop);
+  // pg-boss's scheduler leaves a statement unawaited, so a database restart at that moment would end the process.
+  process.on('unhandledRejection', (error) => server.context.log.error('A background task failed', { error }));
   server.context.log.info('Tidebell is listening', { port: server.port, servesWebApp: Boolean(webApp) });
 });

@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { Context } from '../context';
@@ -37,7 +38,13 @@ async function inTurn(pool: pg.Pool, work: () => Promise<void>): Promise<void> {
 }
 
 export async function createPgBossQueue(pool: pg.Pool, jobs: Job[], log: Logger) {
-  const db: PgBoss.Db = { executeSql: (text, values) => pool.query(text, values) };
+  let statementsInHand = 0;
+  const db: PgBoss.Db = {
+    executeSql(text, values) {
+      statementsInHand++;
+      return pool.query(text, values).finally(() => statementsInHand--);
+    },
+  };
   const boss = new PgBoss({ db, maintenanceIntervalSeconds: 30 });
   const warn = (error: unknown) => log.warn('The job queue failed to reach the database', { error });
   boss.on('error', warn);
@@ -105,6 +112,8 @@ export async function createPgBossQueue(pool: pg.Pool, jobs: Job[], log: Logger)
       wakeAll();
       await Promise.all(workers);
       await boss.stop({ graceful: false });
+      // It does not wait for its own scheduler, which must not find the pool closed.
+      while (statementsInHand > 0) await sleep(10);
     },
   };
 }
