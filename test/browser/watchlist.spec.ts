@@ -50,6 +50,10 @@ test('a new account sees the empty prompt, and adds AAPL from Search', async ({ 
 test('the third row, dragged to the top, is still there after a restart', async ({ app, page, server }) => {
   const account = await watcherOf(server, ['0700.HK', 'AAPL', 'NVDA']);
   await app.open('/watchlist', { as: account });
+  // The grid ignores a touch until it has measured its rows and taken over their positions.
+  await expect(
+    page.getByTestId('watchlist').locator('[style*="position: absolute"]').getByTestId('drag-NVDA'),
+  ).toBeVisible();
   await drag(page, page.getByTestId('drag-NVDA'), { y: -140, holdMs: 600 });
   await expect.poll(() => savedOrder(account)).toEqual(['NVDA', '0700.HK', 'AAPL']);
 
