@@ -2,6 +2,7 @@ import {
   useInfiniteQuery,
   useMutation,
   useQuery,
+  type InfiniteData,
   type UseMutationOptions,
   type UseQueryOptions,
 } from '@tanstack/react-query';
@@ -46,6 +47,7 @@ interface PagesOptions<E extends Endpoint> extends CommonOptions {
   /** What to add to the query to get the page after this one, or undefined at the end. */
   next(lastPage: EndpointData<E>): QueryOf<E> | undefined;
   staleTime?: number;
+  refetchInterval?(query: { state: { data?: InfiniteData<EndpointData<E>> } }): number | false;
 }
 
 export function useApiPages<E extends Endpoint>(

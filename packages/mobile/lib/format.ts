@@ -42,7 +42,6 @@ export function formatChange({ symbol, last, prevClose }: Pick<Quote, 'symbol' |
 const TIME_PATTERNS = {
   time: { en: 'HH:mm', 'zh-Hant': 'HH:mm' },
   seconds: { en: 'HH:mm:ss', 'zh-Hant': 'HH:mm:ss' },
-  weekdayTime: { en: 'EEE HH:mm', 'zh-Hant': 'EEE HH:mm' },
   day: { en: 'd MMM', 'zh-Hant': 'M月d日' },
   dayTime: { en: 'd MMM HH:mm', 'zh-Hant': 'M月d日 HH:mm' },
   weekday: { en: 'EEE d MMM', 'zh-Hant': 'M月d日 EEE' },

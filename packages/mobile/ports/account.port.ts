@@ -2,7 +2,7 @@ import type { IdentityProof, ProviderClient, User } from '@tidebell/shared';
 
 export type PlanStatus = Pick<User, 'plan' | 'premiumUntil'>;
 
-export interface Offer {
+interface Offer {
   /** As the store writes it, with its currency. */
   price: string;
   days: number;
@@ -26,7 +26,7 @@ export interface IdentityPort {
   prove(client: ProviderClient): Promise<IdentityProof | null>;
 }
 
-export interface ReportDetails {
+interface ReportDetails {
   level?: 'error' | 'warning';
   tags?: Record<string, string>;
   /** Reports with the same fingerprint are one problem. */

@@ -1,6 +1,6 @@
 import type { ClientEvents, ServerEvents } from '@tidebell/shared';
 
-export interface SocketClient {
+interface SocketClient {
   /** Asked before every attempt to connect. `refused` is a token that the server has just turned down. */
   accessToken(refused?: string): Promise<string | undefined>;
   onConnect(): void;

@@ -23,3 +23,4 @@ export function setPreferences(change: Partial<Preferences>): void {
 }
 
 export const useLocale = (): Locale => usePreferences((preferences) => preferences.locale);
+export const useMarket = (): StockMarket => usePreferences((preferences) => preferences.market);

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { describeFailure } from '../lib/failures';
 import type { Tone } from '../theme';
 
-export interface Toast {
+interface Toast {
   message: string;
   title?: string;
   tone?: Tone;

@@ -1,5 +1,5 @@
 /** One hue in its three uses: lines and shapes, text that keeps a contrast of 4.5, and a background. */
-export interface Hue {
+interface Hue {
   mark: string;
   text: string;
   tint: string;

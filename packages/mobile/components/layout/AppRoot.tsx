@@ -13,7 +13,8 @@ import { useConnection, useOnline } from '../../store/connection';
 import { fontFiles } from '../../theme';
 import { AlertsRoot } from '../features/alerts/AlertsRoot';
 import { SignInGate } from '../features/auth/SignInGate';
-import { AccountRoot } from '../features/profile/AccountRoot';
+import { CrashBoundary } from '../features/profile/crashes/CrashBoundary';
+import { PlanWatch } from '../features/profile/plan/PlanWatch';
 import { Overlays } from '../ui/Overlays';
 import { Appearance } from './Appearance';
 import { BackToMarkets } from './BackToMarkets';
@@ -53,15 +54,16 @@ export function AppRoot() {
       <I18nextProvider i18n={i18n}>
         <QueryClientProvider client={queryClient}>
           <Appearance>
-            <AccountRoot>
+            <CrashBoundary>
               <Stack screenOptions={{ headerShown: false, orientation: 'portrait_up' }} />
               <SignInGate />
               <BackToMarkets />
               <StatusPoll />
               <ScreenInFront />
               <AlertsRoot />
+              <PlanWatch />
               <Overlays />
-            </AccountRoot>
+            </CrashBoundary>
           </Appearance>
         </QueryClientProvider>
       </I18nextProvider>

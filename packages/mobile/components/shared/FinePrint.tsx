@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useMarketStatuses } from '../../hooks/useMarketStatus';
 import { useLocale } from '../../store/preferences';
 import { themedStyles, useTheme } from '../../theme';
-import { Row, Text } from '../ui';
+import { Column, Row, Text } from '../ui';
 
 export function FinePrint({ icon: Icon, text }: { icon: LucideIcon; text: string }) {
   const { colors } = useTheme();
@@ -36,6 +36,16 @@ export function SourceLabel({ source }: { source?: string }) {
   const live = useMarketStatuses()?.[0]?.source;
   const name = source ?? live;
   return name ? <FinePrint icon={Database} text={t('source', { name })} /> : null;
+}
+
+/** Ends a screen that shows both prices and signals. */
+export function Footnotes() {
+  return (
+    <Column gap="xs">
+      <SourceLabel />
+      <Disclaimer />
+    </Column>
+  );
 }
 
 const useStyles = themedStyles(() => ({ icon: { padding: 2 }, text: { flexShrink: 1 } }));

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useScrollProps } from '../layout';
-import { Button, Column, Text } from '../ui';
+import { Button, Column, Subheading } from '../ui';
 import { Disclaimer } from './FinePrint';
 import { QueryView } from './QueryView';
 
@@ -51,9 +51,7 @@ export function PagedList<Item extends { id: string }>({ query, empty, headingOf
       renderItem={({ item, index }) => (
         <Column gap="sm">
           {headingOf && (index === 0 || headingOf(items[index - 1]) !== headingOf(item)) && (
-            <Text size={13} weight={600} tone="secondary" role="heading">
-              {headingOf(item)}
-            </Text>
+            <Subheading>{headingOf(item)}</Subheading>
           )}
           {children(item)}
         </Column>

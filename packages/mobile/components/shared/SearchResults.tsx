@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../hooks/useApi';
 import { useDebounced } from '../../hooks/useDebounced';
-import { Column, EmptyState, ListCard, Text } from '../ui';
+import { Column, EmptyState, ListCard, Subheading } from '../ui';
 import { QueryView } from './QueryView';
 
 const TYPING_PAUSE_MS = 150;
@@ -25,9 +25,7 @@ export function SecurityGroup({
   if (securities.length === 0) return null;
   return (
     <Column gap="sm">
-      <Text size={13} weight={600} tone="secondary" role="heading">
-        {title}
-      </Text>
+      <Subheading>{title}</Subheading>
       <ListCard>{securities.map(renderRow)}</ListCard>
     </Column>
   );

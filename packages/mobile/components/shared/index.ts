@@ -1,10 +1,12 @@
 export { ChangePill } from './ChangePill';
 export { DIRECTION_LOOKS } from './direction-looks';
-export { Disclaimer, FinePrint, SourceLabel } from './FinePrint';
+export { Disclaimer, FinePrint, Footnotes, SourceLabel } from './FinePrint';
+export { GlossaryButton } from './GlossaryButton';
 export { GuestPrompt } from './GuestPrompt';
 export { LivePrice } from './LivePrice';
 export { MarketChips, type MarketFilter } from './MarketChips';
 export { DelayBanner, MarketPhasePill } from './MarketState';
+export { MarketTabs } from './MarketTabs';
 export { PagedList } from './PagedList';
 export { pathThrough, Plot, PlotLabel } from './Plot';
 export { PremiumBlur } from './PremiumBlur';

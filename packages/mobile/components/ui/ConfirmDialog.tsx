@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useQuestion } from '../../store/confirm';
 import { themedStyles } from '../../theme';
 import { Button } from './Button';
 import { Column } from './Flex';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 export function ConfirmDialog() {
@@ -14,14 +15,7 @@ export function ConfirmDialog() {
 
   const decline = () => question.answer(false);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={question.title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={decline}
-    >
+    <Layer label={question.title} onClose={decline}>
       <View style={styles.scrim}>
         <Pressable accessible={false} tabIndex={-1} onPress={decline} style={StyleSheet.absoluteFill} />
         <Column gap="xl" onAccessibilityEscape={decline} style={styles.dialog}>
@@ -41,7 +35,7 @@ export function ConfirmDialog() {
           </Column>
         </Column>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { themedStyles, TOUCH_TARGET, useTheme, type Tone } from '../../theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: LucideIcon;
   /** Read out by screen readers. */
   label: string;

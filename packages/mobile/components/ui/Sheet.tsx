@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { COLUMN_WIDTH, themedStyles } from '../../theme';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
+import { Layer } from './Layer';
 import { Overlays } from './Overlays';
 import { Text } from './Text';
 
@@ -85,19 +86,12 @@ function Panel({ onClose, title, subtitle, footer, tall, scroll = true, children
 export function Sheet(props: PropsWithChildren<SheetProps>) {
   if (!props.visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={props.onClose}
-    >
+    <Layer label={props.title} onClose={props.onClose}>
       <GestureHandlerRootView>
         <Panel {...props} />
         <Overlays />
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

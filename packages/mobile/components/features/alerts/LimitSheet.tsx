@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../store/session';
-import { Button, Card, Column, IconTile, ListCard, MenuRow, Row, Sheet, Text } from '../../ui';
+import { Button, Card, Column, IconTile, ListCard, MenuRow, Row, Sheet, Subheading, Text } from '../../ui';
 import { useAlerts, useQuickChange } from './useAlerts';
 
 interface LimitSheetProps {
@@ -47,9 +47,7 @@ export function LimitSheet({ visible, onClose, onSlotFreed }: LimitSheetProps) {
   return (
     <Sheet visible={visible} onClose={onClose} title={t('limit.title', { limit: PLAN_LIMITS[plan].activeAlerts })}>
       {plan === 'free' && <UpgradeOffer onLeave={onClose} />}
-      <Text size={13} weight={600} tone="secondary">
-        {t('limit.swap')}
-      </Text>
+      <Subheading>{t('limit.swap')}</Subheading>
       <ListCard>
         {active.map((alert) => (
           <MenuRow

@@ -37,7 +37,7 @@ export const alertLinkSchema = z
     note: lenient(z.string()),
   })
   .transform(({ indicatorParams, ...rest }) => ({ ...rest, params: indicatorParams }));
-export type AlertPrefill = Partial<z.output<typeof alertLinkSchema>>;
+type AlertPrefill = Partial<z.output<typeof alertLinkSchema>>;
 
 /** Opens the editor for a new alert, filled in as far as it is known. */
 export function openAlertEditor({ params, conditions, ...plain }: AlertPrefill = {}): void {

@@ -21,7 +21,7 @@ interface AuthFrameProps {
 
 /** The brand above a panel, around each of the sign-in forms. */
 export function AuthFrame({ title, hint, children }: PropsWithChildren<AuthFrameProps>) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
   const styles = useStyles(insets.top, insets.bottom);
   const navigation = useNavigation();
@@ -35,7 +35,7 @@ export function AuthFrame({ title, hint, children }: PropsWithChildren<AuthFrame
           <Waves height={120} />
           <Row justify="space-between">
             {navigation.canGoBack() ? (
-              <Touchable aria-label={t('back')} feedback="dim" onPress={goBack} style={styles.corner}>
+              <Touchable aria-label={t('common:back')} feedback="dim" onPress={goBack} style={styles.corner}>
                 <ChevronLeft size={24} color={brand.white} />
               </Touchable>
             ) : (

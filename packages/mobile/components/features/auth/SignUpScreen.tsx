@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { passwordSchema, PLAN_LIMITS, signUpSchema } from '@tidebell/shared';
+import { router } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { describeFailure, failedWith } from '../../../lib/failures';
 import { signUp } from '../../../lib/session';
-import { router } from 'expo-router';
 import { Disclaimer } from '../../shared';
 import { Banner, Button, Column, TextField } from '../../ui';
 import { AuthFrame } from './AuthFrame';

@@ -8,7 +8,7 @@ import { searchCatalogue } from '../../../lib/search-catalogue';
 import { themedStyles, useTheme } from '../../../theme';
 import { Chip, ChipRow, Divider, EmptyState, MenuRow, Pill, Row, SearchInput, SelectButton, Sheet } from '../../ui';
 
-export interface CatalogueEntry {
+interface CatalogueEntry {
   id: string;
   name: string;
   hint?: string;

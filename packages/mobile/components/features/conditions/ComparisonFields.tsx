@@ -2,8 +2,7 @@ import { CONDITION_OPS, type ConditionField, type ValueUnit } from '@tidebell/sh
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../../store/preferences';
 import { themedStyles } from '../../../theme';
-import { Chip, Column, Field, NumberInput, Row } from '../../ui';
-import { Choice } from './Choice';
+import { Chip, Choice, Column, Field, NumberInput, Row } from '../../ui';
 import type { ConditionDraft } from './condition-draft';
 import type { Catalogue } from './series';
 import { SeriesFields } from './SeriesFields';

@@ -1,6 +1,6 @@
 import { INTERVALS, type Interval } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
-import { Choice } from './Choice';
+import { Choice } from '../../ui';
 
 export function IntervalPicker(props: { value: Interval; onChange(interval: Interval): void }) {
   const { t } = useTranslation(['conditions', 'common']);

@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
 import { Header, Screen, useScrollProps } from '../../layout';
-import { Disclaimer, FinePrint, QueryView, SourceLabel } from '../../shared';
+import { Disclaimer, FinePrint, GlossaryButton, QueryView, SourceLabel } from '../../shared';
 import { Column, Skeleton } from '../../ui';
 import { SecurityView } from '../stock/SecurityView';
 import { useRouteSecurity } from '../stock/useRouteSecurity';
 import { BacktestTab } from './backtest/BacktestTab';
 import { DiagnosisTabs, type DiagnosisTab } from './DiagnosisTabs';
 import { FactorsTab } from './factors/FactorsTab';
-import { GlossaryButton } from './GlossaryButton';
 import { OverviewTab } from './overview/OverviewTab';
 import { ReportCardTab } from './report-card/ReportCardTab';
 import { useDiagnosis } from './useDiagnosis';
 
+const TERMS = ['score', 'trend', 'lean', 'winRate', 'baselines', 'median', 'drawdown', 'correlation'] as const;
 const SKELETON = [200, 150, 300].map((height) => <Skeleton key={height} height={height} />);
 
 function Provenance({ summary: { asOf, source }, timeZone }: { summary: DiagnosisSummary; timeZone: string }) {
@@ -47,6 +47,7 @@ export function DiagnosisScreen() {
     return <OverviewTab security={security} summary={summary} scored={scored} onOpen={setTab} />;
   }
 
+  const glossary = TERMS.map((term) => t(`glossary.${term}`, { returnObjects: true }));
   const known = route.query.data;
   const day = known && query.data && format.time(query.data.asOf, 'date', known.timeZone);
 
@@ -57,7 +58,7 @@ export function DiagnosisScreen() {
         <Header
           title={known ? format.name(known) : route.symbol}
           subtitle={`${route.symbol} · ${day ? t('titleAsOf', { day }) : t('title')}`}
-          actions={<GlossaryButton />}
+          actions={<GlossaryButton title={t('glossary.title')} entries={glossary} />}
         />
       }
       toolbar={scored && <DiagnosisTabs value={tab} onChange={setTab} />}

@@ -1,4 +1,4 @@
-import { BENCHMARKS, marketEndpoints, STOCK_MARKETS, type MarketOverview, type StockMarket } from '@tidebell/shared';
+import { BENCHMARKS, marketEndpoints, type MarketOverview, type StockMarket } from '@tidebell/shared';
 import { useIsFocused } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
@@ -6,19 +6,20 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../hooks/useApi';
 import { useMarketStatus } from '../../../hooks/useMarketStatus';
 import { invalidate } from '../../../lib/query-client';
-import { setPreferences, usePreferences } from '../../../store/preferences';
+import { useMarket } from '../../../store/preferences';
 import { radius } from '../../../theme';
 import { TabScreen } from '../../layout';
 import {
   DelayBanner,
   MarketPhasePill,
+  MarketTabs,
   QueryView,
   SectionHeader,
   SkeletonRows,
   SourceLabel,
   StockRow,
 } from '../../shared';
-import { EmptyState, ListCard, Segmented, Skeleton } from '../../ui';
+import { EmptyState, ListCard, Skeleton } from '../../ui';
 import { IndexCards } from './IndexCards';
 import { MarketHero } from './MarketHero';
 import { MoverList } from './MoverList';
@@ -103,7 +104,7 @@ const boardSkeleton = (
 
 export function MarketsScreen() {
   const { t } = useTranslation();
-  const market = usePreferences((preferences) => preferences.market);
+  const market = useMarket();
   const status = useMarketStatus(market);
   const movers = useMovers(market);
   const overview = useApiQuery(
@@ -118,11 +119,7 @@ export function MarketsScreen() {
       onRefresh={() => invalidate(marketEndpoints.overview, marketEndpoints.movers, marketEndpoints.status)}
       toolbar={
         <>
-          <Segmented
-            options={STOCK_MARKETS.map((value) => ({ value, label: t(`market.${value}`) }))}
-            value={market}
-            onChange={(chosen) => setPreferences({ market: chosen })}
-          />
+          <MarketTabs />
           <DelayBanner status={status} />
         </>
       }

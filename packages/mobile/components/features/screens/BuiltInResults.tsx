@@ -1,14 +1,13 @@
 import { screenEndpoints, type BuiltInScreen, type StockMarket } from '@tidebell/shared';
 import Clock from 'lucide-react-native/icons/clock';
-import Info from 'lucide-react-native/icons/info';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../hooks/useApi';
 import { invalidate } from '../../../lib/query-client';
 import { Header, Screen } from '../../layout';
-import { Disclaimer, PremiumBlur, QueryView } from '../../shared';
-import { Banner, Chip, ChipRow, Column, EmptyState, IconButton, Sheet, Text } from '../../ui';
+import { Disclaimer, GlossaryButton, PremiumBlur, QueryView } from '../../shared';
+import { Banner, Chip, ChipRow, EmptyState, Text } from '../../ui';
 import { BuiltInFloorSwitch } from './FloorSwitch';
 import { HitList } from './HitList';
 import { useBuiltIns, useScreenSettings } from './useBuiltIns';
@@ -62,7 +61,6 @@ function Hits({ screen: { id, name, market, models, hitCount, runDate, note } }:
 
 export function BuiltInResults({ id, market }: { id: string; market: StockMarket }) {
   const { t } = useTranslation(['screens', 'common']);
-  const [explaining, setExplaining] = useState(false);
   const builtIns = useBuiltIns(market);
   const screen = builtIns.data?.find((each) => each.id === id);
 
@@ -75,7 +73,10 @@ export function BuiltInResults({ id, market }: { id: string; market: StockMarket
           actions={
             screen &&
             screen.models.length > 1 && (
-              <IconButton icon={Info} label={t('results.rules')} onPress={() => setExplaining(true)} />
+              <GlossaryButton
+                title={t('results.rules')}
+                entries={screen.models.map(({ name, rule }) => ({ term: name, meaning: rule }))}
+              />
             )
           }
         />
@@ -92,16 +93,6 @@ export function BuiltInResults({ id, market }: { id: string; market: StockMarket
           )
         }
       </QueryView>
-      <Sheet visible={explaining} onClose={() => setExplaining(false)} title={t('results.rules')}>
-        {screen?.models.map((model) => (
-          <Column key={model.id} gap="xs">
-            <Text weight={600}>{model.name}</Text>
-            <Text size={13} tone="secondary">
-              {model.rule}
-            </Text>
-          </Column>
-        ))}
-      </Sheet>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { failedWith } from '../../../lib/failures';
 import { PremiumBlur, QueryView } from '../../shared';
 import { Banner } from '../../ui';
-import { describeRefusal } from '../alerts/editor/refusal';
+import { describeRefusal } from '../conditions/refusal';
 import { HitList } from './HitList';
 
 /** What a user's own conditions find. */

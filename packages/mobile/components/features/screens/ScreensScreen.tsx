@@ -1,4 +1,4 @@
-import { screenEndpoints, STOCK_MARKETS, strategyEndpoints, type BuiltInScreen } from '@tidebell/shared';
+import { screenEndpoints, strategyEndpoints, type BuiltInScreen } from '@tidebell/shared';
 import Activity from 'lucide-react-native/icons/activity';
 import Anchor from 'lucide-react-native/icons/anchor';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
@@ -11,10 +11,10 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { invalidate } from '../../../lib/query-client';
-import { setPreferences, usePreferences } from '../../../store/preferences';
+import { useMarket } from '../../../store/preferences';
 import { TabScreen } from '../../layout';
-import { Disclaimer, QueryView, SectionHeader } from '../../shared';
-import { Column, IconButton, ListCard, MenuRow, Pill, Segmented, Text } from '../../ui';
+import { Disclaimer, MarketTabs, QueryView, SectionHeader } from '../../shared';
+import { Column, IconButton, ListCard, MenuRow, Pill, Text } from '../../ui';
 import type { MenuRowProps } from '../../ui/MenuRow';
 import { BuiltInFloorSwitch } from './FloorSwitch';
 import { openBuilder, openResults } from './links';
@@ -53,7 +53,7 @@ function BuiltInRow({ id, market, name, description, premium, runDate, hitCount 
 export function ScreensScreen() {
   const { t } = useTranslation(['screens', 'common']);
   const format = useFormat();
-  const market = usePreferences((preferences) => preferences.market);
+  const market = useMarket();
   const builtIns = useBuiltIns(market);
   const runDate = builtIns.data?.[0]?.runDate;
 
@@ -62,13 +62,7 @@ export function ScreensScreen() {
       title={t('common:tabs.screens')}
       action={<IconButton variant="filled" icon={Plus} label={t('new')} onPress={() => openBuilder()} />}
       onRefresh={() => invalidate(screenEndpoints.list, strategyEndpoints.list)}
-      toolbar={
-        <Segmented
-          options={STOCK_MARKETS.map((value) => ({ value, label: t(`common:market.${value}`) }))}
-          value={market}
-          onChange={(chosen) => setPreferences({ market: chosen })}
-        />
-      }
+      toolbar={<MarketTabs />}
     >
       <SectionHeader
         icon={Radar}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useMarketStatus } from '../../../hooks/useMarketStatus';
 import { openStock } from '../../../lib/navigation';
-import { usePreferences } from '../../../store/preferences';
+import { useMarket } from '../../../store/preferences';
 import { Header, Screen } from '../../layout';
 import { DelayBanner, SectionHeader, StarButton, StockRow } from '../../shared';
 import { SearchResults } from '../../shared/SearchResults';
@@ -33,7 +33,7 @@ const renderRow = (security: Found) => (
 function Suggestions() {
   const { t } = useTranslation(['markets', 'common']);
   const recent = useRecentSearches(({ found }) => found);
-  const movers = useMovers(usePreferences(({ market }) => market)).data;
+  const movers = useMovers(useMarket()).data;
   const moving = movers ? [movers.gainers, movers.losers].flatMap((side) => side.slice(0, SUGGESTED_EACH_WAY)) : [];
 
   return (
@@ -67,7 +67,7 @@ function Suggestions() {
 export function SearchScreen() {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const status = useMarketStatus(usePreferences(({ market }) => market));
+  const status = useMarketStatus(useMarket());
   return (
     <Screen
       header={

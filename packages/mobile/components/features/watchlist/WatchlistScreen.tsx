@@ -11,8 +11,8 @@ import { useWatchlist } from '../../../hooks/useWatchlist';
 import { invalidate } from '../../../lib/query-client';
 import { useUser } from '../../../store/session';
 import { TabScreen, useScrollProps } from '../../layout';
-import { DelayBanner, Disclaimer, GuestPrompt, QueryView, SourceLabel, type MarketFilter } from '../../shared';
-import { Button, Column, EmptyState, Text } from '../../ui';
+import { DelayBanner, Footnotes, GuestPrompt, QueryView, type MarketFilter } from '../../shared';
+import { Button, EmptyState, Text } from '../../ui';
 import { arrange, type Order } from './arrange';
 import { followScroll, resetScroll } from './NearViewport';
 import { WatchlistToolbar } from './WatchlistToolbar';
@@ -73,10 +73,7 @@ function OwnWatchlist() {
               <Text size={11} tone="secondary" align="center">
                 {t('gestures')}
               </Text>
-              <Column gap="xs">
-                <SourceLabel />
-                <Disclaimer />
-              </Column>
+              <Footnotes />
             </>
           )}
         </QueryView>

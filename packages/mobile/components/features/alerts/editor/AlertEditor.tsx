@@ -8,8 +8,9 @@ import { useDiscardGuard } from '../../../../hooks/useDiscardGuard';
 import { describeFailure } from '../../../../lib/failures';
 import { useOnline } from '../../../../store/connection';
 import { Header, Screen } from '../../../layout';
-import { Disclaimer, SourceLabel } from '../../../shared';
-import { Button, Column, IconButton, Text } from '../../../ui';
+import { Footnotes } from '../../../shared';
+import { Button, IconButton, Text } from '../../../ui';
+import { refusesRule } from '../../conditions/refusal';
 import { AlertStatus } from '../AlertStatus';
 import { LimitSheet } from '../LimitSheet';
 import { useDeleteAlert } from '../useDeleteAlert';
@@ -19,7 +20,6 @@ import { DeliveryFields } from './DeliveryFields';
 import { IndicatorFields } from './IndicatorFields';
 import { KindPicker } from './KindPicker';
 import { PriceFields } from './PriceFields';
-import { refusesRule } from './refusal';
 import { RehearsalSection } from './RehearsalSection';
 import { TargetField } from './TargetField';
 import { useAlertForm, type AlertForm, type AlertStart } from './useAlertForm';
@@ -97,10 +97,7 @@ export function AlertEditor({ start, alert }: { start: AlertStart; alert?: Alert
       <RuleFields form={form} security={target.data} />
       <RehearsalSection draft={draft} security={target.data} rehearsal={rehearsal} />
       <DeliveryFields form={form} />
-      <Column gap="xs">
-        <SourceLabel />
-        <Disclaimer />
-      </Column>
+      <Footnotes />
       <LimitSheet visible={atLimit} onClose={() => setAtLimit(false)} onSlotFreed={save} />
     </Screen>
   );

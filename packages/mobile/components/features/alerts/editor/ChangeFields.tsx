@@ -1,7 +1,6 @@
 import { ALERT_DIRECTIONS, formatPrice, type SecurityDetail } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, NumberField } from '../../../ui';
-import { Choice } from '../../conditions/Choice';
+import { Chip, ChipRow, Choice, NumberField } from '../../../ui';
 import type { AlertForm } from './useAlertForm';
 
 const USUAL_CHANGES = [1, 2, 3, 5, 7, 10];

@@ -3,8 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../../hooks/useApi';
 import { SectionHeader } from '../../../shared';
-import { ListCard, SwitchRow, TextField } from '../../../ui';
-import { Choice } from '../../conditions/Choice';
+import { Choice, ListCard, SwitchRow, TextField } from '../../../ui';
 import type { AlertForm } from './useAlertForm';
 
 export function DeliveryFields({ form: { control, values, set } }: { form: AlertForm }) {

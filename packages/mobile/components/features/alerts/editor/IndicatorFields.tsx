@@ -1,9 +1,8 @@
 import { ALERT_DIRECTIONS, type AlertDirection, type IndicatorDef, type SignalDef } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { DIRECTION_LOOKS, QueryView } from '../../../shared';
-import { Chip, ChipRow, Column, IconTile, Row, Skeleton, Text } from '../../../ui';
+import { Chip, ChipRow, Choice, Column, IconTile, Row, Skeleton, Text } from '../../../ui';
 import { CatalogueSelect } from '../../conditions/CatalogueSelect';
-import { Choice } from '../../conditions/Choice';
 import { IntervalPicker } from '../../conditions/IntervalPicker';
 import { ParamFields } from '../../conditions/ParamFields';
 import type { AlertForm } from './useAlertForm';

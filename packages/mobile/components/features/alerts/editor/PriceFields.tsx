@@ -2,8 +2,7 @@ import { formatPercent, formatPrice, type SecurityDetail } from '@tidebell/share
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useQuote } from '../../../../hooks/useQuote';
-import { Banner, NumberField } from '../../../ui';
-import { Choice } from '../../conditions/Choice';
+import { Banner, Choice, NumberField } from '../../../ui';
 import { distanceToLevel, kindTowards } from '../rules';
 import { LevelPicks } from './LevelPicks';
 import type { AlertForm } from './useAlertForm';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../hooks/useFormat';
 import { openStock } from '../../../../lib/navigation';
 import { themedStyles } from '../../../../theme';
-import { Banner, Button, Card, Column, Divider, Text } from '../../../ui';
+import { Banner, Button, Card, Column, Divider, Subheading, Text } from '../../../ui';
 import { TrackRecordView } from '../../diagnosis/track-record';
 import { Readings } from '../Readings';
 import { isPriceKind } from '../rules';
@@ -66,9 +66,7 @@ function Aftermath({ draft, security, rehearsal: { outcome, interval } }: Rehear
   return (
     <>
       <Divider />
-      <Text size={13} weight={600} tone="secondary" role="heading">
-        {t('rehearsal.next')}
-      </Text>
+      <Subheading>{t('rehearsal.next')}</Subheading>
       {/* Rises and falls counted as one trade would give a win rate that means nothing. */}
       {draft.direction === 'either' ? (
         <Text size={13} tone="secondary">

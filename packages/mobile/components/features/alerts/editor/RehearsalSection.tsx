@@ -8,7 +8,7 @@ import { failedWith } from '../../../../lib/failures';
 import { useOnline } from '../../../../store/connection';
 import { SectionHeader } from '../../../shared';
 import { Banner, Skeleton, Text } from '../../../ui';
-import { describeRefusal, refusesRule } from './refusal';
+import { describeRefusal, refusesRule } from '../../conditions/refusal';
 import { RehearsalResult } from './RehearsalResult';
 import type { Rehearsal } from './useRehearsal';
 

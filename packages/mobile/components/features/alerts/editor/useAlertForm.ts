@@ -16,7 +16,7 @@ import { useLocale } from '../../../../store/preferences';
 import { settleParams, type TypedParams } from '../../conditions/params';
 import { isPriceKind } from '../rules';
 
-export interface AlertValues {
+interface AlertValues {
   symbol: string;
   kind: AlertKind;
   threshold: number | null;

@@ -6,9 +6,9 @@ import { api } from '../../../../lib/api';
 import { failedWith } from '../../../../lib/failures';
 import { invalidate } from '../../../../lib/query-client';
 import { showToast } from '../../../ui';
+import { describeRefusal } from '../../conditions/refusal';
 import { usePushPermission } from '../notifications/usePushPermission';
 import { rememberAlert } from '../useAlerts';
-import { describeRefusal } from './refusal';
 
 function send(draft: AlertDraft, alert: Alert | undefined): Promise<Alert> {
   const body = { ...draft, note: draft.note || null };

@@ -1,4 +1,4 @@
-import { alertEventEndpoints, type Market } from '@tidebell/shared';
+import { alertEventEndpoints, type AlertEvent, type Market } from '@tidebell/shared';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useApiMutation, useApiPages } from '../../../../hooks/useApi';
@@ -6,6 +6,8 @@ import { invalidate, setCached } from '../../../../lib/query-client';
 
 const PAGE_SIZE = 30;
 const PENDING_POLL_MS = 4000;
+
+const isBeingSent = (event: AlertEvent) => event.delivery === 'pending';
 
 /** The events, page by page. Those on screen are marked as read. */
 export function useHistory(market: Market | undefined) {
@@ -15,6 +17,7 @@ export function useHistory(market: Market | undefined) {
     { query: { market, limit: PAGE_SIZE } },
     {
       offline: !market,
+      refetchInterval: ({ state }) => (focused && state.data?.pages.flat().some(isBeingSent) ? PENDING_POLL_MS : false),
       next: (page) => (page.length === PAGE_SIZE ? { before: page[PAGE_SIZE - 1].id } : undefined),
     },
   );
@@ -33,13 +36,6 @@ export function useHistory(market: Market | undefined) {
   useEffect(() => {
     if (upTo) markRead({ body: { upTo } });
   }, [upTo, markRead]);
-
-  const { refetch } = query;
-  const sending = focused && events.some((event) => event.delivery === 'pending');
-  useEffect(() => {
-    const timer = sending ? setInterval(() => void refetch({ cancelRefetch: false }), PENDING_POLL_MS) : undefined;
-    return () => clearInterval(timer);
-  }, [sending, refetch]);
 
   return query;
 }

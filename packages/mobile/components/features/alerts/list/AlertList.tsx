@@ -7,7 +7,7 @@ import { FlatList } from 'react-native';
 import { failedWith } from '../../../../lib/failures';
 import { useOnline } from '../../../../store/connection';
 import { useScrollProps } from '../../../layout';
-import { Disclaimer, QueryView, SourceLabel, StockRow } from '../../../shared';
+import { Footnotes, QueryView, StockRow } from '../../../shared';
 import { Column, EmptyState, ListCard, showFailure } from '../../../ui';
 import { openAlertEditor } from '../editor-link';
 import { LimitSheet } from '../LimitSheet';
@@ -73,14 +73,7 @@ export function AlertList({ market }: { market: Market | undefined }) {
           </Column>
         }
         ListEmptyComponent={<QueryView query={query}>{() => <NoAlerts filtered={alerts.length > 0} />}</QueryView>}
-        ListFooterComponent={
-          groups.length > 0 ? (
-            <Column gap="xs">
-              <SourceLabel />
-              <Disclaimer />
-            </Column>
-          ) : null
-        }
+        ListFooterComponent={groups.length > 0 ? <Footnotes /> : null}
       />
       {refused && (
         <LimitSheet

@@ -2,7 +2,7 @@ import { diagnosisEndpoints, type EndpointRequest } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../../hooks/useApi';
 import { QueryView } from '../../../shared';
-import { Card, Skeleton, Text } from '../../../ui';
+import { Card, Skeleton, Subheading } from '../../../ui';
 import { TrackRecordView } from './TrackRecordView';
 
 interface SignalTrackRecordProps {
@@ -16,9 +16,7 @@ export function SignalTrackRecord({ query, timeZone }: SignalTrackRecordProps) {
   const record = useApiQuery(diagnosisEndpoints.trackRecord, { query });
   return (
     <Card>
-      <Text size={13} weight={600} tone="secondary" role="heading">
-        {t('record.onThisStock')}
-      </Text>
+      <Subheading>{t('record.onThisStock')}</Subheading>
       <QueryView query={record} skeleton={<Skeleton height={280} />}>
         {(loaded) => <TrackRecordView record={loaded} interval={query.interval} timeZone={timeZone} />}
       </QueryView>

@@ -2,9 +2,7 @@ import { strategyEndpoints, type Strategy } from '@tidebell/shared';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../../hooks/useApi';
-import { confirm } from '../../../../store/confirm';
-import { showToast } from '../../../../store/toast';
-import { IconButton } from '../../../ui';
+import { confirm, IconButton, showToast } from '../../../ui';
 
 export function DeleteButton({ strategy: { id, name }, onDeleted }: { strategy: Strategy; onDeleted(): void }) {
   const { t } = useTranslation(['screens', 'common']);

@@ -6,8 +6,7 @@ import {
   type StrategyDraft,
 } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../../../store/confirm';
-import { Field, Segmented } from '../../../ui';
+import { Choice, confirm, Field } from '../../../ui';
 import { ConditionsEditor } from '../../conditions/ConditionsEditor';
 import { useCatalogue } from '../../conditions/useCatalogue';
 import { FloorSwitch } from '../FloorSwitch';
@@ -35,24 +34,21 @@ export function RuleFields({ rule, onChange }: { rule: Rule; onChange(change: Pa
 
   return (
     <>
-      <Field label={t('builder.type')} hint={t(`builder.typeHints.${rule.type}`)}>
-        <Segmented
-          role="radio"
-          label={t('builder.type')}
-          options={SCREENER_TYPES.map((value) => ({ value, label: t(`builder.types.${value}`) }))}
-          value={rule.type}
-          onChange={changeType}
-        />
-      </Field>
-      <Field label={t('builder.market')}>
-        <Segmented
-          role="radio"
-          label={t('builder.market')}
-          options={STOCK_MARKETS.map((value) => ({ value, label: t(`common:market.${value}`) }))}
-          value={rule.market}
-          onChange={(market) => onChange({ market })}
-        />
-      </Field>
+      <Choice
+        label={t('builder.type')}
+        hint={t(`builder.typeHints.${rule.type}`)}
+        values={SCREENER_TYPES}
+        nameOf={(type) => t(`builder.types.${type}`)}
+        value={rule.type}
+        onChange={changeType}
+      />
+      <Choice
+        label={t('builder.market')}
+        values={STOCK_MARKETS}
+        nameOf={(market) => t(`common:market.${market}`)}
+        value={rule.market}
+        onChange={(market) => onChange({ market })}
+      />
       <Field label={t('results.conditions')}>
         <ConditionsEditor
           value={rule.conditions}

@@ -2,9 +2,8 @@ import { screenEndpoints, strategyDraftSchema, strategyEndpoints, type Strategy 
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../../hooks/useApi';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { showToast } from '../../../../store/toast';
-import { Banner, Button, Sheet, TextField } from '../../../ui';
-import { describeRefusal } from '../../alerts/editor/refusal';
+import { Banner, Button, Sheet, showToast, TextField } from '../../../ui';
+import { describeRefusal } from '../../conditions/refusal';
 import type { Rule } from './RuleFields';
 
 const nameSchema = strategyDraftSchema.pick({ name: true });
@@ -26,7 +25,7 @@ export function SaveSheet({ visible, rule, saved, onClose, onSaved }: SaveSheetP
     onError: undefined,
     onSuccess() {
       onClose();
-      showToast({ tone: 'green', message: t('builder.saved') });
+      showToast({ message: t('builder.saved') });
       onSaved();
     },
   };

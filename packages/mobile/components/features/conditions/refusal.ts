@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { describeFailure, failedWith } from '../../../../lib/failures';
+import { describeFailure, failedWith } from '../../../lib/failures';
 
 const problemsSchema = z.array(z.object({ message: z.string() })).min(1);
 

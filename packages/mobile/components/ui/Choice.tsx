@@ -1,5 +1,5 @@
-import { Field, Segmented } from '../../ui';
-import type { FieldProps } from '../../ui/Field';
+import { Field, type FieldProps } from './Field';
+import { Segmented } from './Segmented';
 
 interface ChoiceProps<Value> extends FieldProps {
   values: readonly Value[];
