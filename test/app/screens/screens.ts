@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { screenEndpoints, strategyEndpoints } from '@tidebell/shared';
+import { conditionEndpoints, screenEndpoints, strategyEndpoints } from '@tidebell/shared';
 import { failing } from '../support/failing';
 import { openApp, pass, press } from '../support/open-app';
 
@@ -62,4 +62,37 @@ test('Screens keeps the name that was typed when a strategy cannot be saved', as
   await pass();
   expect(screen.getByText(/took too long/)).toBeTruthy();
   expect(screen.getByDisplayValue('Dearer shares')).toBeTruthy();
+});
+
+describe('a condition on market cap', () => {
+  const named = (id, name, group, unit) => ({ id, name, keywords: id, group, groupName: 'All', unit, premium: false });
+  const FIELDS = [named('close', 'Close', 'price', 'price'), named('marketCap', 'Market cap', 'fundamental', 'money')];
+
+  async function edit(condition, steps) {
+    const { server } = await openApp(`/screens/builder?id=${STRATEGY.id}`, {
+      prepare({ answer }) {
+        answer(conditionEndpoints.fields, FIELDS);
+        answer(strategyEndpoints.get, { ...STRATEGY, type: 'custom', conditions: [condition] });
+      },
+    });
+    await press(/^(Close|Market cap) is above/);
+    await steps();
+    await press('Done');
+    await press('Run');
+    return server.callsTo(screenEndpoints.run)[0].body.conditions[0];
+  }
+
+  test('keeps the figure typed for another field, and drops that field’s intraday period', async () => {
+    const sent = await edit({ field: 'close', op: 'gt', value: 400, interval: '5m' }, async () => {
+      await press('Field: Close');
+      await press('Market cap', 'radio');
+      expect(screen.getByLabelText('Value')).toHaveDisplayValue('400');
+    });
+    expect(sent).toEqual({ field: 'marketCap', op: 'gt', value: 400_000_000, interval: 'day' });
+  });
+
+  test('is shown in millions, and comes back unchanged', async () => {
+    const saved = { field: 'marketCap', op: 'gt', value: 1_100_000, interval: 'day' };
+    expect(await edit(saved, () => expect(screen.getByLabelText('Value')).toHaveDisplayValue('1.1'))).toEqual(saved);
+  });
 });

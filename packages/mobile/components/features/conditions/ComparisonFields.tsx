@@ -1,16 +1,15 @@
-import { CONDITION_OPS, type ConditionField, type ValueUnit } from '@tidebell/shared';
+import { CONDITION_OPS, type ConditionField } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../../store/preferences';
 import { themedStyles } from '../../../theme';
 import { Chip, Choice, Column, Field, NumberInput, Row } from '../../ui';
-import type { ConditionDraft } from './condition-draft';
+import { unitOf, type ConditionDraft } from './condition-draft';
 import type { Catalogue } from './series';
 import { SeriesFields } from './SeriesFields';
-import { rescale, typingUnit } from './units';
+import { typingUnit } from './units';
 
 interface ComparisonFieldsProps {
   draft: ConditionDraft;
-  unit: ValueUnit;
   catalogue: Catalogue;
   offered: ConditionField[];
   onChange(change: Partial<ConditionDraft>): void;
@@ -19,10 +18,10 @@ interface ComparisonFieldsProps {
 const withSide = <Side,>([first, second]: [Side, Side], index: number, side: Side): [Side, Side] =>
   index === 0 ? [side, second] : [first, side];
 
-export function ComparisonFields({ draft, unit, catalogue, offered, onChange }: ComparisonFieldsProps) {
+export function ComparisonFields({ draft, catalogue, offered, onChange }: ComparisonFieldsProps) {
   const { t } = useTranslation(['conditions', 'common']);
   const styles = useStyles();
-  const { suffix, size } = typingUnit(unit, useLocale());
+  const { suffix } = typingUnit(unitOf(draft), useLocale());
   const { op, against, numbers, series } = draft;
   const labels = op === 'between' ? [t('from'), t('to')] : [t(against === 'number' ? 'value' : 'against.series')];
 
@@ -62,9 +61,9 @@ export function ComparisonFields({ draft, unit, catalogue, offered, onChange }: 
                 signed
                 label={label}
                 suffix={suffix}
-                value={rescale(numbers[index], 1 / size)}
+                value={numbers[index]}
                 error={problemAt(index)}
-                onChange={(typed) => onChange({ numbers: withSide(numbers, index, rescale(typed, size)) })}
+                onChange={(typed) => onChange({ numbers: withSide(numbers, index, typed) })}
               />
             </Column>
           ))}

@@ -2,9 +2,10 @@ import type { Condition, ConditionField } from '@tidebell/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirmDiscard } from '../../../hooks/useDiscardGuard';
+import { useLocale } from '../../../store/preferences';
 import { Button, Choice, Input, Sheet, Text } from '../../ui';
 import { ComparisonFields } from './ComparisonFields';
-import { conditionOf, unitOf, type ConditionDraft } from './condition-draft';
+import { conditionOf, hasPeriod, unitOf, type ConditionDraft } from './condition-draft';
 import { IntervalPicker } from './IntervalPicker';
 import type { Catalogue } from './series';
 import { SeriesFields } from './SeriesFields';
@@ -22,12 +23,12 @@ interface ConditionSheetProps {
 
 export function ConditionSheet({ title, initial, catalogue, offered, formulas, onDone, onClose }: ConditionSheetProps) {
   const { t } = useTranslation(['conditions', 'common']);
+  const locale = useLocale();
   const [draft, setDraft] = useState(initial);
   const change = (part: Partial<ConditionDraft>) => setDraft({ ...draft, ...part });
   const typed = draft.source === 'formula';
   const check = useFormulaCheck(typed ? draft.formula : '');
-  const condition = typed && !check.valid ? undefined : conditionOf(draft);
-  const unit = unitOf(draft);
+  const condition = typed && !check.valid ? undefined : conditionOf(draft, locale);
 
   function chooseSource(source: ConditionDraft['source']): void {
     // Most formulas say yes or no, which is "above 0".
@@ -79,22 +80,20 @@ export function ConditionSheet({ title, initial, catalogue, offered, formulas, o
           onChange={(left) => change({ left })}
         />
       )}
-      {unit === 'flag' ? (
+      {unitOf(draft) === 'flag' ? (
         <Text size={13} tone="secondary">
           {t('flagHint')}
         </Text>
       ) : (
         <ComparisonFields
           draft={draft}
-          unit={unit ?? 'number'}
+
           catalogue={catalogue}
           offered={offered}
           onChange={change}
         />
       )}
-      {(typed || draft.left?.field.group !== 'fundamental') && (
-        <IntervalPicker value={draft.interval} onChange={(interval) => change({ interval })} />
-      )}
+      {hasPeriod(draft) && <IntervalPicker value={draft.interval} onChange={(interval) => change({ interval })} />}
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../../store/preferences';
 import { themedStyles } from '../../../theme';
 import { QueryView } from '../../shared';
 import { Button, Column, IconButton, ListCard, Pill, Row, Skeleton, Text, Touchable } from '../../ui';
@@ -61,6 +62,7 @@ function Conditions({
   catalogue,
 }: ConditionsEditorProps & { catalogue: Catalogue }) {
   const { t } = useTranslation('conditions');
+  const locale = useLocale();
   const [editing, setEditing] = useState<{ index: number; draft: ConditionDraft }>();
   const full = value.length >= max;
   const remark = full ? t('full', { max }) : value.length > 1 && t('allMustHold');
@@ -74,7 +76,7 @@ function Conditions({
               key={index}
               condition={condition}
               catalogue={catalogue}
-              onEdit={() => setEditing({ index, draft: draftOf(condition, catalogue) })}
+              onEdit={() => setEditing({ index, draft: draftOf(condition, catalogue, locale) })}
               onRemove={() => onChange(value.filter((_, other) => other !== index))}
             />
           ))}

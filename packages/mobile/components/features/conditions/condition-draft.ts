@@ -4,9 +4,11 @@ import {
   type Condition,
   type ConditionOp,
   type Interval,
+  type Locale,
   type ValueUnit,
 } from '@tidebell/shared';
 import { readSeries, seriesId, type Catalogue, type Series } from './series';
+import { rescale, typingUnit } from './units';
 
 type TypedNumber = number | null;
 
@@ -17,6 +19,7 @@ export interface ConditionDraft {
   formula: string;
   op: ConditionOp;
   against: 'number' | 'series';
+  /** As typed, in the unit that is shown beside them. */
   numbers: [TypedNumber, TypedNumber];
   series: [Series | undefined, Series | undefined];
   interval: Interval;
@@ -41,12 +44,15 @@ export const emptyDraft = (interval: Interval): ConditionDraft => ({
 export function draftOf(
   { field, formula = '', op, value, value2, interval }: Condition,
   catalogue: Catalogue,
+  locale: Locale,
 ): ConditionDraft {
-  const numberIn = (operand: unknown) => (typeof operand === 'number' ? operand : null);
+  const left = readSeries(field, catalogue);
+  const { size } = typingUnit(left?.field.unit ?? 'number', locale);
+  const numberIn = (operand: unknown) => (typeof operand === 'number' ? rescale(operand, 1 / size) : null);
   const seriesIn = (operand: unknown) => (typeof operand === 'string' ? readSeries(operand, catalogue) : undefined);
   return {
     source: field === FORMULA_FIELD ? 'formula' : 'field',
-    left: readSeries(field, catalogue),
+    left,
     formula,
     op,
     against: typeof value === 'string' ? 'series' : 'number',
@@ -56,18 +62,25 @@ export function draftOf(
   };
 }
 
-export const unitOf = ({ source, left }: ConditionDraft): ValueUnit | undefined =>
-  source === 'formula' ? 'number' : left?.field.unit;
+export const unitOf = ({ source, left }: ConditionDraft): ValueUnit =>
+  (source === 'field' && left?.field.unit) || 'number';
 
-function comparisonOf({ op, against, numbers, series }: ConditionDraft) {
-  const [value, value2] = against === 'number' ? numbers : series.map((side) => side && seriesId(side));
+/** Fundamentals have no period to choose, and are read on daily bars. */
+export const hasPeriod = ({ source, left }: ConditionDraft): boolean =>
+  source === 'formula' || left?.field.group !== 'fundamental';
+
+function comparisonOf(draft: ConditionDraft, locale: Locale) {
+  const { op, against, numbers, series } = draft;
+  const { size } = typingUnit(unitOf(draft), locale);
+  const [value, value2] =
+    against === 'number' ? numbers.map((typed) => rescale(typed, size)) : series.map((side) => side && seriesId(side));
   return { op, value, ...(op === 'between' && { value2 }) };
 }
 
 /** Undefined until the draft is complete and valid. */
-export function conditionOf(draft: ConditionDraft): Condition | undefined {
+export function conditionOf(draft: ConditionDraft, locale: Locale): Condition | undefined {
   const { source, left, formula, interval } = draft;
   const subject = source === 'formula' ? { field: FORMULA_FIELD, formula } : { field: left && seriesId(left) };
-  const test = unitOf(draft) === 'flag' ? IS_TRUE : comparisonOf(draft);
-  return conditionSchema.safeParse({ ...subject, ...test, interval }).data;
+  const test = unitOf(draft) === 'flag' ? IS_TRUE : comparisonOf(draft, locale);
+  return conditionSchema.safeParse({ ...subject, ...test, interval: hasPeriod(draft) ? interval : 'day' }).data;
 }
