@@ -11,16 +11,24 @@ interface BarLink {
   interval?: Interval;
   /** Any instant in the bar. */
   at?: string;
-  /** Put on the chart, so that its marker shows. */
-  indicator?: string;
-  params?: IndicatorParams;
 }
 
-/** Opens Stock Detail, at a bar if one is given. */
-export function openStock(symbol: string, { params, ...bar }: BarLink = {}): void {
+/** What gave a signal: an alert's rule, or a badge. */
+interface SignalSource {
+  indicatorId?: string | null;
+  params?: IndicatorParams | null;
+}
+
+/** Opens Stock Detail, at a bar if one is given. A signal's indicator is put on the chart, so that its marker shows. */
+export function openStock(symbol: string, bar?: BarLink, { indicatorId, params }: SignalSource = {}): void {
   const pairs = Object.entries(params ?? {}).map((pair) => pair.join(':'));
   router.push({
     pathname: '/stock/[symbol]',
-    params: { symbol, ...bar, ...(params && { indicatorParams: pairs.join() }) },
+    params: {
+      symbol,
+      ...bar,
+      ...(indicatorId && { indicator: indicatorId }),
+      ...(params && { indicatorParams: pairs.join() }),
+    },
   });
 }

@@ -121,6 +121,15 @@ describe('the expo-notifications adapter', () => {
     expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
   });
 
+  test('a tap on an indicator’s push asks the chart for that indicator', async () => {
+    const alert = alertWith({ kind: 'indicatorReversal', indicatorId: 'rsi', interval: 'day', params: { period: 6 } });
+    const { params } = await openPhone('/alerts', { prepare: ({ answer }) => answer(alertEndpoints.list, [alert]) });
+    const tap = tapOn(eventWith({ alertId: alert.id }));
+    await act(async () => listenerOf(Notifications.addNotificationResponseReceivedListener)(tap));
+    await pass();
+    expect(params()).toMatchObject({ symbol: '0700.HK', indicator: 'rsi', indicatorParams: 'period:6' });
+  });
+
   test("once denied, it shows nothing, and the banner opens the phone's settings", async () => {
     permissionIs('denied');
     const { socket, server } = await openPhone('/alerts');

@@ -10,6 +10,18 @@ import { NOW, statusOf } from '../support/fixed-market';
 import { EMAIL, PASSWORD } from '../support/memory-accounts';
 import { openApp, pass, press, setNetwork } from '../support/open-app';
 
+const SIGNAL = {
+  symbol: 'AAPL',
+  indicatorId: 'macd',
+  indicatorLabel: 'MACD',
+  interval: 'day',
+  ts: NOW,
+  barsAgo: 0,
+  kind: 'buy',
+  direction: 'up',
+  label: 'Golden cross',
+};
+
 const watching = (...symbols) => ({ prepare: (server) => (server.watchlist = symbols) });
 const rows = () =>
   within(screen.getByTestId('watchlist'))
@@ -131,20 +143,23 @@ describe('Watchlist', () => {
     expect(rows()).toEqual(['0700.HK', 'AAPL']);
   });
 
+  test('a signal opens the chart at its bar, with its indicator', async () => {
+    const { params } = await openApp('/watchlist', {
+      prepare(server) {
+        server.watchlist = ['AAPL'];
+        server.answer(indicatorEndpoints.badges, [SIGNAL]);
+      },
+    });
+    await chooseFromMenu('AAPL', /MACD/);
+    expect(params()).toEqual({ symbol: 'AAPL', interval: 'day', at: NOW, indicator: 'macd' });
+  });
+
   test('a change of language fetches the signals again, and reaches the profile', async () => {
-    const signal = {
-      symbol: 'AAPL',
-      indicatorId: 'macd',
-      indicatorLabel: 'MACD',
-      interval: 'day',
-      ts: NOW,
-      barsAgo: 0,
-    };
     const { server } = await openApp('/watchlist', {
       prepare(server) {
         server.watchlist = ['AAPL'];
         server.answer(indicatorEndpoints.badges, ({ locale }) => [
-          { ...signal, kind: 'buy', direction: 'up', label: locale === 'en' ? 'Golden cross' : '黃金交叉' },
+          { ...SIGNAL, label: locale === 'en' ? 'Golden cross' : '黃金交叉' },
         ]);
       },
     });

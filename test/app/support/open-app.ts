@@ -66,8 +66,8 @@ export async function openApp(route, { as = 'free', prepare = undefined, ports =
   useSession.setState({ user: session?.user ?? null, guest: as === 'guest' });
   usePreferences.setState({ ...usePreferences.getInitialState(), locale: 'en', ...preferences });
 
-  const { getPathname } = renderRouter('packages/mobile/app', { initialUrl: route });
+  const { getPathname, getSearchParams } = renderRouter('packages/mobile/app', { initialUrl: route });
   // Each round lets one more layer of the screen mount and ask for its data.
   for (let round = 0; round < 3; round++) await pass();
-  return { server, socket, crashReports, pathname: getPathname };
+  return { server, socket, crashReports, pathname: getPathname, params: getSearchParams };
 }

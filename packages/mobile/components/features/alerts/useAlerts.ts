@@ -24,6 +24,10 @@ export function useSymbolAlerts(symbol: string): Alert[] {
 export const useSymbolAlertEvents = (symbol: string): AlertEvent[] =>
   useApiQuery(alertEventEndpoints.list, { query: { symbol, kind: 'fired' } }).data ?? NO_EVENTS;
 
+/** An alert as it was last listed on this phone. */
+export const knownAlert = (id: string): Alert | undefined =>
+  queryClient.getQueryData<Alert[]>(listKey)?.find((alert) => alert.id === id);
+
 const changeList = (change: (alerts: Alert[]) => Alert[]) =>
   setCached(alertEndpoints.list, ALL, (alerts) => alerts && change(alerts));
 

@@ -45,7 +45,7 @@ export function WatchMenu({ item, signal, among, onMove, onRemove, onClose }: Wa
             icon={Activity}
             title={signal.label}
             hint={`${signal.indicatorLabel} · ${format.time(signal.ts, 'day', item.timeZone)}`}
-            onPress={closeAnd(() => openStock(item.symbol, { interval: signal.interval, at: signal.ts }))}
+            onPress={closeAnd(() => openStock(item.symbol, { interval: signal.interval, at: signal.ts }, signal))}
           />
         </ListCard>
       )}

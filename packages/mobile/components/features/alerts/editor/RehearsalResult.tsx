@@ -47,14 +47,13 @@ function LatestFiring({ draft, security, rehearsal: { firings, interval } }: Reh
   const at = firings.at(-1)?.ts;
   if (!at) return null;
   const time = format.time(at, isIntraday(interval) ? 'dayTime' : 'date', security.timeZone);
-  const bar = { interval, at, indicator: draft.indicatorId ?? undefined, params: draft.params ?? undefined };
 
   return (
     <Button
       compact
       variant="tonal"
       label={t('rehearsal.latest', { time })}
-      onPress={() => openStock(security.symbol, bar)}
+      onPress={() => openStock(security.symbol, { interval, at }, draft)}
     />
   );
 }

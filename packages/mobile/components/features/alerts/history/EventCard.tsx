@@ -35,13 +35,7 @@ const DELIVERY_LOOKS: Record<AlertDelivery, { icon: LucideIcon; tone: Tone }> = 
 };
 
 function openEvent({ symbol, bar, rule, alertId }: AlertEvent): void {
-  if (bar)
-    openStock(symbol, {
-      interval: bar.interval,
-      at: bar.ts,
-      indicator: rule.indicatorId ?? undefined,
-      params: rule.params ?? undefined,
-    });
+  if (bar) openStock(symbol, { interval: bar.interval, at: bar.ts }, rule);
   else openAlert(alertId);
 }
 

@@ -5,12 +5,13 @@ import { invalidate } from '../../../../lib/query-client';
 import { realtime } from '../../../../lib/realtime';
 import { ports } from '../../../../ports';
 import { usePreferences } from '../../../../store/preferences';
+import { knownAlert } from '../useAlerts';
 
 /** A gap at the open can fire dozens of alerts together, and one refresh serves them all. */
 const BURST_MS = 250;
 
-function openPush({ symbol, interval, ts }: PushData): void {
-  if (ts) openStock(symbol, { interval, at: ts });
+function openPush({ alertId, symbol, interval, ts }: PushData): void {
+  if (ts) openStock(symbol, { interval, at: ts }, knownAlert(alertId));
   else router.navigate({ pathname: '/alerts', params: { tab: 'history' } });
 }
 
