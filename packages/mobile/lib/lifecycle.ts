@@ -1,13 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener as onNetworkChange, configure as configureNetInfo } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { authEndpoints, type User } from '@tidebell/shared';
 import { AppState } from 'react-native';
 import { useConnection } from '../store/connection';
 import { usePreferences } from '../store/preferences';
-import { onUserSwitch, useSession } from '../store/session';
+import { clearPersonalStorage, onOwnerGone, onUserSwitch, useSession } from '../store/session';
 import { api, onApiFailure } from './api';
-import { keepOfflineCache, restoreOfflineCache, saveOfflineCache } from './offline-cache';
+import { clearOfflineCache, keepOfflineCache, restoreOfflineCache, saveOfflineCache } from './offline-cache';
 import { queryClient } from './query-client';
 import { forgetQuotes } from './quotes';
 import { realtime } from './realtime';
@@ -68,9 +67,7 @@ async function clearLastViewer(user: User | null): Promise<void> {
   useConnection.setState({ liveAt: {} });
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
   void queryClient.resetQueries();
-  if (user) return;
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith('tidebell.personal.')));
+  if (!user) await clearOfflineCache();
 }
 
 const entitlements = (user: User) => String([user.plan, user.role, user.realtimeMarkets]);
@@ -85,6 +82,7 @@ export async function restoreApp(): Promise<void> {
 export function runApp(): () => void {
   const stops = [
     onUserSwitch(clearLastViewer),
+    onOwnerGone(clearPersonalStorage),
     ...followConnectivity(),
     keepOfflineCache(),
     onApiFailure(({ failure }) => {

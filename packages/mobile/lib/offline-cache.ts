@@ -70,6 +70,8 @@ export async function saveOfflineCache(): Promise<void> {
   await Promise.all([save(ANSWERS_KEY, answersToKeep()), saveQuotes()]);
 }
 
+export const clearOfflineCache = (): Promise<void> => AsyncStorage.multiRemove([ANSWERS_KEY, QUOTES_KEY]);
+
 export async function restoreOfflineCache(): Promise<void> {
   const [queries = [], saved] = await Promise.all([load<Answers>(ANSWERS_KEY), load<SavedQuotes>(QUOTES_KEY)]);
   hydrate(queryClient, { queries, mutations: [] }, { defaultOptions: { queries: { gcTime: Infinity } } });

@@ -9,21 +9,24 @@ let held: { accessToken?: string; renewal?: Promise<void> } = {};
 
 export async function adoptSession({ accessToken, refreshToken, user }: Session): Promise<void> {
   held = { accessToken };
-  useSession.setState({ user, guest: false });
+  useSession.setState({ user, guest: false, lapsedId: null });
   await ports().tokenVault.write(refreshToken);
 }
 
-/** Ends the session on this phone, which returns the app to Sign-in. */
-export async function forgetSession(): Promise<void> {
+async function endSession(lapsedId: string | null): Promise<void> {
   held = {};
-  useSession.setState({ user: null, guest: false });
+  useSession.setState({ user: null, guest: false, lapsedId });
   await ports().tokenVault.write(undefined);
 }
 
+/** Ends the session on this phone, which returns the app to Sign-in. */
+export const forgetSession = (): Promise<void> => endSession(null);
+
 /** The server no longer accepts this session. */
 export async function expireSession(refusal: unknown): Promise<void> {
-  if (!useSession.getState().user) return;
-  await forgetSession();
+  const { user } = useSession.getState();
+  if (!user) return;
+  await endSession(user.id);
   showToast({ tone: 'amber', message: describeFailure(refusal) });
 }
 

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { User } from '@tidebell/shared';
 import { persistedStore } from './persisted';
 
@@ -6,9 +7,11 @@ interface SessionState {
   user: User | null;
   /** Chose to look around without an account. */
   guest: boolean;
+  /** The user whose session ended without their signing out. Their things wait on the phone for their return. */
+  lapsedId: string | null;
 }
 
-export const useSession = persistedStore<SessionState>('session', { user: null, guest: false });
+export const useSession = persistedStore<SessionState>('session', { user: null, guest: false, lapsedId: null });
 
 export const useUser = (): User | null => useSession((session) => session.user);
 /** Past Sign-in, as a user or as a guest. */
@@ -21,9 +24,23 @@ export const onUserSwitch = (listener: (user: User | null) => void): (() => void
     if (user?.id !== before.user?.id && useSession.persist.hasHydrated()) listener(user);
   });
 
-/** A persisted store of one person's things, which is emptied when they sign out. */
+const ownerOf = ({ user, lapsedId }: SessionState) => user?.id ?? lapsedId;
+
+/** Calls back when a user signs out, or another takes the place of one whose session lapsed. */
+export const onOwnerGone = (listener: () => void): (() => void) =>
+  useSession.subscribe((session, before) => {
+    if (ownerOf(before) && ownerOf(session) !== ownerOf(before)) listener();
+  });
+
+/** A persisted store of one person's things, which is emptied when they are gone. */
 export function personalStore<State extends object>(name: string, initial: State) {
   const store = persistedStore(`personal.${name}`, initial);
-  onUserSwitch((user) => user ?? store.setState(initial, true));
+  onOwnerGone(() => store.setState(initial, true));
   return store;
+}
+
+/** Reaches also the stores of screens that were never opened in this run. */
+export async function clearPersonalStorage(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith('tidebell.personal.')));
 }

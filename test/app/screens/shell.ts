@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { api } from '@tidebell/mobile/lib/api';
-import { signOut } from '@tidebell/mobile/lib/session';
+import { signIn, signOut } from '@tidebell/mobile/lib/session';
+import { changeDrawings } from '@tidebell/mobile/store/drawings';
 import { setPreferences } from '@tidebell/mobile/store/preferences';
 import { authEndpoints, indicatorEndpoints, marketEndpoints, watchlistEndpoints } from '@tidebell/shared';
 import { AppState } from 'react-native';
@@ -27,6 +28,9 @@ const rows = () =>
   within(screen.getByTestId('watchlist'))
     .getAllByTestId(/^stock-/)
     .map((row) => row.props.testID.replace('stock-', ''));
+
+const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const drawLine = () => changeDrawings('AAPL', () => [{ id: 'my-line', spots: [] }]);
 
 async function chooseFromMenu(symbol, action) {
   fireEvent(screen.getByTestId(`stock-${symbol}`), 'accessibilityAction');
@@ -73,16 +77,32 @@ describe('signing in', () => {
   });
 
   test('sign-out leaves nothing of the user on the phone', async () => {
-    const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
     const { socket, pathname } = await openApp('/watchlist', watching('AAPL'));
     await socket.tick('AAPL', 211);
     await pass(6000);
     expect(await stored()).toContain('AAPL');
 
+    drawLine();
     await act(signOut);
     await pass(6000);
     expect(pathname()).toBe('/sign-in');
     expect(await stored()).not.toMatch(/AAPL|investor/);
+  });
+
+  test.each([
+    ['wait for their owner', EMAIL, true],
+    ['do not pass to another user', 'other@example.com', false],
+  ])('when a session lapses, drawings %s', async (_, email, kept) => {
+    const { server, pathname } = await openApp('/');
+    server.accounts.signUp({ email: 'other@example.com' });
+    drawLine();
+    server.accounts.endSessions();
+    await pass(20_000);
+    expect(pathname()).toBe('/sign-in');
+
+    await act(() => signIn({ email, password: PASSWORD }));
+    await pass();
+    expect((await stored()).includes('my-line')).toBe(kept);
   });
 });
 
