@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { SetupError, validate } from '@tidebell/server/lib/errors';
+import { resolveTyped } from '@tidebell/server/lib/process';
 import { Command } from 'commander';
 import { z } from 'zod';
 
@@ -23,7 +24,7 @@ export function readOptions() {
   const { replay, stamp, speed, ...rest } = validate(schema, command.parse().opts());
   if (!replay) return { ...rest, replay: undefined };
 
-  const folder = path.resolve(process.env.INIT_CWD ?? '', replay);
+  const folder = resolveTyped(replay);
   if (!existsSync(path.join(folder, '1m'))) throw new SetupError(`${folder} has no 1m folder of minute bars to replay`);
   return { ...rest, replay: { folder, stamp, speed } };
 }

@@ -11,7 +11,7 @@ import type { DevMarket } from './dev-market';
 import { listInstruments } from './simulation/instruments';
 import { playTapes, type Tape } from './tape-player';
 
-export interface ReplayOptions {
+interface ReplayOptions {
   folder: string;
   stamp: 'start' | 'end';
   /** Market seconds per real second. */

@@ -1,11 +1,11 @@
-import { exchangeCalendar } from '@tidebell/server/adapters/exchange-calendar';
+import { exchangeCalendar, HOLIDAYS_OF } from '@tidebell/server/adapters/exchange-calendar';
 import { addDays, instantAt, utcDate } from '@tidebell/server/lib/exchange-time';
-import { VENUE_TIME_ZONES, type Calendar, type Venue } from '@tidebell/server/ports/market.port';
+import { DAY } from '@tidebell/server/lib/time';
+import { VENUE_TIME_ZONES, type Calendar } from '@tidebell/server/ports/market.port';
 import type { StockMarket } from '@tidebell/shared';
 
 export const HISTORY_DAYS = 1250;
 
-const homeOf = (venue: Venue): StockMarket => (venue === 'HK' || venue === 'HKFE' ? 'HK' : 'US');
 const midnight = (home: StockMarket, date: string) => instantAt(VENUE_TIME_ZONES[home], date, '00:00');
 
 function localDate(home: StockMarket, instant: number): string {
@@ -22,7 +22,7 @@ export function simulatedCalendar(startedAt: number) {
   const firstDate = { HK: localDate('HK', startedAt), US: localDate('US', startedAt) };
 
   const hoursOn: Calendar['hoursOn'] = (venue, date, added) => {
-    const home = homeOf(venue);
+    const home = HOLIDAYS_OF[venue];
     const real = date < firstDate[home] ? exchangeCalendar.hoursOn(venue, date, added) : null;
     return real ?? { sessions: [{ open: midnight(home, date), close: midnight(home, addDays(date, 1)) }] };
   };
@@ -43,7 +43,7 @@ export function simulatedCalendar(startedAt: number) {
     dayAt(home: StockMarket, instant: number): number {
       const date = localDate(home, instant);
       if (date < firstDate[home]) return -1 - history[home].findIndex((earlier) => earlier <= date);
-      return Math.round((Date.parse(date) - Date.parse(firstDate[home])) / 86_400_000);
+      return Math.round((Date.parse(date) - Date.parse(firstDate[home])) / DAY);
     },
   };
 }

@@ -34,7 +34,7 @@ const settings = z.object({
 });
 
 export type Config = z.infer<typeof settings>;
-export type Environment = Record<string, string | undefined>;
+type Environment = Record<string, string | undefined>;
 
 const NEEDED_WITH = { PUSH_RELAY_SECRET: 'PUSH_RELAY_URL', MAIL_FROM: 'SMTP_URL' };
 

@@ -14,7 +14,7 @@ import { startMarket } from './services/market/start-market';
 /** A connection that never finishes its request does not count as idle, and would hold up a shutdown for ever. */
 const LONGEST_DRAIN = 8 * SECOND;
 
-export interface RunningServer {
+interface RunningServer {
   context: Context;
   port: number;
   /** Stops taking requests, finishes the work in hand and closes every connection. */

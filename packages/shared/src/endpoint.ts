@@ -7,7 +7,7 @@ import type { z } from 'zod';
 export type Access = 'open' | 'public' | 'user' | 'editor' | 'feed';
 
 /** A tighter allowance on top of the general one: `credentials` for guessable secrets, `compute` for costly work. */
-export type RateClass = 'credentials' | 'compute';
+type RateClass = 'credentials' | 'compute';
 
 /** One route, declared once for the server's validation, the app's client and the OpenAPI page. */
 export interface Endpoint {

@@ -7,7 +7,7 @@ import holidays from './exchange-holidays.json' with { type: 'json' };
 /** Each year's exceptional weekdays, as a list of MM-DD. */
 const LISTED_DAYS: Record<StockMarket, Record<'closed' | 'half', Record<string, string | undefined>>> = holidays;
 const FIRST_LISTED_YEAR = '2000';
-const HOLIDAYS_OF: Record<Venue, StockMarket> = { HK: 'HK', HKFE: 'HK', US: 'US', CME: 'US' };
+export const HOLIDAYS_OF: Record<Venue, StockMarket> = { HK: 'HK', HKFE: 'HK', US: 'US', CME: 'US' };
 const CLOSED: TradingHours = { sessions: [] };
 
 type DayKind = Pick<CalendarDay, 'kind' | 'closeTime'>;

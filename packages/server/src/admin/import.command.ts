@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { Command } from 'commander';
 import { SetupError, validate } from '../lib/errors';
+import { resolveTyped } from '../lib/process';
 import { listFiles } from '../services/import/files';
 import type { FileOutcome } from '../services/import/import.service';
 import type { ImportKind } from '../services/import/importers';
@@ -22,8 +23,7 @@ function kindCommand(kind: ImportKind, description: string, ownOptions: Record<s
 
   return command.action(async (typedPath: string, given: object) => {
     const options = validate(importOptionsSchema, given);
-    // npm runs scripts from the project's root, and keeps the folder that the operator is in as INIT_CWD.
-    const location = path.resolve(process.env.INIT_CWD ?? '', typedPath);
+    const location = resolveTyped(typedPath);
     const files = await listFiles(location);
     if (options.symbol && files.length > 1) throw new SetupError('--symbol is for one file, not for a folder');
 
@@ -38,7 +38,7 @@ function kindCommand(kind: ImportKind, description: string, ownOptions: Record<s
   });
 }
 
-const importCommand = new Command('import')
+export const importCommand = new Command('import')
   .description('load market data from CSV files')
   .addCommand(
     kindCommand('candles', 'price history; creates the securities that are not known yet', {
@@ -66,5 +66,3 @@ const importCommand = new Command('import')
       '--market <market>': "HK or US, if neither a column nor the file's name gives it",
     }),
   );
-
-export const importCommands = [importCommand];

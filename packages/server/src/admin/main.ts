@@ -1,9 +1,9 @@
 import { Command } from 'commander';
 import { runCommand } from '../lib/process';
-import { importCommands } from './import.command';
+import { importCommand } from './import.command';
 
 const program = new Command('npm run admin --').description('Operate the Tidebell database at DATABASE_URL');
-for (const command of importCommands) program.addCommand(command);
+program.addCommand(importCommand);
 
 // These bring in the server's code, and an import starts its other processes before it waits for that.
 if (process.argv[2] !== 'import') {

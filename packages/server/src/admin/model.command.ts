@@ -1,11 +1,11 @@
 import { open } from 'node:fs/promises';
-import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { FEWEST_STOCKS } from '@tidebell/analytics/diagnosis';
 import { dateSchema, stockMarketSchema } from '@tidebell/shared';
 import { Command } from 'commander';
 import { z } from 'zod';
 import { SetupError, validate } from '../lib/errors';
+import { resolveTyped } from '../lib/process';
 import { dailyService } from '../services/diagnosis/daily.service';
 import type { Progress } from '../services/diagnosis/model-tasks';
 import { modelService } from '../services/diagnosis/model.service';
@@ -63,7 +63,7 @@ const evaluateCommand = new Command('evaluate')
       console.log(reportLines(evaluation).join('\n'));
       if (!scores) return;
 
-      const file = await open(path.resolve(process.env.INIT_CWD ?? '', scores), 'w').catch((error: Error) => {
+      const file = await open(resolveTyped(scores), 'w').catch((error: Error) => {
         throw new SetupError(`Cannot write the scores: ${error.message}`);
       });
       await pipeline(scoreLines(evaluation), file.createWriteStream());

@@ -16,6 +16,9 @@ export class ApiError extends Error {
   }
 }
 
+export const invalidField = (path: string, message: string) =>
+  new ApiError('VALIDATION_FAILED', message, [{ path, message }]);
+
 /** A mistake in an operator's settings, arguments or files. Commands print its message without a stack. */
 export class SetupError extends Error {}
 

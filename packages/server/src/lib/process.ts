@@ -1,4 +1,8 @@
+import path from 'node:path';
 import { ApiError, SetupError } from './errors';
+
+/** A path from the command line. npm runs scripts at the project's root, and keeps the typist's folder as INIT_CWD. */
+export const resolveTyped = (typed: string): string => path.resolve(process.env.INIT_CWD ?? '', typed);
 
 /** Runs a command. A mistake of the operator's ends it with the message alone. */
 export async function runCommand(command: () => Promise<unknown>): Promise<void> {

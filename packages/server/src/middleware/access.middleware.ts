@@ -1,4 +1,4 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
+import { hash, timingSafeEqual } from 'node:crypto';
 import { localeOf, type Access } from '@tidebell/shared';
 import type { Request, RequestHandler, Response } from 'express';
 import type { Context } from '../context';
@@ -11,7 +11,7 @@ export const bearerToken = (request: Request): string | undefined =>
 
 export const viewerOf = (response: Response): Viewer => response.locals.viewer as Viewer;
 
-const digest = (text: string) => createHash('sha256').update(text).digest();
+const digest = (text: string) => hash('sha256', text, 'buffer');
 
 /** For the operator's own systems. A key that is not set admits nobody. */
 export function requireKey({ config }: Context, request: Request, setting: 'FEED_KEY' | 'METRICS_KEY'): void {

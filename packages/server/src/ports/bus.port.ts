@@ -1,7 +1,7 @@
 declare const payloadType: unique symbol;
 
 /** A named kind of message, carrying its payload's type. Payloads are plain JSON. */
-export type Topic<Payload> = string & { readonly [payloadType]?: Payload };
+type Topic<Payload> = string & { readonly [payloadType]?: Payload };
 
 export const topic = <Payload>(name: string): Topic<Payload> => name;
 

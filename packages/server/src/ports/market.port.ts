@@ -44,7 +44,7 @@ export interface FeedIntake {
   latestBars(interval: Interval): Promise<Map<string, Bar>>;
 }
 
-export interface MarketFeed {
+interface MarketFeed {
   /** Shown beside prices and backtests. */
   source: string;
   /** Starts a feed that runs inside the server, and gives the function that stops it. */

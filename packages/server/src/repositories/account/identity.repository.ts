@@ -2,7 +2,7 @@ import type { IdentityProvider } from '@tidebell/shared';
 import type { Sql, Transaction } from '../../ports/database.port';
 import { USER_COLUMNS, type UserRow } from '../user.repository';
 
-export interface Identity {
+interface Identity {
   provider: IdentityProvider;
   subject: string;
 }

@@ -17,11 +17,11 @@ export async function upsert(sql: Sql, flows: readonly CapitalFlow[]): Promise<v
   );
 }
 
-export async function listBySymbol(sql: Sql, symbol: string, from = '-infinity'): Promise<CapitalFlow[]> {
+export async function listBySymbol(sql: Sql, symbol: string): Promise<CapitalFlow[]> {
   const rows = await sql.query<FlowRow>(
     `SELECT symbol, date, net_inflow AS "netInflow", main_net_inflow AS "mainNetInflow"
-     FROM capital_flows WHERE symbol = $1 AND date >= $2 ORDER BY date`,
-    [symbol, from],
+     FROM capital_flows WHERE symbol = $1 ORDER BY date`,
+    [symbol],
   );
   return rows.map((row) => ({ ...row, mainNetInflow: row.mainNetInflow ?? undefined }));
 }

@@ -1,14 +1,10 @@
-import type { Sql, Transaction } from '../../ports/database.port';
+import type { Sql } from '../../ports/database.port';
 
 export const list = (sql: Sql, userId: string) =>
   sql.query<{ symbol: string; addedAt: string }>(
     'SELECT symbol, added_at AS "addedAt" FROM watch_items WHERE user_id = $1 ORDER BY position',
     [userId],
   );
-
-/** Gives nothing if the account has just been deleted. */
-export const lock = (transaction: Transaction, userId: string) =>
-  transaction.first('SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
 
 export async function replace(sql: Sql, userId: string, symbols: string[], now: string): Promise<void> {
   await sql.query(

@@ -10,7 +10,7 @@ import { runDailyScreens } from '../screens/daily-screens';
 import { modelService, type ModelOptions } from './model.service';
 import { publishStudy, type Publication } from './publish-study';
 
-export interface DailyOutcome {
+interface DailyOutcome {
   date: string;
   /** Null if the market has too few stocks or days to learn from. */
   model: Publication | null;

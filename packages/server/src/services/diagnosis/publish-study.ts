@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { METHOD_VERSION, type MarketStudy } from '@tidebell/analytics/diagnosis';
 import type { StockMarket } from '@tidebell/shared';
 import type { Context } from '../../context';
@@ -21,9 +21,7 @@ const STOCKS_PER_INSERT = 100;
 /** The digest of the weights tells apart two fits of one day on corrected data. */
 function versionOf(market: StockMarket, { date, model }: MarketStudy): string {
   const weights = Object.values(model.horizons).flatMap((horizon) => Object.values(horizon.weights));
-  const digest = createHash('sha256')
-    .update(weights.map((weight) => weight.toFixed(6)).join())
-    .digest('hex');
+  const digest = hash('sha256', weights.map((weight) => weight.toFixed(6)).join());
   return `${market}-${METHOD_VERSION}-${date.replaceAll('-', '')}-${digest.slice(0, 6)}`;
 }
 

@@ -4,7 +4,7 @@ import { prepareIndicator } from '@tidebell/analytics/indicators';
 import { findPatterns, PATTERNS } from '@tidebell/analytics/patterns';
 import type { SignalRecordQuery } from '@tidebell/shared';
 import { defineService } from '../../context';
-import { ApiError } from '../../lib/errors';
+import { invalidField } from '../../lib/errors';
 import { indicatorService } from '../indicators/indicator.service';
 import { checkRule } from '../indicators/rule-errors';
 import { candleService } from '../market/candle.service';
@@ -19,11 +19,9 @@ interface Marker {
   find(bars: Bars, benchmark?: Bars): { index: number }[];
 }
 
-const invalid = (path: string, message: string) => new ApiError('VALIDATION_FAILED', message, [{ path, message }]);
-
 function patternMarker(id: string): Marker {
   const pattern = PATTERNS.find((each) => each.id === id);
-  if (!pattern) throw invalid('patternId', `No pattern has the id ${id}`);
+  if (!pattern) throw invalidField('patternId', `No pattern has the id ${id}`);
   return {
     direction: pattern.direction,
     warmUp: 0,
@@ -35,7 +33,7 @@ function indicatorMarker(viewer: Viewer, { indicatorId = '', params, kind }: Sig
   const indicator = checkRule(viewer.locale, () => prepareIndicator(indicatorId, params));
   if (indicator.premium) requirePremium(viewer);
   const signal = indicator.signals.find((each) => !kind || each.kind === kind);
-  if (!signal) throw invalid('kind', `${indicator.id} gives no ${kind ?? 'such'} signal`);
+  if (!signal) throw invalidField('kind', `${indicator.id} gives no ${kind ?? 'such'} signal`);
   return {
     direction: signal.direction,
     warmUp: indicator.warmUp,
@@ -51,7 +49,7 @@ export const signalRecordService = defineService((context) => ({
     const { market, status } = await securityService(context).get(symbol);
     const [history, index] = await Promise.all([
       candleService(context).history(viewer, symbol, interval),
-      indicatorService(context).benchmarkOf(viewer, query),
+      indicatorService(context).benchmarkBars(viewer, query),
     ]);
 
     const bars = sliceBars(history.bars, 0, history.closed);

@@ -1,10 +1,11 @@
 import { backtest, type Subject } from '@tidebell/analytics/backtest';
 import { countBefore, sliceBars, type Bars } from '@tidebell/analytics/bars';
 import { bandOf, HOLD_DAYS, SCORE_BANDS, similarDays } from '@tidebell/analytics/diagnosis';
-import { BENCHMARKS, type Diagnosis } from '@tidebell/shared';
+import type { Diagnosis } from '@tidebell/shared';
 import type { Context } from '../../context';
 import * as stocks from '../../repositories/diagnosis/stock.repository';
 import { barWindowService } from '../market/bar-window.service';
+import { benchmarkOf } from '../market/security.service';
 import type { Scoring, StockFile } from './stock-file';
 
 /** What followed the days on which the stock, or failing that its peers too, scored as it does now. */
@@ -28,8 +29,8 @@ export async function backtestSimilarDays(
     ...similarDays(days, { days: history.days, scores }, reading.score),
   });
 
-  const hasIndex = market !== 'FUT' && snapshot.securities.has(BENCHMARKS[market]);
-  const [index] = hasIndex ? await loadDays([BENCHMARKS[market]]) : [];
+  const benchmark = benchmarkOf(snapshot, security.symbol);
+  const [index] = benchmark ? await loadDays([benchmark]) : [];
   const rules = { market, holdBars: HOLD_DAYS.short, index };
   const band = SCORE_BANDS[bandOf(reading.score)];
 

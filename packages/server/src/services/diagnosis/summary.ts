@@ -16,7 +16,7 @@ export const smallPrint = ({ feed }: Context, locale: Locale) => ({
 function closeTimeOf({ snapshot, security, bars }: StockFile): number {
   const ts = bars.ts.at(-1);
   if (ts === undefined) return snapshot.now;
-  return snapshot.calendarOf(security.symbol).periodOf('day', ts)?.end ?? ts;
+  return snapshot.calendarOf(security.symbol).closeTime('day', ts);
 }
 
 /** The free diagnosis. Of the model's view of the stock, only the two three-way leans may shape it. */

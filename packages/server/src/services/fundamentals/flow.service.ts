@@ -5,7 +5,7 @@ import { screenRecords } from '../market/records';
 import { snapshotService } from '../market/snapshot.service';
 import { refusalOf } from './dated-record';
 
-/** Capital flows as the feed measured them, oldest first and optionally from a date on. */
+/** Capital flows as the feed measured them, oldest first. */
 export const flowService = defineService((context) => ({
   async store(records: readonly unknown[]): Promise<FeedResult> {
     const market = await snapshotService(context).take();
@@ -18,5 +18,5 @@ export const flowService = defineService((context) => ({
     return result;
   },
 
-  history: (symbol: string, from?: string): Promise<CapitalFlow[]> => flows.listBySymbol(context.db, symbol, from),
+  history: (symbol: string): Promise<CapitalFlow[]> => flows.listBySymbol(context.db, symbol),
 }));

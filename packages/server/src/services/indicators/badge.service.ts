@@ -59,7 +59,7 @@ export const badgeService = defineService((context) => ({
       const cutoff = cutoffFor(viewer, market.security(symbol).market, market.now);
       const newest = stored[at].ts.at(-1);
       if (newest === undefined) return [];
-      const isHeldBack = (market.calendarOf(symbol).periodOf('day', newest)?.end ?? newest) > cutoff;
+      const isHeldBack = market.calendarOf(symbol).closeTime('day', newest) > cutoff;
       const badge = onceFor(stored[at], [symbol, isPremium(viewer), isHeldBack, viewer.locale].join(), () =>
         latestSignal(symbol, sliceBars(stored[at], -length, isHeldBack ? -1 : undefined), indicators, viewer.locale),
       );

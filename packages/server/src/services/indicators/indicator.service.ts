@@ -3,7 +3,6 @@ import { computePage, prepareIndicator } from '@tidebell/analytics/indicators';
 import { findLevels, LEVEL_BARS } from '@tidebell/analytics/levels';
 import { findPatterns } from '@tidebell/analytics/patterns';
 import {
-  BENCHMARKS,
   inLocale,
   type BarPage,
   type IndicatorParams,
@@ -13,6 +12,7 @@ import {
 } from '@tidebell/shared';
 import { defineService } from '../../context';
 import { candleService } from '../market/candle.service';
+import { benchmarkOf } from '../market/security.service';
 import { snapshotService } from '../market/snapshot.service';
 import { requirePremium, type Viewer } from '../viewer';
 import { loadChartPage, markable, signalWording } from './chart-page';
@@ -21,18 +21,18 @@ import { checkRule } from './rule-errors';
 const withNulls = (values: Float64Array) => Array.from(values, (value) => (Number.isFinite(value) ? value : null));
 
 export const indicatorService = defineService((context) => {
-  async function benchmarkOf(
+  async function benchmarkBars(
     viewer: Viewer,
     { symbol, interval }: Pick<BarPage, 'symbol' | 'interval'>,
   ): Promise<Bars | undefined> {
     const snapshot = await snapshotService(context).take();
-    const { market } = snapshot.security(symbol);
-    if (market === 'FUT' || !snapshot.securities.has(BENCHMARKS[market])) return undefined;
-    return (await candleService(context).history(viewer, BENCHMARKS[market], interval, snapshot)).bars;
+    const index = benchmarkOf(snapshot, symbol);
+    if (!index) return undefined;
+    return (await candleService(context).history(viewer, index, interval, snapshot)).bars;
   }
 
   return {
-    benchmarkOf,
+    benchmarkBars,
 
     async series(
       viewer: Viewer,
@@ -44,7 +44,7 @@ export const indicatorService = defineService((context) => {
       if (indicator.premium) requirePremium(viewer);
       const [chart, benchmark] = await Promise.all([
         loadChartPage(context, viewer, page),
-        indicator.needsBenchmark ? benchmarkOf(viewer, page) : undefined,
+        indicator.needsBenchmark ? benchmarkBars(viewer, page) : undefined,
       ]);
       const { bars, first } = chart;
       const { plots, signals } = computePage(indicator, { bars, benchmark }, first);

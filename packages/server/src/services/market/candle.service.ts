@@ -45,7 +45,7 @@ export const candleService = defineService((context) => {
 
   function endOfLast({ market, symbol, level }: View, bars: Bars): number | null {
     const ts = bars.ts.at(-1);
-    return ts === undefined ? null : (market.calendarOf(symbol).periodOf(level, ts)?.end ?? ts);
+    return ts === undefined ? null : market.calendarOf(symbol).closeTime(level, ts);
   }
 
   async function loadClosed(view: View): Promise<Bars> {

@@ -16,7 +16,7 @@ import { snapshotService } from './snapshot.service';
 import type { TradingCalendar } from './trading-calendar';
 import { venueOf } from './venues';
 
-export interface HistorySeries {
+interface HistorySeries {
   symbol: string;
   interval: Interval;
   bars: readonly Bar[];

@@ -1,4 +1,4 @@
-import type { Market, Security } from '@tidebell/shared';
+import { BENCHMARKS, type Market, type Security } from '@tidebell/shared';
 import { defineService } from '../../context';
 import { groupBy } from '../../lib/collections';
 import { snapshotService, type MarketSnapshot } from './snapshot.service';
@@ -9,6 +9,12 @@ export function securitiesOf({ securities }: MarketSnapshot, market: Market): re
   const groups = byMarket.get(securities) ?? groupBy(securities.values(), (security) => security.market);
   byMarket.set(securities, groups);
   return groups.get(market) ?? [];
+}
+
+/** The index that a security is measured against, if the server carries it. */
+export function benchmarkOf({ security, securities }: MarketSnapshot, symbol: string): string | undefined {
+  const { market } = security(symbol);
+  return market !== 'FUT' && securities.has(BENCHMARKS[market]) ? BENCHMARKS[market] : undefined;
 }
 
 export const securityService = defineService((context) => ({

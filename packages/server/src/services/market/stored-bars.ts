@@ -10,7 +10,7 @@ const [TS, OPEN, HIGH, LOW, CLOSE, VOLUME, TURNOVER, BASIS] = PACKED_FIELDS.map(
 const NO_BYTES = Buffer.alloc(0);
 
 /** Bars as they came from the database, with what adjusts them. */
-export interface StoredBars {
+interface StoredBars {
   bytes: DataView;
   adjustments: Adjustment[];
 }

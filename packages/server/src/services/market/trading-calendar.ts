@@ -44,18 +44,22 @@ export function createTradingCalendar(venue: Venue, hoursOn: (date: string) => T
     return week;
   }
 
+  /** Null outside trading hours. Days and weeks go by the instant's date in exchange time. */
+  function periodOf(interval: Interval, instant: number): Period | null {
+    if (interval === 'week') return weekOf(days.dateOf(instant));
+    if (interval === 'day') {
+      const day = days.dayOn(days.dateOf(instant));
+      return day && { ts: day.ts, from: day.from, end: day.end, tradeDate: day.date };
+    }
+    const day = days.latestDay(instant);
+    return day && intradayPeriod(day, INTRADAY_LENGTHS[interval], instant);
+  }
+
   return {
     ...days,
-    /** Null outside trading hours. Days and weeks go by the instant's date in exchange time. */
-    periodOf(interval: Interval, instant: number): Period | null {
-      if (interval === 'week') return weekOf(days.dateOf(instant));
-      if (interval === 'day') {
-        const day = days.dayOn(days.dateOf(instant));
-        return day && { ts: day.ts, from: day.from, end: day.end, tradeDate: day.date };
-      }
-      const day = days.latestDay(instant);
-      return day && intradayPeriod(day, INTRADAY_LENGTHS[interval], instant);
-    },
+    periodOf,
+    /** When the bar that starts at `ts` closes. */
+    closeTime: (interval: Interval, ts: number): number => periodOf(interval, ts)?.end ?? ts,
   };
 }
 

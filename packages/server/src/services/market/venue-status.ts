@@ -3,7 +3,7 @@ import { MINUTE } from '../../lib/time';
 import type { Venue } from '../../ports/market.port';
 import type { MarketSnapshot } from './snapshot.service';
 
-export interface VenueStatus {
+interface VenueStatus {
   phase: MarketStatus['phase'];
   nextOpen: number | null;
   feedDownSince: number | null;

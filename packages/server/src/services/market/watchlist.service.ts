@@ -2,6 +2,7 @@ import { PLAN_LIMITS, type WatchItem } from '@tidebell/shared';
 import { defineService } from '../../context';
 import { ApiError } from '../../lib/errors';
 import { isoInstant } from '../../lib/time';
+import { lockForSave } from '../../repositories/alerts/owner.repository';
 import * as watchlist from '../../repositories/market/watchlist.repository';
 import type { Member } from '../viewer';
 import { quoteService } from './quote.service';
@@ -23,7 +24,7 @@ export const watchlistService = defineService((context) => {
   async function change(member: Member, rearrange: (symbols: string[]) => string[]): Promise<WatchItem[]> {
     const userId = member.user.id;
     await db.transaction(async (transaction) => {
-      if (!(await watchlist.lock(transaction, userId))) throw new ApiError('UNAUTHENTICATED', 'Sign in again');
+      if (!(await lockForSave(transaction, userId))) throw new ApiError('UNAUTHENTICATED', 'Sign in again');
       const symbols = (await watchlist.list(transaction, userId)).map(({ symbol }) => symbol);
       await watchlist.replace(transaction, userId, rearrange(symbols), isoInstant(clock.now()));
     });

@@ -8,7 +8,7 @@ export function createBarClock(calendar: TradingCalendar) {
 
   function closeTime(interval: Interval, ts: number): number {
     const times = (known[interval] ??= new Map<number, number>());
-    const time = times.get(ts) ?? calendar.periodOf(interval, ts)?.end ?? ts;
+    const time = times.get(ts) ?? calendar.closeTime(interval, ts);
     times.set(ts, time);
     return time;
   }

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { inLocale, type Locale } from '@tidebell/shared';
-import { ApiError } from '../../lib/errors';
+import { invalidField } from '../../lib/errors';
 import { SECOND } from '../../lib/time';
 
 const TURN_MS = 8;
@@ -25,7 +25,7 @@ export function createPace(locale: Locale) {
       ],
       locale,
     );
-    throw new ApiError('VALIDATION_FAILED', message, [{ path: 'conditions', message }]);
+    throw invalidField('conditions', message);
   }
 
   return async function forEach<Item>(items: Iterable<Item>, visit: (item: Item) => void): Promise<void> {

@@ -9,7 +9,7 @@ import {
   type ScreenResultsQuery,
 } from '@tidebell/shared';
 import { defineService } from '../../context';
-import { ApiError } from '../../lib/errors';
+import { ApiError, invalidField } from '../../lib/errors';
 import * as hits from '../../repositories/screens/hit.repository';
 import { cutoffFor } from '../market/delay';
 import { snapshotService } from '../market/snapshot.service';
@@ -28,8 +28,7 @@ function modelsOf({ id, models }: BuiltIn, wanted?: string): string[] {
   const all = models.map((model) => model.id);
   if (!wanted) return all;
   if (all.includes(wanted)) return [wanted];
-  const message = `The models of ${id} are ${all.join(', ')}`;
-  throw new ApiError('VALIDATION_FAILED', message, [{ path: 'model', message }]);
+  throw invalidField('model', `The models of ${id} are ${all.join(', ')}`);
 }
 
 export const screenService = defineService((context) => {

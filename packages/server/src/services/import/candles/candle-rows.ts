@@ -8,7 +8,7 @@ import type { Moment } from '../table/dates';
 import { Table } from '../table/table';
 
 /** A candle whose time is still as the file wrote it. */
-export type CandleRow = Numbered<Omit<Bar, 'ts'> & { symbol: string; moment: Moment }>;
+type CandleRow = Numbered<Omit<Bar, 'ts'> & { symbol: string; moment: Moment }>;
 
 // "Adj Close" is left out on purpose: the open, high and low beside it are on the scale of "Close".
 const LAYOUT = defineLayout({
