@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { userService } from '@tidebell/server/services/user.service';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startAccountServer } from '../support/accounts';
 import { apiClient, PASSWORD } from '../support/callers';
 import { startTestServer } from '../support/server';
@@ -42,6 +43,17 @@ test('a code sets a new password once, and ends the old sessions and sockets', a
   expect((await signIn(email, PASSWORD)).status).toBe(401);
   expect((await signIn(email, NEW_PASSWORD)).status).toBe(200);
   expect((await reset(email, code)).body.error).toBe('INVALID_RESET_CODE');
+});
+
+test('a sign-in with the old password that a reset overtakes gets no session', async () => {
+  const { email } = (await server.signUp()).user;
+  const code = await server.resetCodeFor(email);
+  const users = userService(server.context);
+  const { checkPassword } = users;
+  vi.spyOn(users, 'checkPassword').mockImplementationOnce((credentials) =>
+    checkPassword(credentials).finally(() => reset(email, code).expect(200)),
+  );
+  expect((await signIn(email, PASSWORD)).body.error).toBe('INVALID_CREDENTIALS');
 });
 
 test('the mail is in the account’s language, and its code may be typed in full-width digits', async () => {

@@ -15,7 +15,8 @@ export const authController: Controller<typeof authEndpoints> = (context) => {
       return handOverSession(response, await sessions.open(user));
     },
     async signIn({ body, response }) {
-      return handOverSession(response, await sessions.open(await users.checkPassword(body)));
+      const { user, passwordHash } = await users.checkPassword(body);
+      return handOverSession(response, await sessions.open(user, passwordHash));
     },
     async refresh({ body, request, response }) {
       return handOverSession(response, await sessions.refresh(body.refreshToken ?? cookieRefreshToken(request)));

@@ -15,13 +15,14 @@ export interface TokenClaims {
 
 const idsOf = (rows: { id: string }[]) => rows.map((row) => row.id);
 
-export async function insert(sql: Sql, userId: string, { tokenHash, now, expiresAt }: TokenTerms): Promise<string> {
-  const [{ id }] = await sql.query<{ id: string }>(
-    'INSERT INTO sessions (user_id, token_hash, received_at, expires_at) VALUES ($1, $2, $3, $4) RETURNING id',
-    [userId, tokenHash, now, expiresAt],
+/** Gives nothing if the account has gone, or if `passwordHash` is given and is no longer its own. */
+export const insert = (sql: Sql, userId: string, { tokenHash, now, expiresAt }: TokenTerms, passwordHash?: string) =>
+  sql.first<TokenClaims>(
+    `INSERT INTO sessions (user_id, token_hash, received_at, expires_at)
+     SELECT id, $2, $3, $4 FROM users WHERE id = $1 AND (password_hash = $5 OR $5 IS NULL) FOR SHARE
+     RETURNING id AS "sessionId", rotations`,
+    [userId, tokenHash, now, expiresAt, passwordHash],
   );
-  return id;
-}
 
 /** Also notes the first use of the latest access token. */
 export const findUser = (sql: Sql, { sessionId, rotations }: TokenClaims, now: Date) =>

@@ -6,7 +6,7 @@ import { ApiError } from '../lib/errors';
 import { DAY, SECOND } from '../lib/time';
 import { topic } from '../ports/bus.port';
 import * as sessions from '../repositories/session.repository';
-import { userService } from './user.service';
+import { userService, wrongCredentials } from './user.service';
 import type { Member } from './viewer';
 
 /** Long, because someone who only waits for a push may not open the app for months. Each refresh starts it anew. */
@@ -52,10 +52,12 @@ export const sessionService = defineService((context) => {
   }
 
   return {
-    async open(user: User): Promise<Required<Session>> {
+    /** Checking a password takes long enough for a reset to overtake it, so the hash that matched must still stand. */
+    async open(user: User, passwordHash?: string): Promise<Required<Session>> {
       const refreshToken = randomBytes(32).toString('base64url');
-      const sessionId = await sessions.insert(db, user.id, termsOf(refreshToken));
-      return { accessToken: await accessTokenFor({ sessionId, rotations: 0 }), refreshToken, user };
+      const claims = await sessions.insert(db, user.id, termsOf(refreshToken), passwordHash);
+      if (!claims) throw wrongCredentials();
+      return { accessToken: await accessTokenFor(claims), refreshToken, user };
     },
 
     async refresh(presented: string | undefined): Promise<Required<Session>> {

@@ -8,6 +8,8 @@ import * as users from '../repositories/user.repository';
 
 export const userChanged = topic<User>('user-changed');
 
+export const wrongCredentials = () => new ApiError('INVALID_CREDENTIALS', 'The e-mail address or password is wrong');
+
 export const userService = defineService(({ db, clock, bus }) => {
   function withPlan(row: users.UserRow): User {
     const premium = row.premiumUntil !== null && Date.parse(row.premiumUntil) > clock.now();
@@ -29,12 +31,12 @@ export const userService = defineService(({ db, clock, bus }) => {
       return withPlan(row);
     },
 
-    async checkPassword({ email, password }: SignIn): Promise<User> {
+    async checkPassword({ email, password }: SignIn): Promise<{ user: User; passwordHash: string }> {
       const account = await users.findPasswordAccount(db, email);
       const matches = await passwordMatches(password, account?.passwordHash);
-      if (!account || !matches) throw new ApiError('INVALID_CREDENTIALS', 'The e-mail address or password is wrong');
+      if (!account || !matches) throw wrongCredentials();
       const { passwordHash, ...row } = account;
-      return withPlan(row);
+      return { user: withPlan(row), passwordHash };
     },
 
     get: (id: string): Promise<User> => users.findById(db, id).then(existing),
