@@ -5,10 +5,11 @@ import { productionPorts } from '@tidebell/server/adapters/production-ports';
 import { openRuntime } from '@tidebell/server/runtime';
 import { dailyService } from '@tidebell/server/services/diagnosis/daily.service';
 import { runInModelProcess } from '@tidebell/server/services/diagnosis/model-process';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { marketBarsService } from '@tidebell/server/services/market/market-bars.service';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { runAdmin } from '../support/admin';
 import { marketRows } from '../support/made-up-market';
-import { hk, marketOf } from '../support/market';
+import { bar, hk, marketOf } from '../support/market';
 import { startTestServer } from '../support/server';
 import { storedMarket } from '../support/stored-market';
 
@@ -122,6 +123,20 @@ test('an operator is told of a market without bars, and of a date past them', as
   const daily = dailyService(server.context);
   await expect(daily.run('US')).rejects.toThrow('No US stock has daily bars');
   await expect(daily.run('HK', { date: '2024-04-02' })).rejects.toThrow('end on 2024-03-22');
+});
+
+test('a day that arrives just as a run begins gets a run of its own', async () => {
+  server.clock.set(hk('2024-03-26 18:00'));
+  const sendDay = (date) => marketOf(server).feedAll('bars', [bar('0001.HK', date, 50, 1000, 'day')]);
+  await sendDay('2024-03-25');
+  const bars = marketBarsService(server.context);
+  const { lastTradeDate } = bars;
+  vi.spyOn(bars, 'lastTradeDate').mockImplementationOnce((name) =>
+    lastTradeDate(name).finally(() => sendDay('2024-03-26')),
+  );
+
+  expect(await runIfDue()).toMatchObject({ date: '2024-03-25' });
+  expect(await runIfDue()).toMatchObject({ date: '2024-03-26' });
 });
 
 test('a model process that is stopped fails the run instead of hanging it', async () => {

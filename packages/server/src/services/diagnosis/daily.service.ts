@@ -20,14 +20,17 @@ interface DailyOutcome {
 export const dailyService = defineService((context) => {
   const { db } = context;
 
-  /** `lock` holds the market's lock. Only a run that reaches its end is recorded, so a broken one is made again. */
+  /**
+   * `lock` holds the market's lock. Only a run that reaches its end is recorded, so a broken one is made again.
+   * `revision` is read before `date` is chosen, so that a day which arrives in between is still due afterwards.
+   */
   async function work(
     lock: Transaction,
     market: StockMarket,
+    revision: string,
     date: string,
     options: ModelOptions = {},
   ): Promise<DailyOutcome> {
-    const revision = (await snapshotService(context).take()).revision(`${market} day`);
     await runDailyScreens(context, market, date);
     const study = await modelService(context).study(market, { ...options, date });
     const model = await publishStudy(context, market, study);
@@ -40,24 +43,26 @@ export const dailyService = defineService((context) => {
     run: (market: StockMarket, options: ModelOptions = {}): Promise<DailyOutcome> =>
       db.transaction(async (lock) => {
         await runs.lock(lock, market);
+        const revision = (await snapshotService(context).take(lock)).revision(`${market} day`);
         const last = await marketBarsService(context).lastTradeDate(market);
         if (!last) throw new SetupError(`No ${market} stock has daily bars yet: add them with "admin import candles"`);
         const { date = last } = options;
         if (date > last) throw new SetupError(`The ${market} daily bars end on ${last}, before ${date}`);
-        return work(lock, market, date, options);
+        return work(lock, market, revision, date, options);
       }),
 
     /** Runs if daily bars have come in since the last run, and no other server is at it. */
     runIfDue: (market: StockMarket): Promise<DailyOutcome | undefined> =>
       db.transaction(async (lock) => {
         if (!(await runs.tryLock(lock, market))) return undefined;
-        const { now, calendars, revision } = await snapshotService(context).take(lock);
-        if (revision(`${market} day`) === (await runs.finishedRevision(lock, market))) return undefined;
+        const snapshot = await snapshotService(context).take(lock);
+        const revision = snapshot.revision(`${market} day`);
+        if (revision === (await runs.finishedRevision(lock, market))) return undefined;
 
         const date = await marketBarsService(context).lastTradeDate(market);
         // The wait lets the feed's own daily bars arrive, and keeps the close from reaching guests early.
-        if (!date || now < (calendars[market].dayOn(date)?.end ?? 0) + DELAY) return undefined;
-        return work(lock, market, date);
+        if (!date || snapshot.now < (snapshot.calendars[market].dayOn(date)?.end ?? 0) + DELAY) return undefined;
+        return work(lock, market, revision, date);
       }),
   };
 });
