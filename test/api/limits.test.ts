@@ -1,6 +1,8 @@
+import { randomBytes } from 'node:crypto';
 import { loadConfig } from '@tidebell/server/config';
 import { afterAll, describe, expect, test } from 'vitest';
 import { apiClient, FEED_KEY } from '../support/callers';
+import { createMember } from '../support/routes/world';
 import { startTestServer } from '../support/server';
 
 const rates = { RATE_LIMIT_GENERAL: '30', RATE_LIMIT_CREDENTIALS: '3', RATE_LIMIT_COMPUTE: '2' };
@@ -54,6 +56,13 @@ describe('sizes', () => {
   test('a request names up to 200 symbols', async () => {
     const quotes = (count) => direct.guest.get(`/quotes?symbols=${Array.from({ length: count }, (_, n) => n + 1)}`);
     expect([(await quotes(200)).status, (await quotes(201)).status]).toEqual([200, 400]);
+  });
+
+  test('a device token holds up to 2,000 ASCII characters', async () => {
+    const member = await createMember(direct.context, direct.url);
+    const register = async (token) => (await member.post('/devices', { token, platform: 'web' })).status;
+    const chinese = String.fromCharCode(...Array.from({ length: 2000 }, (_, n) => 0x4e00 + n));
+    expect([await register(randomBytes(1000).toString('hex')), await register(chinese)]).toEqual([201, 400]);
   });
 
   test('a feed request holds up to 10,000 records', async () => {

@@ -23,7 +23,11 @@ const notificationSettingsChangeSchema = z
 export type NotificationSettingsChange = z.infer<typeof notificationSettingsChangeSchema>;
 
 export const deviceSchema = z.object({
-  token: z.string().min(1).max(2000),
+  token: z
+    .string()
+    .min(1)
+    .max(2000)
+    .regex(/^[ -~]*$/, 'Expected ASCII text'),
   platform: z.enum(['ios', 'android', 'web']),
 });
 export type Device = z.infer<typeof deviceSchema>;
