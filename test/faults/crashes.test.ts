@@ -32,10 +32,24 @@ async function startDoomedServer() {
 
 test('a server killed in mid-sweep leaves nothing half done, and the bars sent again fire once', async () => {
   const doomed = await startDoomedServer();
-  await inMidSweep(server.database, () => doomed.feed('bars', scene.tape), doomed.kill);
+  expect(await inMidSweep(server.database, () => doomed.feed('bars', scene.tape), doomed.kill)).toBe('failed');
   expect(await scene.investor.events()).toEqual([]);
 
   await scene.play(scene.tape);
+  await scene.expectEachEventOnce();
+});
+
+test('on SIGTERM in mid-sweep, the batch is committed and answered, and the process exits with 0', async () => {
+  const doomed = await startDoomedServer();
+  let exited;
+  async function terminate() {
+    exited = doomed.terminate();
+    await expect.poll(() => doomed.guest.get('/health').then(() => 'open', String)).toContain('ECONNREFUSED');
+  }
+
+  const reply = await inMidSweep(server.database, () => doomed.feed('bars', scene.tape), terminate);
+  expect(reply).toEqual({ accepted: scene.tape.length, rejected: [] });
+  expect(await exited).toEqual([0, null]);
   await scene.expectEachEventOnce();
 });
 
@@ -66,7 +80,7 @@ test('connections cut in mid-sweep lose nothing, and leave no trace in the windo
     client.query(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
       WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()`);
   server.context.log.silent = true;
-  await inMidSweep(server.database, () => scene.play(neverKept), cutOwnDatabase);
+  expect(await inMidSweep(server.database, () => scene.play(neverKept), cutOwnDatabase)).toBe('failed');
 
   await expect.poll(() => server.feed('bars', scene.tape.slice(0, 3))).toMatchObject({ accepted: 3 });
   server.context.log.silent = false;

@@ -24,6 +24,11 @@ export async function startServerProcess(database, now, settings = {}) {
       child.send(time);
       return nextMessage();
     },
+    /** Sends SIGTERM, and gives the exit's status and signal. */
+    terminate() {
+      child.kill('SIGTERM');
+      return exited;
+    },
     async kill() {
       child.kill('SIGKILL');
       await exited;
