@@ -96,6 +96,33 @@ test('sockets get a post once, nothing of drafts, and guests only word of the br
   expect(guest.received('post')).toEqual([]);
 });
 
+describe('deleting', () => {
+  const remove = (kind, { id }) => editor.delete(`/console/${kind}/${id}`);
+
+  test.each(Object.keys(WRITTEN))('one of the %s takes it from everyone, and paging goes on past it', async (kind) => {
+    const [older, piece] = [await write(kind), await write(kind)];
+    const member = await server.connect(reader.accessToken);
+    await remove(kind, piece).expect(200);
+
+    await expect.poll(() => member.received('contentChanged')).toEqual([kind]);
+    for (const page of ['', `before=${piece.id}`]) {
+      expect(idsOf(await reader.data('get', `/${kind}?limit=1&${page}`))).toEqual([older.id]);
+    }
+    await editor.get(`/console/${kind}/${piece.id}`).expect(404);
+    await editor.patch(`/console/${kind}/${piece.id}`, { hidden: false }).expect(404);
+    await remove(kind, piece).expect(404);
+  });
+
+  test("a briefing frees its day, and a draft's going is not announced", async () => {
+    const member = await server.connect(reader.accessToken);
+    const briefing = { date: '2026-11-02', review: 'r', outlook: 'o', news: 'n', watch: 'w' };
+    await remove('topics', await write('topics', { hidden: true })).expect(200);
+    await remove('briefings', await write('briefings', briefing)).expect(200);
+    await write('briefings', briefing);
+    await expect.poll(() => member.received('contentChanged')).toEqual(Array(3).fill('briefings'));
+  });
+});
+
 test('of two edits of one version, one is kept and the other is told', async () => {
   const { id, version } = await write('posts');
   const replies = await Promise.all(

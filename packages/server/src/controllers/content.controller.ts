@@ -22,6 +22,7 @@ export function consoleController<Kind extends ContentKind>(kind: Kind): Control
       create: ({ body }) => editing.create(kind, body),
       get: ({ params }) => editing.get(kind, params.id),
       update: ({ params, body }) => editing.update(kind, params.id, body),
+      remove: ({ params }) => editing.remove(kind, params.id),
     };
   };
 }

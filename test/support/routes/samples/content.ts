@@ -54,6 +54,7 @@ export const contentSamples = [
     sample(`PATCH /console/${kind}/:id`, 'editors', (scene) =>
       about(published(kind), { body: { ...draft(), version: 1 } })(scene),
     ),
+    sample(`DELETE /console/${kind}/:id`, 'editors', about(published(kind))),
   ]),
 
   sample('GET /brokers/:symbol', 'realTime', async ({ server }) => {

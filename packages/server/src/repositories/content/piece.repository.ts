@@ -20,6 +20,9 @@ const COLUMNS: { [Kind in ContentKind]: Record<keyof ContentDrafts[Kind], string
 
 const UNIQUE_VIOLATION = '23505';
 
+const isDated = (kind: ContentKind) => kind !== 'posts';
+const orderOf = (kind: ContentKind) => (isDated(kind) ? ['date', 'position'] : ['position']);
+
 const selected = (kind: ContentKind) =>
   [
     'id, version, coalesce(published_at, created_at) AS "createdAt", published_at AS "publishedAt"',
@@ -38,12 +41,12 @@ function written<Kind extends ContentKind>(kind: Kind, draft: ContentDrafts[Kind
 
 /** Newest first. With `readOn`, only what readers may see on that date. */
 export function list<Kind extends ContentKind>(sql: Sql, kind: Kind, { before, limit }: ContentPage, readOn?: string) {
-  const isDated = kind !== 'posts';
-  const order = isDated ? ['date', 'position'] : ['position'];
+  const order = orderOf(kind);
+  const placeIn = (table: string) => `SELECT ${order.join()} FROM ${table} WHERE id = $2`;
   return sql.query<Piece<Kind>>(
     `SELECT ${selected(kind)} FROM ${kind}
-     WHERE ($1::date IS NULL OR (NOT hidden ${isDated ? 'AND date <= $1' : ''}))
-       AND ($2::uuid IS NULL OR (${order.join()}) < (SELECT ${order.join()} FROM ${kind} WHERE id = $2))
+     WHERE ($1::date IS NULL OR (NOT hidden ${isDated(kind) ? 'AND date <= $1' : ''}))
+       AND ($2::uuid IS NULL OR (${order.join()}) < (${placeIn(kind)} UNION ALL ${placeIn('deleted_pieces')}))
      ORDER BY ${order.map((column) => `${column} DESC`).join()} LIMIT $3`,
     [readOn, before, limit],
   );
@@ -88,4 +91,15 @@ export async function update<Kind extends ContentKind>(
     if ((error as { code?: string }).code === UNIQUE_VIOLATION) return undefined;
     throw error;
   }
+}
+
+/** Leaves only the piece's place in its list. */
+export function remove(sql: Sql, kind: ContentKind, id: string) {
+  const place = ['id', ...orderOf(kind)].join();
+  return sql.first<Pick<Piece, 'hidden'>>(
+    `WITH removed AS (DELETE FROM ${kind} WHERE id = $1 RETURNING *),
+       marked AS (INSERT INTO deleted_pieces (${place}) SELECT ${place} FROM removed)
+     SELECT hidden FROM removed`,
+    [id],
+  );
 }

@@ -64,5 +64,12 @@ export const editingService = defineService((context) => {
           transaction.afterCommit(() => bus.publish(pieceChanged, { kind, id, isNew }));
         return piece;
       }),
+
+    async remove(kind: ContentKind, id: string): Promise<null> {
+      const removed = await pieces.remove(db, kind, id);
+      if (!removed) throw notFound();
+      if (!removed.hidden) bus.publish(pieceChanged, { kind, id, isNew: false });
+      return null;
+    },
   };
 });

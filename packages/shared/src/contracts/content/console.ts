@@ -54,6 +54,14 @@ const endpointsOf = <Kind extends ContentKind>(
       body: change,
       response: piece,
     },
+    remove: {
+      method: 'delete',
+      path: `/console/${kind}/:id`,
+      summary: `Delete a ${noun} for good`,
+      access: 'editor',
+      params: idParams,
+      response: z.null(),
+    },
   });
 export type ConsoleEndpoints<Kind extends ContentKind> = ReturnType<typeof endpointsOf<Kind>>;
 

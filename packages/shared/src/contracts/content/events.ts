@@ -11,7 +11,7 @@ export interface ContentClientEvents {
 export interface ContentServerEvents {
   /** Once for each post, when it is first published. */
   post: (post: TaggedPost) => void;
-  /** Anything else that readers see has been published, edited or hidden. */
+  /** Anything else that readers see has been published, edited, hidden or deleted. */
   contentChanged: (kind: ContentKind) => void;
   depth: (book: { symbol: string; levels: BrokerLevel[] }) => void;
 }

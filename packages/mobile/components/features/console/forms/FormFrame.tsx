@@ -7,6 +7,7 @@ import { themedStyles } from '../../../../theme';
 import { Header, Screen } from '../../../layout';
 import { Banner, Button, Row } from '../../../ui';
 import { usePieceState } from '../usePieceState';
+import { DeletePiece } from './DeletePiece';
 import { useSavePiece } from './useSavePiece';
 
 interface FormFrameProps<Kind extends ContentKind> {
@@ -16,7 +17,7 @@ interface FormFrameProps<Kind extends ContentKind> {
   form: UseFormReturn<ContentInputs[Kind], unknown, ContentDrafts[Kind]>;
 }
 
-/** The screen around a piece's fields: publishing, saving out of sight, and the question before leaving. */
+/** The screen around a piece's fields: publishing, saving out of sight, deleting, and the question before leaving. */
 export function FormFrame<Kind extends ContentKind>({
   kind,
   piece,
@@ -29,7 +30,8 @@ export function FormFrame<Kind extends ContentKind>({
   const { control, handleSubmit, getValues } = form;
   const { isDirty, isSubmitted, errors } = useFormState({ control });
   const { onChange: setHidden } = useController({ control, name: 'hidden' as Path<ContentInputs[Kind]> }).field;
-  const { save, saving, failure } = useSavePiece(kind, piece, useDiscardGuard(isDirty));
+  const leave = useDiscardGuard(isDirty);
+  const { save, saving, failure } = useSavePiece(kind, piece, leave);
 
   const submitting = (hidden: boolean) => ({
     loading: saving?.hidden === hidden,
@@ -55,7 +57,13 @@ export function FormFrame<Kind extends ContentKind>({
 
   return (
     <Screen
-      header={<Header title={t(`noun.${kind as ContentKind}`)} subtitle={piece && t(`state.${stateOf(piece)}`)} />}
+      header={
+        <Header
+          title={t(`noun.${kind as ContentKind}`)}
+          subtitle={piece && t(`state.${stateOf(piece)}`)}
+          actions={piece && <DeletePiece kind={kind} piece={piece} onDeleted={leave} />}
+        />
+      }
       footer={footer}
     >
       {children}
