@@ -11,7 +11,7 @@ const billing: Billing = {
 };
 
 export async function startAccountStandIns({ LOG_LEVEL }: Pick<Config, 'LOG_LEVEL'>) {
-  const { identity, sign, stop } = await startLocalIssuer();
+  const { identity, appleTokens, authorizedAtApple, sign, stop } = await startLocalIssuer();
   const mails: Mail[] = [];
 
   async function send(mail: Mail): Promise<void> {
@@ -19,6 +19,6 @@ export async function startAccountStandIns({ LOG_LEVEL }: Pick<Config, 'LOG_LEVE
     if (LOG_LEVEL !== 'error') console.log(`\nMail to ${mail.to}: ${mail.subject}\n\n${mail.text}\n`);
   }
 
-  const ports: AccountPorts = { identity, billing, mailer: { send } };
-  return { ports, mails, signIdentityToken: sign, stop };
+  const ports: AccountPorts = { identity, appleTokens, billing, mailer: { send } };
+  return { ports, mails, authorizedAtApple, signIdentityToken: sign, stop };
 }

@@ -14,6 +14,7 @@ export async function startAccountServer(options = {}) {
 
   return Object.assign(server, {
     ports: standIns.ports,
+    authorizedAtApple: standIns.authorizedAtApple,
     mailsTo,
 
     /** The body of a sign-in with a good token, but for the given claims. */
@@ -21,7 +22,7 @@ export async function startAccountServer(options = {}) {
       const nonce = randomUUID();
       const idToken = await sign({
         iss: `https://${provider}.tidebell.test`,
-        aud: `${provider}-ios`,
+        aud: standIns.ports.identity[provider].clientIds.ios,
         sub: randomUUID(),
         nonce: createHash('sha256').update(nonce).digest('hex'),
         ...claims,

@@ -2,6 +2,7 @@ import { hash, randomUUID } from 'node:crypto';
 import type { IdentityProvider } from '@tidebell/shared';
 import express, { Router } from 'express';
 import { z } from 'zod';
+import type { AppleTokenEndpoints } from './apple-tokens';
 import { accountPage, selfPostingForm } from './pages';
 import type { Signer } from './signer';
 
@@ -22,7 +23,7 @@ const CANCELLED = { google: 'access_denied', apple: 'user_cancelled_authorize' }
 export const issuerName = (provider: IdentityProvider) => `https://${provider}.tidebell.test`;
 
 /** The pages of one provider, answering in the shapes that the real one documents. */
-export function providerRouter(provider: IdentityProvider, signer: Signer): Router {
+export function providerRouter(provider: IdentityProvider, signer: Signer, apple: AppleTokenEndpoints): Router {
   const codes = new Map<string, { challenge?: string; idToken: string }>();
 
   async function answerTo(
@@ -38,7 +39,10 @@ export function providerRouter(provider: IdentityProvider, signer: Signer): Rout
       email,
       ...(provider === 'apple' ? { email_verified: 'true' } : { email_verified: true, name }),
     });
-    if (provider === 'apple') return { id_token: idToken, user: JSON.stringify({ name: { firstName: name }, email }) };
+    if (provider === 'apple') {
+      const code = apple.issueCode({ email, redirectUri: asked.redirect_uri, idToken });
+      return { code, id_token: idToken, user: JSON.stringify({ name: { firstName: name }, email }) };
+    }
     if (asked.response_type === 'id_token') return { id_token: idToken };
     const code = randomUUID();
     codes.set(code, { challenge: asked.code_challenge, idToken });

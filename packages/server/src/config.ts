@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 import { SetupError } from './lib/errors';
 
@@ -7,6 +8,14 @@ const list = z
   .string()
   .transform((text) => text.split(',').map((item) => item.trim()))
   .default([]);
+
+function isP256Key(pem: string): boolean {
+  try {
+    return createPrivateKey(pem).asymmetricKeyDetails?.namedCurve === 'prime256v1';
+  } catch {
+    return false;
+  }
+}
 
 const settings = z.object({
   DATABASE_URL: required('such as postgres://user:password@host/tidebell'),
@@ -31,12 +40,22 @@ const settings = z.object({
   GOOGLE_IOS_CLIENT_ID: z.string().optional(),
   GOOGLE_ANDROID_CLIENT_ID: z.string().optional(),
   APPLE_SERVICE_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: z.string().refine(isP256Key, "needs the whole text of the key's .p8 file").optional(),
 });
 
 export type Config = z.infer<typeof settings>;
 type Environment = Record<string, string | undefined>;
 
-const NEEDED_WITH = { PUSH_RELAY_SECRET: 'PUSH_RELAY_URL', MAIL_FROM: 'SMTP_URL' };
+const NEEDED_WITH = {
+  PUSH_RELAY_SECRET: 'PUSH_RELAY_URL',
+  MAIL_FROM: 'SMTP_URL',
+  APPLE_SERVICE_ID: 'APPLE_PRIVATE_KEY',
+  APPLE_TEAM_ID: 'APPLE_PRIVATE_KEY',
+  APPLE_KEY_ID: 'APPLE_PRIVATE_KEY',
+  APPLE_PRIVATE_KEY: 'APPLE_KEY_ID',
+};
 
 /** Reads the settings, and names every missing or wrong one at once. An empty setting counts as not set. */
 export function loadConfig(environment: Environment): Config {

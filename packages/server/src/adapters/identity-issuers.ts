@@ -14,11 +14,13 @@ export const googleIssuer = (config: Config): IdentityIssuer => ({
   },
 });
 
+export const APPLE = 'https://appleid.apple.com';
+
 /** Every platform signs in on Apple's web page, and so under the one Services ID. */
 export const appleIssuer = ({ APPLE_SERVICE_ID }: Config): IdentityIssuer => ({
-  names: ['https://appleid.apple.com'],
-  keys: createRemoteJWKSet(new URL('https://appleid.apple.com/auth/keys')),
-  authorizationEndpoint: 'https://appleid.apple.com/auth/authorize',
-  tokenEndpoint: 'https://appleid.apple.com/auth/token',
+  names: [APPLE],
+  keys: createRemoteJWKSet(new URL(`${APPLE}/auth/keys`)),
+  authorizationEndpoint: `${APPLE}/auth/authorize`,
+  tokenEndpoint: `${APPLE}/auth/token`,
   clientIds: { web: APPLE_SERVICE_ID, ios: APPLE_SERVICE_ID, android: APPLE_SERVICE_ID },
 });

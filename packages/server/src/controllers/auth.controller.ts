@@ -1,5 +1,6 @@
 import type { authEndpoints } from '@tidebell/shared';
 import { bearerToken } from '../middleware/access.middleware';
+import { deleteAccount } from '../services/account/delete-account';
 import { sessionService } from '../services/session.service';
 import { userService } from '../services/user.service';
 import type { Controller } from './controller';
@@ -31,8 +32,7 @@ export const authController: Controller<typeof authEndpoints> = (context) => {
     me: ({ viewer }) => viewer.user,
     updateMe: ({ viewer, body }) => users.update(viewer.user.id, body),
     async deleteMe({ viewer, response }) {
-      await sessions.endAll(viewer.user.id);
-      await users.remove(viewer.user.id);
+      await deleteAccount(context, viewer.user.id);
       return clearSessionCookie(response);
     },
   };

@@ -1,6 +1,6 @@
+import { accountJobs } from './account.jobs';
 import { alertJobs } from './alert.jobs';
 import { diagnosisJobs } from './diagnosis.jobs';
 import { marketJobs } from './market.jobs';
-import { sessionJobs } from './session.jobs';
 
-export const jobs = [...sessionJobs, ...marketJobs, ...alertJobs, ...diagnosisJobs];
+export const jobs = [...accountJobs, ...marketJobs, ...alertJobs, ...diagnosisJobs];

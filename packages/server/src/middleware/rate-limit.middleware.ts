@@ -22,7 +22,7 @@ function perMinute(limit: number): RequestHandler[] {
   ];
 }
 
-export function createRateLimits(config: Config): (endpoint: Endpoint) => RequestHandler[] {
+export function createRateLimits(config: Config): (route: Pick<Endpoint, 'access' | 'rate'>) => RequestHandler[] {
   const general = perMinute(config.RATE_LIMIT_GENERAL);
   const classes = {
     credentials: perMinute(config.RATE_LIMIT_CREDENTIALS),

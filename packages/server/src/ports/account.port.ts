@@ -11,6 +11,18 @@ export interface IdentityIssuer {
   clientIds: Partial<Record<AppPlatform, string>>;
 }
 
+export interface AppleCode {
+  code: string;
+  /** The address to which Apple sent it. */
+  redirectUri: string;
+}
+
+export interface AppleTokens {
+  /** Gives the refresh token that the code stands for. */
+  exchange(code: AppleCode): Promise<string>;
+  revoke(refreshToken: string): Promise<void>;
+}
+
 export interface Mail {
   to: string;
   subject: string;
@@ -36,6 +48,8 @@ export interface Billing {
 
 export interface AccountPorts {
   identity: Record<IdentityProvider, IdentityIssuer>;
+  /** Without one, deleting an account revokes nothing at Apple. */
+  appleTokens: AppleTokens | null;
   /** Without one, passwords cannot be reset. */
   mailer: Mailer | null;
   /** Without one, only `admin grant` sets a plan. */

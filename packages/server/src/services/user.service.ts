@@ -56,7 +56,5 @@ export const userService = defineService(({ db, clock, bus }) => {
       bus.publish(userChanged, user);
       return user;
     },
-
-    remove: (id: string) => users.remove(db, id),
   };
 });

@@ -24,6 +24,20 @@ export async function link(sql: Sql, { provider, subject }: Identity, userId: st
   ]);
 }
 
+export async function setRefreshToken(sql: Sql, { provider, subject }: Identity, token: string): Promise<void> {
+  await sql.query('UPDATE identities SET refresh_token = $3 WHERE provider = $1 AND subject = $2', [
+    provider,
+    subject,
+    token,
+  ]);
+}
+
+export const listRefreshTokens = (sql: Sql, userId: string) =>
+  sql.query<{ refreshToken: string }>(
+    'SELECT refresh_token AS "refreshToken" FROM identities WHERE user_id = $1 AND refresh_token IS NOT NULL',
+    [userId],
+  );
+
 /** False if it was spent before. */
 export const spendNonce = (sql: Sql, nonce: string, expiresAt: Date): Promise<boolean> =>
   sql

@@ -14,6 +14,7 @@ import { HOUR, isoInstant, SECOND } from '../../lib/time';
 import * as identities from '../../repositories/account/identity.repository';
 import * as users from '../../repositories/user.repository';
 import { userService } from '../user.service';
+import { appleTokenService } from './apple-token.service';
 import { refusedToken, verifyIdentityToken, type IdentityClaims } from './identity-token';
 
 const UNNAMED: Bilingual = ['Investor', '投資者'];
@@ -42,17 +43,17 @@ export const identityService = defineService((context) => {
     async findOrCreate(proof: IdentityProof, locale: Locale): Promise<User> {
       const claims = await verifyIdentityToken(issuers[proof.provider], proof);
       const identity = { provider: proof.provider, subject: claims.sub };
+      const refreshToken = await appleTokenService(context).refreshTokenFor(proof.idToken);
 
       return db.transaction(async (transaction) => {
         const fresh = await identities.spendNonce(transaction, claims.nonce, new Date(claims.exp * SECOND));
         if (!fresh) throw refusedToken('it has been used before');
         const known = await identities.holdAndFindUser(transaction, identity);
-        if (known) return withPlan(known);
-
-        const created = await users.insert(transaction, newUser(claims, proof, locale));
-        if (!created) throw new Error('An account without a password conflicted with another');
-        await identities.link(transaction, identity, created.id);
-        return withPlan(created);
+        const user = known ?? (await users.insert(transaction, newUser(claims, proof, locale)));
+        if (!user) throw new Error('An account without a password conflicted with another');
+        if (!known) await identities.link(transaction, identity, user.id);
+        if (refreshToken) await identities.setRefreshToken(transaction, identity, refreshToken);
+        return withPlan(user);
       });
     },
 

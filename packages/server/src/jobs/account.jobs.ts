@@ -1,9 +1,14 @@
+import { appleTokenService, revocationQueue } from '../services/account/apple-token.service';
 import { identityService } from '../services/account/identity.service';
 import { idempotencyService } from '../services/idempotency.service';
 import { sessionService } from '../services/session.service';
 import { defineJob } from './job';
 
-export const sessionJobs = [
+export const accountJobs = [
+  defineJob({
+    queue: revocationQueue,
+    run: (context, { refreshToken }) => appleTokenService(context).revoke(refreshToken),
+  }),
   defineJob({
     queue: { name: 'prune-sessions' },
     schedule: '17 * * * *',
@@ -12,6 +17,7 @@ export const sessionJobs = [
         sessionService(context).prune(),
         idempotencyService(context).prune(),
         identityService(context).prune(),
+        appleTokenService(context).prune(),
       ]),
   }),
 ];
