@@ -39,6 +39,19 @@ test('a folder large enough to be shared between processes reports every file', 
   for (const close of [1, 2, 3]) expect((await candlesOf(`${close}.HK`))[0][4]).toBe(close);
 });
 
+test('large files of many securities are imported in order, though their names could be codes', async () => {
+  const year = (close, codes, padding) => [
+    'symbol,date,open,high,low,close,remark',
+    ...codes.map((code) => `${code},2024-03-12,1,9,1,${close},${'.'.repeat(padding)}`),
+  ];
+  const codes = Array.from({ length: 110 }, (_, n) => 100 + n);
+  const folder = await folderOf({ '2023.csv': year(3, codes, 95_000), '2024.csv': year(4, codes.toReversed(), 0) });
+
+  const { code, stdout } = await admin('import candles .', folder);
+  expect([code, stdout.trimEnd().split('\n').at(-1)]).toEqual([0, '220 rows imported from 2 files, 0 rows skipped']);
+  for (const symbol of ['100', '209']) expect((await candlesOf(symbol))[0][4]).toBe(4);
+});
+
 test('options reach the reader, and a running server sees the result', async () => {
   const folder = await folderOf({ 'hours.csv': ['2024-03-12 11:30,1,2,1,2,5', '2024-03-12 12:00,2,3,2,3,6'] });
   const options = '--symbol 700 --interval 60m --stamp end --columns time,open,high,low,close,volume';

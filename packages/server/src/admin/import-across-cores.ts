@@ -35,7 +35,13 @@ export async function importAcrossCores(task: ImportTask, onFile: FileListener):
   const count = processCount(task);
   let turn = 0;
   const [own, ...others] = groupBy(task.files, () => turn++ % count).values();
-  const children = others.map((files) => startChild({ ...task, files }, onFile));
+  const shared = count > 1;
+  const done = new Set<string>();
+  const report: FileListener = (outcome) => {
+    done.add(outcome.file);
+    onFile(outcome);
+  };
+  const children = others.map((files) => startChild({ ...task, files, shared }, report));
   try {
     // The server's code takes seconds to load, so every process loads it at the same time.
     const { withContext } = await import('./with-context');
@@ -43,9 +49,11 @@ export async function importAcrossCores(task: ImportTask, onFile: FileListener):
     await withContext(async (context) => {
       const results = await Promise.allSettled([
         ...children.map((child) => child.run()),
-        importService(context).run({ ...task, files: own }, onFile),
+        importService(context).run({ ...task, files: own, shared }, report),
       ]);
       for (const result of results) if (result.status === 'rejected') throw result.reason;
+      const passedOver = task.files.filter(({ path }) => !done.has(path));
+      await importService(context).run({ ...task, files: passedOver }, onFile);
     });
   } finally {
     for (const child of children) child.stop();

@@ -46,14 +46,16 @@ const SHORT_TICKER = /^[A-Z]{1,4}(\.[A-Z]{1,2})?$/;
 
 const bareName = (file: ImportFile) => path.parse(file.path).name.replace(DOWNLOAD_SUFFIX, '');
 
+export const symbolInName = (file: ImportFile): string | null => normalizeSymbol(bareName(file));
+
 /** Whether each file is named after a security of its own. */
 export const areNamedApart = (files: ImportFile[]): boolean =>
-  new Set(files.map(bareName).map(normalizeSymbol).filter(Boolean)).size === files.length;
+  new Set(files.map(symbolInName).filter(Boolean)).size === files.length;
 
 /** Almost any word could be a US ticker, so a name such as prices.csv must not create a security. */
 export function symbolOfFile(file: ImportFile, known: ReadonlyMap<string, unknown>): string {
   const name = bareName(file);
-  const symbol = normalizeSymbol(name);
+  const symbol = symbolInName(file);
   if (symbol) {
     const meantAsSymbol = name === name.toUpperCase() || (file.inFolder && SHORT_TICKER.test(symbol));
     if (meantAsSymbol || EXCHANGE_SUFFIX.test(symbol) || known.has(symbol)) return symbol;

@@ -3,15 +3,14 @@ import { SetupError } from '../../lib/errors';
 import { snapshotService } from '../market/snapshot.service';
 import { readCandles, type CandleSeries } from './candles/read-candles';
 import { listFiles, readBytes, type ImportFile } from './files';
-import { IMPORTERS, type ImportKind } from './importers';
+import { IMPORTERS, MayOverlap, type ImportKind } from './importers';
 import { Notes, type ImportNote } from './notes';
 import type { ImportOptions } from './options';
 import type { Source } from './source';
 
-export interface ImportTask {
+export interface ImportTask extends Pick<Source, 'options' | 'shared'> {
   kind: ImportKind;
   files: ImportFile[];
-  options: ImportOptions;
 }
 
 export interface FileOutcome {
@@ -32,15 +31,19 @@ export const importService = defineService((context) => {
       return imported;
     });
 
-  /** Each file has a transaction of its own, so one that fails changes nothing and the others go on. */
-  async function run({ kind, files, options }: ImportTask, onFile: FileListener): Promise<void> {
+  /**
+   * Each file has a transaction of its own, so one that fails changes nothing and the others go on. Of a shared task,
+   * a file that may overlap with another is passed over, and has no outcome.
+   */
+  async function run({ kind, files, ...terms }: ImportTask, onFile: FileListener): Promise<void> {
     const market = await snapshotService(context).take();
     for (const file of files) {
       const notes = new Notes();
       const outcome: Omit<FileOutcome, 'notes'> = { file: file.path, imported: 0 };
       try {
-        outcome.imported = await store(kind, { file, bytes: await readBytes(file), options, notes, market });
+        outcome.imported = await store(kind, { ...terms, file, bytes: await readBytes(file), notes, market });
       } catch (error) {
+        if (error instanceof MayOverlap) continue;
         if (!(error instanceof SetupError)) throw error;
         outcome.failure = error.message;
       }

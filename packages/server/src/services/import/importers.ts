@@ -6,6 +6,7 @@ import { historyService } from '../market/history.service';
 import { referenceService } from '../market/reference.service';
 import { snapshotService } from '../market/snapshot.service';
 import { readCandles } from './candles/read-candles';
+import { symbolInName } from './files';
 import type { Notes, Numbered } from './notes';
 import { readActions } from './read-actions';
 import { readCalendar } from './read-calendar';
@@ -16,6 +17,9 @@ import type { Source } from './source';
 /** Reads one file and hands it to the writer that the feed uses, giving the number of records stored. */
 type Importer = (context: Context, transaction: Transaction, source: Source) => Promise<number>;
 
+/** A file in a shared folder holds more than its name says, as 2024.csv may, so it could overlap with another. */
+export class MayOverlap extends Error {}
+
 /** Adds a writer's refusals to the file's notes. */
 function tally({ accepted, rejected }: FeedResult, records: Numbered<object>[], notes: Notes): number {
   for (const { index, reason } of rejected) notes.skip(records[index].row, reason);
@@ -25,8 +29,10 @@ function tally({ accepted, rejected }: FeedResult, records: Numbered<object>[], 
 export const IMPORTERS = {
   async candles(context, transaction, source) {
     const { interval = 'day', raw } = source.options;
+    const series = readCandles(source);
+    if (source.shared && series.some(({ symbol }) => symbol !== symbolInName(source.file))) throw new MayOverlap();
     let imported = 0;
-    for (const { symbol, bars } of readCandles(source)) {
+    for (const { symbol, bars } of series) {
       const result = await historyService(context).write(transaction, { symbol, interval, bars, raw });
       imported += tally(result, bars, source.notes);
     }

@@ -10,6 +10,8 @@ import type { Table, TableSource } from './table/table';
 export interface Source extends TableSource {
   file: ImportFile;
   market: Pick<MarketSnapshot, 'securities' | 'calendars'>;
+  /** Other processes are importing other files of its folder. */
+  shared?: boolean;
 }
 
 /**
