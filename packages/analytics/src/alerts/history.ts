@@ -5,7 +5,7 @@ import { priceReached, type LevelRule } from './level';
 import type { Hit } from './repeat';
 import type { SignalWatch } from './signal';
 
-export interface PastHit extends Hit {
+interface PastHit extends Hit {
   index: number;
   price: number;
   side?: TradeSide;

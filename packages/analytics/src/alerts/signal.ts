@@ -2,6 +2,7 @@ import type { AlertRule, Bilingual, Condition, Interval, TradeSide } from '@tide
 import { NO_BARS } from '../bars';
 import { compileConditions, type ConditionSource } from '../conditions';
 import { plotLabel, prepareIndicator, TREND_KEY, type SignalRule } from '../indicators';
+import { orNull } from '../series';
 
 /** One number that a rule looks at. */
 export interface Reading {
@@ -33,8 +34,6 @@ export interface SignalWatch {
   lacksHistory(source: ConditionSource): boolean;
 }
 
-const finite = (value: number | null) => (Number.isFinite(value) ? value : null);
-
 function watchIndicator(id: string, interval: Interval, { params, direction }: AlertRule): SignalWatch {
   const indicator = prepareIndicator(id, params ?? {});
   const wanted = (signal: SignalRule) => direction === 'either' || signal.direction === direction;
@@ -62,7 +61,7 @@ function watchIndicator(id: string, interval: Interval, { params, direction }: A
           .filter(([plot]) => plot !== TREND_KEY)
           .map(([plot, value]) => ({
             label: plotLabel(plot),
-            value: finite(value),
+            value: orNull(value),
             target: null,
             met: null,
           })),
@@ -71,8 +70,8 @@ function watchIndicator(id: string, interval: Interval, { params, direction }: A
     },
     history: (source) =>
       indicator
-        .compute(seriesOf(source))
-        .signals.filter((signal) => wanted(signal.rule))
+        .findSignals(seriesOf(source))
+        .filter((signal) => wanted(signal.rule))
         .filter((signal, place, all) => signal.index !== all[place - 1]?.index)
         .map(({ index, rule }) => ({ index, side: rule.direction === 'up' ? 'buy' : 'sell' })),
     lacksHistory: (source) => indicator.lacksHistory(seriesOf(source)),
@@ -100,8 +99,8 @@ function watchConditions(conditions: Condition[]): SignalWatch {
       return {
         readings: explained.map(({ value, against, met }, place) => ({
           label: set.phrases[place],
-          value: finite(value),
-          target: finite(against),
+          value,
+          target: against,
           met,
         })),
         findings: explained.map(({ text }) => text),

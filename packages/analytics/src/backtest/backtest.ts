@@ -1,5 +1,6 @@
 import type { Backtest, BacktestCase } from '@tidebell/shared';
 import { barInstant } from '../bars';
+import { clamp } from '../series';
 import type { Ledger } from './ledger';
 import { replay } from './track-record';
 import type { Subject, TradeRules } from './trades';
@@ -24,7 +25,7 @@ function histogramOf({ netReturn, length }: Ledger): Backtest['histogram'] {
   }
   for (let row = 0; row < length; row++) {
     const bin = Math.ceil((10_000 * netReturn[row]) / width) - 1 + BINS_EACH_SIDE;
-    bins[Math.min(bins.length - 1, Math.max(0, bin))].count++;
+    bins[clamp(bin, 0, bins.length - 1)].count++;
   }
   return bins;
 }

@@ -1,7 +1,8 @@
 import type { TrackRecord, TrackVerdict } from '@tidebell/shared';
 import { barInstant } from '../bars';
+import { meanOf } from '../series';
 import { Ledger } from './ledger';
-import { criticalT, estimateMean, meanOf, outcomeStats } from './statistics';
+import { criticalT, estimateMean, outcomeStats } from './statistics';
 import { ROUND_TRIP_COST, Trader, type Subject, type TradeRules } from './trades';
 
 /** The fewest separate stretches of time on which a verdict is given. */
@@ -26,7 +27,7 @@ function replayOne(trader: Trader, subject: Subject, stock: number): boolean {
   // Any day goes first: reading the bars in order brings them into the processor's cache sooner than jumping about.
   trader.followAnyDay(anyDay, subject);
   trader.followSignals(cases, subject);
-  const usual = meanOf(anyDay.netReturn, firstDay, anyDay.length);
+  const usual = meanOf(anyDay.netReturn, firstDay, anyDay.length - 1) || 0;
   for (let row = firstCase; row < cases.length; row++) {
     cases.stock[row] = stock;
     cases.excess[row] = cases.netReturn[row] - usual;

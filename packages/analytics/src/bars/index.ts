@@ -1,6 +1,7 @@
 import { placeIn } from '../series/search';
 
 export { barInstant } from './instants';
+export { earliestOn, tradeDateOf } from './trade-date';
 
 export const BAR_COLUMNS = ['ts', 'open', 'high', 'low', 'close', 'volume', 'turnover'] as const;
 export type BarColumn = (typeof BAR_COLUMNS)[number];

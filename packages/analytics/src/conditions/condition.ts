@@ -7,6 +7,7 @@ import {
   type ValueUnit,
 } from '@tidebell/shared';
 import { Graph, Plan, refuse, RuleError, Scope, type Term } from '../formula';
+import { orNull } from '../series';
 import type { Field } from './field';
 import { findField, normalizeFieldId } from './fields';
 import { typedFormulaField } from './typed-formula';
@@ -54,7 +55,6 @@ function blaming<Result>(path: string, work: () => Result): Result {
 
 const asNumber = (operand: number | string) =>
   typeof operand === 'number' ? operand : Number(normalizeFieldId(operand));
-const known = (value: number) => (Number.isFinite(value) ? value : null);
 
 export function compileCondition(condition: Condition, path: string): CompiledCondition {
   const { op, value, value2, formula = '' } = condition;
@@ -108,13 +108,13 @@ export function compileCondition(condition: Condition, path: string): CompiledCo
     plan,
     read: ([verdict, ...values]) => ({
       met: verdict > 0,
-      value: known(values[0]),
-      against: known(values[1]),
-      against2: known(values[2]),
+      value: orNull(values[0]),
+      against: orNull(values[1]),
+      against2: orNull(values[2]),
       unit,
       // Wording costs more than the test itself, and most readings are never shown.
       get text() {
-        const missing = sides.find((_, index) => known(values[index]) === null)?.field;
+        const missing = sides.find((_, index) => orNull(values[index]) === null)?.field;
         return withPeriod(
           missing ? joinWords(missing.name, ['has no data', '沒有數據']) : phraseOf(verdict > 0, values),
         );

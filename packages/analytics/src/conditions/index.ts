@@ -1,4 +1,3 @@
-export type { ConditionReading } from './condition';
 export { compileConditions, type ConditionSet, type ConditionSource } from './condition-set';
 export { listFields } from './fields';
 export { typedFormulaField } from './typed-formula';

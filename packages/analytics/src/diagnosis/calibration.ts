@@ -1,3 +1,4 @@
+import { clamp } from '../series';
 import { YEAR_BARS } from './factors';
 
 /** Days of "no edge" that the evidence has to outweigh, so that a young model's chances stay near one half. */
@@ -8,7 +9,7 @@ const DAILY_FADE = 0.5 ** (1 / (3 * YEAR_BARS));
 const LEAST_SLOPE = 0.001;
 const FURTHEST = 3;
 
-const bounded = (value: number, limit = FURTHEST) => Math.max(-limit, Math.min(limit, value));
+const bounded = (value: number, limit = FURTHEST) => clamp(value, -limit, limit);
 
 /**
  * Turns a forecast, in standard deviations, into the chance of beating the median stock. It learns only from

@@ -1,6 +1,6 @@
 import { FACTORS, FIRST_FUNDAMENTAL } from './factors';
-import { Standing, type Panel } from './panel';
-import { rankKeys } from './ranks';
+import { outcomeOf, Standing, type Panel } from './panel';
+import { rankKeys, rankValues } from './ranks';
 import { termScales } from './terms';
 
 /** The market on one day. Every typed array has a row for each entry of `stocks`. */
@@ -85,6 +85,10 @@ export function crossSection(panel: Panel, day: number): CrossSection {
   }
   return section;
 }
+
+/** The rank of each liquid stock's return over the days that followed, or NaN if it has none. */
+export const outcomeRanksOf = (panel: Panel, { stocks, liquid, day }: CrossSection, holdDays: number): Float64Array =>
+  rankValues(stocks.slice(0, liquid).map((place) => outcomeOf(panel.stocks[place], day, holdDays)));
 
 /** Each stock's weighted sum of ranks. */
 export function weigh({ ranks, stocks }: CrossSection, weights: readonly number[]): Float64Array {

@@ -1,14 +1,14 @@
 import type { ScoreRecord } from '@tidebell/shared';
+import { tradeDateOf } from '../bars';
+import { outcomeRanksOf } from './cross-section';
 import { HOLD_DAYS, HORIZONS, perHorizon, type Horizon } from './horizons';
-import { outcomeOf, type Panel } from './panel';
-import { rankValues } from './ranks';
+import type { Panel } from './panel';
 import { beatShare } from './scorekeeper';
 import { keepScore } from './study';
-import { tradeDateOf } from './trade-date';
 import { walkForward, type ScoredDay } from './walk-forward';
 
 /** One tenth of all forecasts: the chance that they gave on average, and how often it came true. */
-export interface Decile {
+interface Decile {
   stated: number;
   observed: number;
 }
@@ -34,10 +34,7 @@ function checkChances(panel: Panel, horizon: Horizon) {
 
   return {
     add({ section, forecasts }: ScoredDay): void {
-      const outcomes = section.stocks
-        .slice(0, section.liquid)
-        .map((place) => outcomeOf(panel.stocks[place], section.day, HOLD_DAYS[horizon]));
-      rankValues(outcomes).forEach((rank, row) => {
+      outcomeRanksOf(panel, section, HOLD_DAYS[horizon]).forEach((rank, row) => {
         if (Number.isNaN(rank)) return;
         const bin = Math.floor(forecasts[horizon].chances[row] * CHANCE_BINS);
         counts[bin]++;

@@ -1,7 +1,7 @@
 import type { Bilingual, FactorGroup } from '@tidebell/shared';
 
 /** `change` is a signed percentage, and `millions` an amount of the market's currency. */
-export type FactorUnit = 'change' | 'percent' | 'multiple' | 'number' | 'millions';
+type FactorUnit = 'change' | 'percent' | 'multiple' | 'number' | 'millions';
 
 export interface Factor {
   id: string;

@@ -1,7 +1,6 @@
 import { Calibration } from './calibration';
-import { spreadOf, weigh, type CrossSection } from './cross-section';
-import { outcomeOf, type Panel } from './panel';
-import { rankValues } from './ranks';
+import { outcomeRanksOf, spreadOf, weigh, type CrossSection } from './cross-section';
+import type { Panel } from './panel';
 import { Ridge } from './ridge';
 
 const FEWEST_TRAINING_DAYS = 60;
@@ -51,10 +50,7 @@ export class HorizonModel {
   }
 
   private learn({ section, products, forecasts }: OpenCase): void {
-    const outcomes = section.stocks
-      .slice(0, section.liquid)
-      .map((place) => outcomeOf(this.panel.stocks[place], section.day, this.holdDays));
-    const outcomeRanks = rankValues(outcomes).map((rank) => rank || 0);
+    const outcomeRanks = outcomeRanksOf(this.panel, section, this.holdDays).map((rank) => rank || 0);
     this.ridge.learn(section, products, outcomeRanks);
     if (forecasts) this.calibration.learn(forecasts, outcomeRanks);
     this.learnedDays++;

@@ -1,7 +1,6 @@
-import type { Bars } from '../bars';
+import { tradeDateOf, type Bars } from '../bars';
 import { compileFormula } from '../formula';
 import { YEAR_BARS } from './factors';
-import { tradeDateOf } from './trade-date';
 
 /** What the market as a whole is doing on each day. Each series is about 0 on an ordinary day, give or take 1. */
 export type MarketState = Record<'move3' | 'move10' | 'move30' | 'turbulence' | 'monthEnd', Float64Array>;

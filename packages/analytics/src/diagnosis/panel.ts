@@ -1,5 +1,6 @@
 import { hasTraded } from '../backtest';
 import { barsFromColumns, type Bars } from '../bars';
+import { clamp } from '../series';
 import { factorSeries, type StockHistory } from './factor-series';
 import { FACTORS, YEAR_BARS } from './factors';
 import { marketState, type MarketState } from './market-state';
@@ -11,7 +12,7 @@ const LIQUID_TURNOVER = 1_000_000;
 /** A stock's place in the market on one day. It is absent without a year of history, or without a trade that day. */
 export const Standing = { absent: 0, thin: 1, liquid: 2 } as const;
 
-export interface PanelStock {
+interface PanelStock {
   symbol: string;
   sector: string | null;
   flowEstimated: boolean;
@@ -50,7 +51,7 @@ function averageStock(histories: readonly StockHistory[], days: Float64Array, da
   for (const { bars } of histories) {
     for (let bar = 1; bar < bars.length; bar++) {
       const day = dayOf(bars.ts[bar]);
-      moves[day] += Math.max(-LARGEST_MOVE, Math.min(LARGEST_MOVE, Math.log(bars.close[bar] / bars.close[bar - 1])));
+      moves[day] += clamp(Math.log(bars.close[bar] / bars.close[bar - 1]), -LARGEST_MOVE, LARGEST_MOVE);
       counts[day]++;
     }
   }

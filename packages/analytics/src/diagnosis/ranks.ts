@@ -3,7 +3,7 @@
  * holds three significant digits. A whole market's history then fits in memory and is ranked without comparisons,
  * and the rounding noise of a later price adjustment cannot reorder equal values.
  */
-export const NO_KEY = 0;
+const NO_KEY = 0;
 
 const ZERO_KEY = 0x8000;
 const DROPPED_BITS = 13;

@@ -1,4 +1,5 @@
 import type { FactorGroup } from '@tidebell/shared';
+import { orNull } from '../series';
 import { spreadOf, weigh } from './cross-section';
 import { FACTORS } from './factors';
 import { perHorizon, type Horizon } from './horizons';
@@ -11,7 +12,7 @@ interface Rank {
   of: number;
 }
 
-export interface FactorValue {
+interface FactorValue {
   value: number;
   percentile: number | null;
   effect: number;
@@ -48,7 +49,7 @@ export function readingsOf(panel: Panel, scored: ScoredDay): Map<number, Reading
   const technical = partRanks(scored, 'technical');
   const capitalFlow = partRanks(scored, 'capitalFlow');
   const fundamental = partRanks(scored, 'fundamental');
-  const partOf = (rank: number) => (Number.isNaN(rank) ? null : pointsOf(rank));
+  const partOf = (rank: number) => orNull(pointsOf(rank));
   const pointsPerUnit = SCORE_SPREAD / spreadOf(section, sums);
   const sectors = section.stocks.map((place) => panel.stocks[place].sector);
 

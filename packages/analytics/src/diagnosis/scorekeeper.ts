@@ -1,10 +1,10 @@
 import type { HorizonRecord, ModelEdge } from '@tidebell/shared';
 import { mean, sampleStandardDeviation } from 'simple-statistics';
+import { tradeDateOf } from '../bars';
 import { dot } from './cross-section';
 import { outcomeOf, type Panel } from './panel';
 import { rankValues } from './ranks';
 import { bandOf, SCORE_BANDS } from './score-bands';
-import { tradeDateOf } from './trade-date';
 
 const FEWEST_PERIODS = 20;
 const CONVINCING_T = 2;

@@ -1,4 +1,5 @@
 import type { ScoreRecord } from '@tidebell/shared';
+import { tradeDateOf } from '../bars';
 import { FACTORS } from './factors';
 import type { Forecast } from './horizon-model';
 import { HOLD_DAYS, HORIZONS, perHorizon, type Horizon } from './horizons';
@@ -7,14 +8,13 @@ import { createPeerFinder } from './peers';
 import { readingsOf, type Reading } from './readings';
 import { NO_SCORE } from './score-bands';
 import { Scorekeeper } from './scorekeeper';
-import { tradeDateOf } from './trade-date';
 import { walkForward, type ScoredDay } from './walk-forward';
 
 /** Raised whenever the factors or the way of fitting change. */
 export const METHOD_VERSION = 1;
 
 /** The scores that users were shown, by symbol, before the open that followed `date`. */
-export interface IssuedScores {
+interface IssuedScores {
   date: string;
   scores: Record<string, number>;
 }

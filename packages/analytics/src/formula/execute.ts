@@ -1,41 +1,29 @@
 import { countBefore, type Bars } from '../bars';
-import type { Series } from '../series';
 import type { Anchor } from './carry';
 import type { Step } from './schedule';
-import { readInput, type SeriesSource } from './sources';
+import { slots } from './slots';
+import { alignInput, type SeriesSource } from './sources';
 
-/** Shared by every plan, so that a run allocates nothing and stays in the processor's cache. Runs never overlap. */
-const scratch: Series[] = [];
-
-function scratchBuffer(index: number, length: number): Series {
-  if (!(scratch[index]?.length >= length)) scratch[index] = new Float64Array(Math.ceil(length * 1.25));
-  return scratch[index];
-}
-
-function isGap(inputs: Series[], index: number): boolean {
-  for (const input of inputs) if (Number.isNaN(input[index])) return true;
-  return false;
-}
-
-function runBetweenGaps({ run, warmUp, values, operandValues }: Step, from: number, to: number): void {
+function runBetweenGaps(step: Step, from: number, to: number): void {
+  const { run, warmUp } = step;
+  const [out, a, b, c] = [slots[step.slot], slots[step.a], slots[step.b], slots[step.c]];
   for (let first = from, end = from; first < to; first = ++end) {
-    while (end < to && !isGap(operandValues, end)) end++;
-    if (end - first > warmUp) run?.(values, operandValues, first, end, NaN);
-    for (let i = first; i < Math.min(end, first + warmUp); i++) values[i] = NaN;
-    if (end < to) values[end] = NaN;
+    while (end < to && !Number.isNaN(a[end] + b[end] + c[end])) end++;
+    if (end - first > warmUp) run?.(out, first, end, a, b, c);
+    for (let i = first; i < Math.min(end, first + warmUp); i++) out[i] = NaN;
+    if (end < to) out[end] = NaN;
   }
 }
 
 /** Works out one step from the bar `from` on, once its operands have run. */
 export function runStep(step: Step, source: SeriesSource, from: number, previous = NaN): void {
   const to = source.bars.length;
-  const buffer = scratchBuffer(step.buffer, to);
-  step.values = step.input ? readInput(step.input, source, buffer, from) : buffer;
-  if (!step.run || to - from <= step.warmUp) return;
-  const { operands, operandValues } = step;
-  for (let i = 0; i < operands.length; i++) operandValues[i] = operands[i].values;
-  if (step.restarts) runBetweenGaps(step, from, to);
-  else step.run(buffer, operandValues, from, to, previous);
+  if (to - from <= step.warmUp) return;
+  const out = slots[step.slot];
+  if (step.carries) out[from] = previous;
+  if (step.input) alignInput(out, step.input, source, from);
+  else if (step.restarts) runBetweenGaps(step, from, to);
+  else step.run?.(out, from, to, slots[step.a], slots[step.b], slots[step.c]);
 }
 
 /** The first bar that a step must run over for the plan's latest values. */
@@ -59,5 +47,5 @@ export function runAnchored(step: Step, source: SeriesSource, from: number, anch
   const next = bars.length - step.needed - 1;
   if (next <= index || next < from) return;
   anchor.ts = bars.ts[next];
-  anchor.level = step.values[next];
+  anchor.level = slots[step.slot][next];
 }

@@ -1,3 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import fc from 'fast-check';
 import * as stats from 'simple-statistics';
 import { describe, expect, it } from 'vitest';
@@ -113,4 +116,19 @@ it('never writes into the bars that it is given', () => {
   const bars = barsOf([1, 2, 3]);
   expect(listed(compileFormula('X:SKIP(C,2)').compute({ bars }).x)).toEqual([_, _, 3]);
   expect(listed(bars.close)).toEqual([1, 2, 3]);
+});
+
+it('holds on to no history once another formula has run', async () => {
+  setFlagsFromString('--expose-gc');
+  const kept = compileFormula('X:MA(C,2); Y:C');
+  function lend() {
+    const bars = barsOf([1, 2, 3]);
+    kept.compute({ bars });
+    return new WeakRef(bars.close);
+  }
+  const closes = lend();
+  valuesOf('MA(C,2)', [4, 5]);
+  await setImmediate();
+  runInNewContext('gc()');
+  expect([closes.deref(), kept.latest({ bars: barsOf([4, 6]) })]).toEqual([undefined, { x: 5, y: 6 }]);
 });

@@ -39,8 +39,9 @@ export class Graph {
   apply(name: string, primitive: Primitive, terms: Term[]): Term {
     const isPointwise = primitive.warmUp === 0 && !primitive.memory;
     if (isPointwise && terms.length > 0 && terms.every((term) => term.value !== undefined)) {
-      const [out, ...inputs] = [0, ...terms.map((term) => term.value ?? NaN)].map((value) => Float64Array.of(value));
-      primitive.run(out, inputs, 0, 1, NaN);
+      const [a, b = a, c = a] = terms.map((term) => Float64Array.of(term.value ?? NaN));
+      const out = new Float64Array(1);
+      primitive.run(out, 0, 1, a, b, c);
       return this.constant(out[0]);
     }
     const operands = terms.map((term) => term.node);

@@ -1,5 +1,6 @@
-import type { Primitive, Series } from '../series';
+import type { Primitive } from '../series';
 import type { Node, Term } from './graph';
+import { BAR_SLOTS } from './slots';
 import type { Input } from './sources';
 
 /** A node as one plan runs it. Every step has the same shape, which keeps the loop over them fast. */
@@ -16,14 +17,13 @@ export interface Step {
   /** How many of its newest values go into the plan's latest ones, and how many bars it must run over for them. */
   needed: number;
   span: number;
-  /** Which scratch buffer it writes. A buffer is handed on once its last reader has run. */
-  buffer: number;
-  /** Its values and its operands' in the current run. */
-  values: Series;
-  operandValues: Series[];
+  /** Where its values are. A buffer is handed on once its last reader has run. */
+  slot: number;
+  /** Its operands' slots. The first stands in for any that it lacks. */
+  a: number;
+  b: number;
+  c: number;
 }
-
-const NOT_RUN = new Float64Array(0);
 
 function stepFor({ action, operands, from }: Node, stepOf: (node: Node) => Step): Step {
   const primitive = 'run' in action ? action : undefined;
@@ -38,9 +38,10 @@ function stepFor({ action, operands, from }: Node, stepOf: (node: Node) => Step)
     from,
     needed: 1,
     span: 1 + (primitive?.memory ?? primitive?.warmUp ?? 0),
-    buffer: 0,
-    values: NOT_RUN,
-    operandValues: operands.map(() => NOT_RUN),
+    slot: 0,
+    a: 0,
+    b: 0,
+    c: 0,
   };
 }
 
@@ -51,15 +52,16 @@ function spreadNeeds(steps: Step[]): void {
   }
 }
 
-function assignBuffers(steps: Step[], results: Step[]): void {
+function assignSlots(steps: Step[], results: Step[]): void {
   const lastReader = new Map(steps.flatMap((step) => step.operands.map((operand) => [operand, step] as const)));
   for (const result of results) lastReader.delete(result);
   const free: number[] = [];
-  let made = 0;
+  let made = BAR_SLOTS.length;
   for (const step of steps) {
-    step.buffer = free.pop() ?? made++;
+    step.slot = step.input?.origin === 'bars' ? BAR_SLOTS.indexOf(step.input.column) : (free.pop() ?? made++);
+    [step.a = 0, step.b = step.a, step.c = step.a] = step.operands.map(({ slot }) => slot);
     for (const operand of new Set(step.operands)) {
-      if (lastReader.get(operand) === step) free.push(operand.buffer);
+      if (lastReader.get(operand) === step && operand.slot >= BAR_SLOTS.length) free.push(operand.slot);
     }
   }
 }
@@ -74,6 +76,6 @@ export function schedule(terms: readonly Term[]): { steps: Step[]; results: Step
   const steps = [...nodes].sort((a, b) => a.id - b.id).map((node) => (byId[node.id] = stepFor(node, stepOf)));
   const results = terms.map((term) => stepOf(term.node));
   spreadNeeds(steps);
-  assignBuffers(steps, results);
+  assignSlots(steps, results);
   return { steps, results };
 }

@@ -1,5 +1,5 @@
 import { FUNDAMENTAL_FIELDS, type FundamentalField, type Fundamentals } from '@tidebell/shared';
-import { countBefore, type BarColumn, type Bars } from '../bars';
+import { countBefore, earliestOn, type BarColumn, type Bars } from '../bars';
 import type { Series } from '../series';
 import type { Carry } from './carry';
 
@@ -48,16 +48,13 @@ function alignBenchmark(out: Series, { bars, benchmark }: SeriesSource, column: 
   }
 }
 
-/** A day's bar starts at midnight at its exchange. Half a day on, it is that date in UTC too, in every market. */
-const HALF_A_DAY_MS = 12 * 3_600_000;
-
 function alignFundamentals(out: Series, source: SeriesSource, field: FundamentalField, from: number): void {
   const { bars, fundamentals = [], isCurrent } = source;
   let until = bars.length;
   for (let index = fundamentals.length - 1; index >= 0 && until > from; index--) {
     const { publishedAt, [field]: value } = fundamentals[index];
     if (value == null) continue;
-    const firstToKnow = countBefore(bars, Date.parse(publishedAt) - HALF_A_DAY_MS);
+    const firstToKnow = countBefore(bars, earliestOn(publishedAt));
     const since = Math.max(from, isCurrent ? Math.min(firstToKnow, bars.length - 1) : firstToKnow);
     out.fill(value, since, until);
     until = Math.min(until, since);
@@ -65,17 +62,8 @@ function alignFundamentals(out: Series, source: SeriesSource, field: Fundamental
   out.fill(NaN, from, until);
 }
 
-/** Nearly every formula reads these three, and a property named outright is found much sooner than by a key. */
-function columnOf(bars: Bars, column: BarColumn): Series {
-  if (column === 'close') return bars.close;
-  if (column === 'high') return bars.high;
-  return column === 'low' ? bars.low : bars[column];
-}
-
-/** An input's values from `from` on: the bars' own column, or `spare` filled in. */
-export function readInput(input: Input, source: SeriesSource, spare: Series, from: number): Series {
-  if (input.origin === 'bars') return columnOf(source.bars, input.column);
-  if (input.origin === 'fundamentals') alignFundamentals(spare, source, input.column, from);
-  else alignBenchmark(spare, source, input.column, from);
-  return spare;
+/** Writes an index's or a report's figure against each bar from `from` on. */
+export function alignInput(out: Series, input: Input, source: SeriesSource, from: number): void {
+  if (input.origin === 'fundamentals') alignFundamentals(out, source, input.column, from);
+  else alignBenchmark(out, source, input.column, from);
 }

@@ -1,7 +1,7 @@
 export { CATALOGUE, findDeclaration } from './catalogue';
 export type { Declaration } from './declaration';
 export { describeIndicator, keywordsOf, outputsOf } from './describe';
-export { flagged, prepareIndicator, titleOf, type Indicator, type IndicatorResult, type SignalHit } from './indicator';
+export { flagged, prepareIndicator, titleOf, type Indicator } from './indicator';
 export { computePage } from './page';
 export { resolveParams } from './params';
 export { plotLabel, TREND_KEY } from './plots';

@@ -6,7 +6,7 @@ import type { Declaration } from './declaration';
 import { resolveParams } from './params';
 import type { SignalRule } from './signal-rules';
 
-export interface SignalHit {
+interface SignalHit {
   index: number;
   rule: SignalRule;
 }
@@ -35,7 +35,9 @@ export interface Indicator {
   /** How many recent bars make `latest` agree with the whole history. */
   window: number;
   compute(source: SeriesSource): IndicatorResult;
-  /** The plots alone, lent rather than copied: they hold only until anything else is worked out. */
+  /** The same, with the signals from the bar `from` on. The plots are lent: they hold until anything else is worked out. */
+  trace(source: SeriesSource, from?: number): IndicatorResult;
+  /** The lent plots alone. */
   view(source: SeriesSource): Record<string, Series>;
   findSignals(source: SeriesSource): SignalHit[];
   latest(source: SeriesSource): { values: Record<string, number>; signals: SignalRule[] };
@@ -48,13 +50,18 @@ export function titleOf({ label }: Declaration, params: IndicatorParams): Biling
   return values ? [`${label[0]}(${values})`, `${label[1]}(${values})`] : label;
 }
 
-/** The bars on which any of these flags is set, oldest first, each with what its flag stands for. */
-export function flagged<Rule>(flags: Series[], rules: readonly Rule[]): { index: number; rule: Rule }[] {
+/** The bars from `from` on which any of these flags is set, oldest first, each with what its flag stands for. */
+export function flagged<Rule>(flags: Series[], rules: readonly Rule[], from = 0): { index: number; rule: Rule }[] {
   const hits: { index: number; rule: Rule }[] = [];
-  flags.forEach((flag, at) => {
-    for (let index = 0; index < flag.length; index++) if (flag[index] > 0) hits.push({ index, rule: rules[at] });
-  });
-  return hits.sort((a, b) => a.index - b.index);
+  const next = flags.map((flag) => flag.indexOf(1, from));
+  for (;;) {
+    let soonest = -1;
+    for (let at = 0; at < next.length; at++)
+      if (next[at] >= 0 && (soonest < 0 || next[at] < next[soonest])) soonest = at;
+    if (soonest < 0) return hits;
+    hits.push({ index: next[soonest], rule: rules[soonest] });
+    next[soonest] = flags[soonest].indexOf(1, next[soonest] + 1);
+  }
 }
 
 function build(declaration: Declaration, params: IndicatorParams, key: string): Indicator {
@@ -65,8 +72,12 @@ function build(declaration: Declaration, params: IndicatorParams, key: string): 
   const plotTerms = [...scope.outputs.values()];
   const signalTerms = signals.map((rule) => scope.add(rule.when));
   const plotPlan = new Plan(`${key} plots`, plotTerms);
-  const signalPlan = new Plan(`${key} signals`, signalTerms);
   const fullPlan = new Plan(key, [...plotTerms, ...signalTerms]);
+
+  function trace(source: SeriesSource, from = 0): IndicatorResult {
+    const series = fullPlan.view(source);
+    return { plots: byName(names, series), signals: flagged(series.slice(names.length), signals, from) };
+  }
 
   return {
     id,
@@ -81,12 +92,18 @@ function build(declaration: Declaration, params: IndicatorParams, key: string): 
     warmUp: Math.max(...plotTerms.map((term) => term.start)),
     window: fullPlan.window,
     compute(source) {
-      const series = fullPlan.view(source);
-      const plots = series.splice(0, names.length).map((values) => values.slice());
-      return { plots: byName(names, plots), signals: flagged(series, signals) };
+      const { plots, signals } = trace(source);
+      return {
+        plots: byName(
+          names,
+          names.map((name) => plots[name].slice()),
+        ),
+        signals,
+      };
     },
+    trace,
     view: (source) => byName(names, plotPlan.view(source)),
-    findSignals: (source) => flagged(signalPlan.view(source), signals),
+    findSignals: (source) => trace(source).signals,
     latest(source) {
       const values = fullPlan.latest(source);
       return { values: byName(names, values), signals: signals.filter((_, at) => values[names.length + at] > 0) };

@@ -20,12 +20,12 @@ export function computePage(indicator: Indicator, source: SeriesSource, first: n
     const block = from - (from % BLOCK_BARS);
     const [start, end] = [Math.max(0, block - lead), Math.min(length, block + BLOCK_BARS)];
     const stretch = { ...source, bars: sliceBars(source.bars, start, end) };
-    const signals = indicator.findSignals(stretch);
-    for (const [key, values] of Object.entries(indicator.view(stretch))) {
+    const { plots, signals } = indicator.trace(stretch, from - start);
+    for (const [key, values] of Object.entries(plots)) {
       page.plots[key] ??= new Float64Array(length - first);
       page.plots[key].set(values.subarray(from - start), from - first);
     }
-    for (const { index, rule } of signals) if (start + index >= from) page.signals.push({ index: start + index, rule });
+    for (const { index, rule } of signals) page.signals.push({ index: start + index, rule });
     from = end;
   } while (from < length);
   return page;

@@ -1,7 +1,7 @@
 import type { Bilingual, IndicatorParams } from '@tidebell/shared';
 import { refuse } from '../formula';
 
-export interface Param {
+interface Param {
   name: string;
   label: Bilingual;
   default: number;

@@ -24,7 +24,8 @@ let plan: Plan | undefined;
 export function findPatterns(bars: Bars, from = 0): { index: number; pattern: Pattern }[] {
   plan ??= new Plan('patterns', patternTerms(new Graph(), PATTERNS));
   const skipped = Math.max(0, from - plan.window);
-  return flagged(plan.view({ bars: sliceBars(bars, skipped) }), PATTERNS)
-    .map(({ index, rule }) => ({ index: skipped + index, pattern: rule }))
-    .filter(({ index }) => index >= from);
+  return flagged(plan.view({ bars: sliceBars(bars, skipped) }), PATTERNS, from - skipped).map(({ index, rule }) => ({
+    index: skipped + index,
+    pattern: rule,
+  }));
 }

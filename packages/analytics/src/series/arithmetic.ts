@@ -5,7 +5,7 @@ export const pointwise = (run: Primitive['run']): Primitive => ({ warmUp: 0, rea
 // The common operators each have a loop of their own: one loop that calls them in turn is several times slower.
 
 export const constant = (value: number): Primitive => ({
-  ...pointwise((out, _inputs, from, to) => void out.fill(value, from, to)),
+  ...pointwise((out, from, to) => void out.fill(value, from, to)),
   leavesGaps: Number.isNaN(value),
 });
 
@@ -25,28 +25,28 @@ function subtractScaled(out: Series, a: Series, b: Series, factor: number, from:
 
 /** a + factor × b in one pass: every sum, difference and band. */
 export const addScaled = (factor: number): Primitive =>
-  pointwise((out, [a, b], from, to) => subtractScaled(out, a, b, -factor, from, to));
+  pointwise((out, from, to, a, b) => subtractScaled(out, a, b, -factor, from, to));
 
-export const multiply = pointwise((out, [a, b], from, to) => {
+export const multiply = pointwise((out, from, to, a, b) => {
   for (let i = from; i < to; i++) out[i] = a[i] * b[i];
 });
 
 /** a / b, or `fallback` where b is zero. A missing `a` stays missing. */
 export const divide = (fallback: number): Primitive => ({
-  ...pointwise((out, [a, b], from, to) => {
+  ...pointwise((out, from, to, a, b) => {
     for (let i = from; i < to; i++) out[i] = b[i] === 0 ? fallback + 0 * a[i] : a[i] / b[i];
   }),
   leavesGaps: Number.isNaN(fallback),
 });
 
-export const absolute = pointwise((out, [x], from, to) => {
+export const absolute = pointwise((out, from, to, x) => {
   for (let i = from; i < to; i++) out[i] = Math.abs(x[i]);
 });
 
 /** The range from low to high, stretched to take in the last close. */
 export const trueRange: Primitive = {
   warmUp: 1,
-  run(out, [high, low, close], from, to) {
+  run(out, from, to, high, low, close) {
     for (let i = from + 1; i < to; i++) {
       const top = high[i];
       const bottom = low[i];
@@ -59,7 +59,7 @@ export const trueRange: Primitive = {
 
 /** Any rarer function of one or two values. Outside its domain it leaves a gap. */
 export const mapped = (apply: (a: number, b: number) => number): Primitive => ({
-  ...pointwise((out, [a, b = a], from, to) => {
+  ...pointwise((out, from, to, a, b) => {
     for (let i = from; i < to; i++) {
       const value = apply(a[i], b[i]);
       out[i] = Number.isFinite(value + a[i] + b[i]) ? value : NaN;

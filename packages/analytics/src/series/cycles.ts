@@ -1,7 +1,7 @@
+import { clamp } from './numbers';
 import { difference, SETTLING_BARS, type Primitive } from './primitive';
 
 const [SHORTEST_CYCLE, LONGEST_CYCLE] = [6, 50];
-const clamp = (value: number, least: number, most: number) => Math.min(Math.max(value, least), most);
 const eased = (previous: number, next: number) => 0.2 * next + 0.8 * previous;
 
 /** The last eight values of a series, on which Ehlers' short Hilbert transform works. */
@@ -25,7 +25,7 @@ export const dominantCycle = (report: 'period' | 'phase'): Primitive => ({
   warmUp: 0,
   memory: 2 * SETTLING_BARS,
   cost: 40,
-  run(out, [x], from, to) {
+  run(out, from, to, x) {
     const [prices, detrended, inPhases, quadratures] = [new Taps(), new Taps(), new Taps(), new Taps()];
     let [period, real, imaginary, turnCos, turnSin] = [0, 0, 0, 0, 0];
     for (let i = from; i < to; i++) {

@@ -18,43 +18,44 @@ const smallerOf = (a: number, b: number): number => {
   return a + gap === b ? a + (gap - Math.abs(gap)) * 0.5 : Math.min(a, b);
 };
 
-export const larger = pointwise((out, [a, b], from, to) => {
+export const larger = pointwise((out, from, to, a, b) => {
   for (let i = from; i < to; i++) out[i] = largerOf(a[i], b[i]);
 });
 
-export const smaller = pointwise((out, [a, b], from, to) => {
+export const smaller = pointwise((out, from, to, a, b) => {
   for (let i = from; i < to; i++) out[i] = smallerOf(a[i], b[i]);
 });
 
 type RangeReport = 'top' | 'bottom' | 'place';
 
-const earlierHighs = new Float64Array(FORMULA_LIMITS.window);
-const earlierLows = new Float64Array(FORMULA_LIMITS.window);
+const earlier = { highs: new Float64Array(FORMULA_LIMITS.window), lows: new Float64Array(FORMULA_LIMITS.window) };
 
 /** Every window in a block of `period` bars spans the block's first, so one scan back from it and one forward serve all. */
 function scanRanges(
   out: Series,
-  inputs: readonly Series[],
+  x: Series,
+  high: Series,
+  low: Series,
   from: number,
   to: number,
   period: number,
   report: RangeReport,
 ): void {
-  const [x, high = x, low = x] = inputs;
+  const { highs, lows } = earlier;
   for (let first = from + period - 1; first < to; first += period) {
     let top = high[first];
     let bottom = low[first];
     for (let ahead = period - 1, i = first; ahead >= 0; ahead--, i--) {
-      earlierHighs[ahead] = top = largerOf(top, high[i]);
-      earlierLows[ahead] = bottom = smallerOf(bottom, low[i]);
+      highs[ahead] = top = largerOf(top, high[i]);
+      lows[ahead] = bottom = smallerOf(bottom, low[i]);
     }
     top = high[first];
     bottom = low[first];
     for (let i = first, end = Math.min(to, first + period); i < end; i++) {
       top = largerOf(top, high[i]);
       bottom = smallerOf(bottom, low[i]);
-      const highest = largerOf(top, earlierHighs[i - first]);
-      const lowest = smallerOf(bottom, earlierLows[i - first]);
+      const highest = largerOf(top, highs[i - first]);
+      const lowest = smallerOf(bottom, lows[i - first]);
       const range = difference(highest, lowest);
       if (report === 'place') out[i] = range === 0 ? 50 : (100 * (x[i] - lowest)) / range;
       else out[i] = report === 'top' ? highest : lowest;
@@ -66,5 +67,5 @@ function scanRanges(
 export const movingRange = (period: number, report: RangeReport): Primitive => ({
   warmUp: period - 1,
   cost: 3,
-  run: (out, inputs, from, to) => scanRanges(out, inputs, from, to, period, report),
+  run: (out, from, to, x, high, low) => scanRanges(out, x, high, low, from, to, period, report),
 });

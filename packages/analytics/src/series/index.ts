@@ -2,6 +2,7 @@ export * from './arithmetic';
 export * from './cycles';
 export * from './extremes';
 export * from './logic';
+export * from './numbers';
 export * from './primitive';
 export * from './running';
 export * from './smoothing';

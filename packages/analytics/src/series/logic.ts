@@ -10,39 +10,39 @@ const LEFTOVER = 1e-11;
 
 const excess = (a: number, b: number): number => (Math.abs(a - b) < LEFTOVER ? 0 : difference(a, b));
 
-export const greater = pointwise((out, [a, b], from, to) => {
+export const greater = pointwise((out, from, to, a, b) => {
   for (let i = from; i < to; i++) {
     const gap = excess(a[i], b[i]);
     out[i] = Number.isNaN(gap) ? NaN : +(gap > 0);
   }
 });
 
-export const equal = pointwise((out, [a, b], from, to) => {
+export const equal = pointwise((out, from, to, a, b) => {
   for (let i = from; i < to; i++) {
     const gap = excess(a[i], b[i]);
     out[i] = Number.isNaN(gap) ? NaN : +(gap === 0);
   }
 });
 
-export const not = pointwise((out, [x], from, to) => {
+export const not = pointwise((out, from, to, x) => {
   for (let i = from; i < to; i++) out[i] = Number.isNaN(x[i]) ? NaN : +(x[i] === 0);
 });
 
-export const both = pointwise((out, [a, b], from, to) => {
+export const both = pointwise((out, from, to, a, b) => {
   for (let i = from; i < to; i++) {
     if (Number.isNaN(a[i] + b[i])) out[i] = a[i] === 0 || b[i] === 0 ? 0 : NaN;
     else out[i] = +isTrue(a[i]) & +isTrue(b[i]);
   }
 });
 
-export const either = pointwise((out, [a, b], from, to) => {
+export const either = pointwise((out, from, to, a, b) => {
   for (let i = from; i < to; i++) {
     const some = +isTrue(a[i]) | +isTrue(b[i]);
     out[i] = Number.isNaN(a[i] + b[i]) && !some ? NaN : some;
   }
 });
 
-export const choose = pointwise((out, [test, yes, no], from, to) => {
+export const choose = pointwise((out, from, to, test, yes, no) => {
   for (let i = from; i < to; i++) {
     if (Number.isNaN(test[i])) out[i] = NaN;
     else out[i] = test[i] === 0 ? no[i] : yes[i];
@@ -52,10 +52,11 @@ export const choose = pointwise((out, [test, yes, no], from, to) => {
 /** 1 where a is above b, having been at or below it on the bar before. */
 export const cross: Primitive = {
   warmUp: 1,
-  run(out, [a, b], from, to) {
-    let wasAbove = +(excess(a[from], b[from]) > 0);
+  run(out, from, to, a, b) {
+    const minus = difference;
+    let wasAbove = +(minus(a[from], b[from]) >= LEFTOVER);
     for (let i = from + 1; i < to; i++) {
-      const isAbove = +(excess(a[i], b[i]) > 0);
+      const isAbove = +(minus(a[i], b[i]) >= LEFTOVER);
       out[i] = isAbove & ~wasAbove;
       wasAbove = isAbove;
     }
@@ -66,7 +67,7 @@ export const cross: Primitive = {
 export const tick: Primitive = {
   warmUp: 0,
   memory: 1,
-  run(out, [x], from, to) {
+  run(out, from, to, x) {
     out[from] = 1;
     for (let i = from + 1; i < to; i++) out[i] = Math.sign(difference(x[i], x[i - 1]));
   },

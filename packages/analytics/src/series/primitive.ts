@@ -1,11 +1,8 @@
 /** One value for each bar. NaN means that the bar has none. */
 export type Series = Float64Array;
 
-/**
- * Writes `out` from `from + warmUp` up to `to`, reading its inputs only from `from` up to the bar that it writes.
- * `previous` is its own value just before `from`, or NaN on a fresh start.
- */
-type Kernel = (out: Series, inputs: readonly Series[], from: number, to: number, previous: number) => void;
+/** Writes `out` from `from + warmUp` up to `to`, reading its inputs only from `from` up to the bar that it writes. */
+type Kernel = (out: Series, from: number, to: number, a: Series, b: Series, c: Series) => void;
 
 export interface Primitive {
   run: Kernel;
@@ -19,7 +16,10 @@ export interface Primitive {
   readsGaps?: boolean;
   /** True if it can give NaN although its inputs have values. */
   leavesGaps?: boolean;
-  /** Set if it can go on from `previous`. A `state` is forgotten in time; a `total` never is. */
+  /**
+   * Set if it goes on from its last value, which it finds in `out[from]`: NaN on a fresh start.
+   * A `state` is forgotten in time; a `total` never is.
+   */
   carries?: 'state' | 'total';
 }
 

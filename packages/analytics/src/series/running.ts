@@ -11,8 +11,8 @@ export const running = (carries: 'state' | 'total', run: Primitive['run']): Prim
   run,
 });
 
-export const runningSum = running('total', (out, [x], from, to, previous) => {
-  let total = previous;
+export const runningSum = running('total', (out, from, to, x) => {
+  let total = out[from];
   for (let i = from; i < to; i++) {
     if (!Number.isNaN(x[i])) total = Number.isNaN(total) ? x[i] : total + x[i];
     out[i] = total;
@@ -20,8 +20,8 @@ export const runningSum = running('total', (out, [x], from, to, previous) => {
 });
 
 export const runningExtreme = (side: Side): Primitive =>
-  running('total', (out, [x], from, to, previous) => {
-    let best = previous;
+  running('total', (out, from, to, x) => {
+    let best = out[from];
     for (let i = from; i < to; i++) {
       if (Number.isNaN(best) || side * x[i] > side * best) best = x[i];
       out[i] = best;
@@ -30,16 +30,16 @@ export const runningExtreme = (side: Side): Primitive =>
 
 /** The value on the last bar where the test held. */
 export const latch: Primitive = {
-  ...running('state', (out, [test, x], from, to, previous) => {
-    let held = previous;
+  ...running('state', (out, from, to, test, x) => {
+    let held = out[from];
     for (let i = from; i < to; i++) out[i] = held = isTrue(test[i]) ? x[i] : held;
   }),
   leavesGaps: true,
 };
 
 /** 1 from a bar where `up` holds, −1 from one where `down` does, and 0 before either. */
-export const toggle = running('state', (out, [up, down], from, to, previous) => {
-  let side = previous || 0;
+export const toggle = running('state', (out, from, to, up, down) => {
+  let side = out[from] || 0;
   for (let i = from; i < to; i++) {
     if (isTrue(down[i])) side = -1;
     else if (isTrue(up[i])) side = 1;
@@ -48,30 +48,30 @@ export const toggle = running('state', (out, [up, down], from, to, previous) => 
 });
 
 export const barsSince: Primitive = {
-  ...running('state', (out, [test], from, to, previous) => {
-    let bars = previous;
+  ...running('state', (out, from, to, test) => {
+    let bars = out[from];
     for (let i = from; i < to; i++) out[i] = bars = isTrue(test[i]) ? 0 : bars + 1;
   }),
   leavesGaps: true,
 };
 
-export const streak = running('state', (out, [test], from, to, previous) => {
-  let bars = previous || 0;
+export const streak = running('state', (out, from, to, test) => {
+  let bars = out[from] || 0;
   for (let i = from; i < to; i++) out[i] = bars = isTrue(test[i]) ? bars + 1 : 0;
 });
 
 /** `bars + 1` on a bar where the test holds, then counting down. The test is not heard for those `bars`. */
 export const cooldown = (bars: number): Primitive => ({
-  ...running('state', (out, [test], from, to, previous) => {
-    let left = previous || 0;
+  ...running('state', (out, from, to, test) => {
+    let left = out[from] || 0;
     for (let i = from; i < to; i++) out[i] = left = left <= 1 && isTrue(test[i]) ? bars + 1 : Math.max(0, left - 1);
   }),
   memory: SETTLING_BARS + bars,
 });
 
 /** The stage of a trade: 2 from `enter`, 1 from `reduce` and 0 from `exit`, only ever in that order. */
-export const stages = running('state', (out, [enter, reduce, exit], from, to, previous) => {
-  let stage = previous || 0;
+export const stages = running('state', (out, from, to, enter, reduce, exit) => {
+  let stage = out[from] || 0;
   for (let i = from; i < to; i++) {
     if (isTrue(exit[i])) stage = 0;
     else if (stage === 0 && isTrue(enter[i])) stage = 2;

@@ -1,3 +1,4 @@
+import { clamp } from './numbers';
 import type { Primitive, Series } from './primitive';
 
 /** A recursive average has settled once its seed weighs less than this. */
@@ -33,7 +34,7 @@ function smooth(out: Series, x: Series, from: number, to: number, seed: number, 
 const recursive = ({ decay, gain, seedBars, seedScale }: Smoothing): Primitive => ({
   warmUp: seedBars - 1,
   memory: seedBars - 1 + barsToSettle(decay),
-  run(out, [x], from, to) {
+  run(out, from, to, x) {
     let value = 0;
     for (let i = from; i < from + seedBars; i++) value += x[i];
     value *= seedScale;
@@ -58,7 +59,7 @@ export const relativeStrength = (period: number): Primitive => ({
   warmUp: period,
   memory: period + barsToSettle(1 - 1 / period),
   cost: 2,
-  run(out, [x], from, to) {
+  run(out, from, to, x) {
     const decay = 1 - 1 / period;
     const seeded = from + period;
     let net = 0;
@@ -79,9 +80,9 @@ export const relativeStrength = (period: number): Primitive => ({
 export const adaptive: Primitive = {
   warmUp: 0,
   memory: ADAPTIVE_MEMORY,
-  run(out, [x, weight, seed], from, to) {
+  run(out, from, to, x, weight, seed) {
     let value = seed[from];
-    for (let i = from; i < to; i++) out[i] = value += Math.min(1, Math.max(0, weight[i])) * (x[i] - value);
+    for (let i = from; i < to; i++) out[i] = value += clamp(weight[i], 0, 1) * (x[i] - value);
   },
 };
 
@@ -90,7 +91,7 @@ export const mcGinley = (period: number): Primitive => ({
   warmUp: 0,
   memory: ADAPTIVE_MEMORY + barsToSettle(1 - 1 / period),
   cost: 4,
-  run(out, [x], from, to) {
+  run(out, from, to, x) {
     let value = x[from];
     for (let i = from; i < to; i++) {
       const squared = (x[i] / value) * (x[i] / value);
@@ -111,7 +112,7 @@ export const twoPole = (first: number, second: number): Primitive => ({
   // Two poles together fade more slowly than either does alone.
   memory: Math.ceil(1.5 * barsToSettle(decayOf(first, second))),
   cost: 2,
-  run(out, [x], from, to) {
+  run(out, from, to, x) {
     let last = x[from] / (1 - first - second);
     let beforeLast = last;
     for (let i = from; i < to; i++) {

@@ -42,7 +42,7 @@ export const percentRankOf: Statistic = (x, first, last) => {
 export const movingQuantile = (period: number, share: number): Primitive => ({
   warmUp: period - 1,
   cost: 20 + scanCost(period),
-  run(out, [x], from, to) {
+  run(out, from, to, x) {
     const sorted: number[] = [];
     for (let i = from; i < to; i++) {
       if (sorted.length === period) sorted.splice(placeIn(sorted, x[i - period]), 1);

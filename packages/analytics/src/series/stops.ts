@@ -4,8 +4,8 @@ import { running } from './running';
 // A stop is positive while it trails below a rise, and negative while it trails above a fall.
 
 /** Ratchets up along `floor` until the price closes under it, then down along `ceiling` until it closes over that. */
-export const trailingStop = running('state', (out, [price, floor, ceiling], from, to, previous) => {
-  let stop = previous;
+export const trailingStop = running('state', (out, from, to, price, floor, ceiling) => {
+  let stop = out[from];
   for (let i = from; i < to; i++) {
     // The sign holds the side, so a floor that a wild range has pushed under zero is kept just above it.
     const below = Math.max(floor[i], Number.EPSILON);
@@ -20,7 +20,7 @@ export const parabolicStop = (step: number, limit: number): Primitive => ({
   warmUp: 1,
   memory: SETTLING_BARS + Math.ceil(2 / Math.min(step, limit)),
   cost: 4,
-  run(out, [high, low], from, to) {
+  run(out, from, to, high, low) {
     // A fall is handled as a rise in negated prices, where the low leads and the high trails.
     let rising = low[from] - low[from + 1] <= Math.max(0, high[from + 1] - high[from]);
     const leading = (i: number) => (rising ? high[i] : -low[i]);

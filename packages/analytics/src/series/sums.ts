@@ -9,7 +9,7 @@ type Block = (out: Series, x: Series, first: number, end: number, period: number
 export const lag = (bars: number): Primitive => ({
   warmUp: bars,
   readsGaps: true,
-  run(out, [x], from, to) {
+  run(out, from, to, x) {
     for (let i = from + bars; i < to; i++) out[i] = x[i - bars];
   },
 });
@@ -67,7 +67,7 @@ function settleFlatWindows(out: Series, x: Series, from: number, to: number, per
 
 const sliding = (block: Block, period: number, scale: number): Primitive => ({
   warmUp: period - 1,
-  run(out, [x], from, to) {
+  run(out, from, to, x) {
     for (let first = from + period - 1; first < to; first += REFRESH_BARS) {
       block(out, x, first, Math.min(to, first + REFRESH_BARS), period, scale);
     }

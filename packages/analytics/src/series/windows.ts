@@ -9,7 +9,7 @@ export type Statistic = (x: Series, first: number, last: number, y: Series) => n
 export const overWindow = (period: number, statistic: Statistic, cost = scanCost(period)): Primitive => ({
   warmUp: period - 1,
   cost,
-  run(out, [x, y = x], from, to) {
+  run(out, from, to, x, y) {
     for (let i = from + period - 1; i < to; i++) out[i] = statistic(x, i - period + 1, i, y);
   },
 });
@@ -21,7 +21,7 @@ export const overVaryingWindow = (statistic: Statistic, warmUp: number): Primiti
   cost: scanCost(FORMULA_LIMITS.varyingWindow),
   readsGaps: true,
   leavesGaps: true,
-  run(out, [x, periods], from, to) {
+  run(out, from, to, x, periods) {
     for (let i = from + warmUp; i < to; i++) {
       const period = Math.floor(periods[i]);
       const fits = period >= 1 && period <= Math.min(FORMULA_LIMITS.varyingWindow, i - from + 1);
