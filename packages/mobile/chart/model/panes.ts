@@ -41,8 +41,11 @@ function labelled(parts: Pick<Pane, 'id' | 'columns' | 'plots' | 'guides'>, word
   return { pane, legend: { title: '', entries: [], rows: [], unit: '', ...words, write } };
 }
 
-function recentSize(pane: Pane, { ts }: BarColumns): number {
-  const { low, high } = paneRange(pane, { first: Math.max(0, ts.length - RECENT_BARS), last: ts.length - 1 });
+const recentRange = (pane: Pane, { ts }: BarColumns) =>
+  paneRange(pane, { first: Math.max(0, ts.length - RECENT_BARS), last: ts.length - 1 });
+
+function recentSize(pane: Pane, bars: BarColumns): number {
+  const { low, high } = recentRange(pane, bars);
   return Math.max(-low, high, 0);
 }
 
@@ -104,14 +107,27 @@ export function indicatorPane(
   return labelled(parts, words, usual === 0 ? 0 : clamp(threeFigures, usual, MOST_DECIMALS));
 }
 
+/** Rough advances in the legend's font, by the first class that a character is in. */
+const ADVANCES: [RegExp, number][] = [
+  [/[ .,Iil]/, 3.3],
+  [/[a-z]/, 6.3],
+  [/[MW%]/, 10.5],
+  [/[!-~]/, 7.3],
+];
+const CHINESE_ADVANCE = 11;
+
+const legendWidth = (text: string) =>
+  [...text].reduce((sum, letter) => sum + (ADVANCES.find(([kind]) => kind.test(letter))?.[1] ?? CHINESE_ADVANCE), 0);
+
 /** Worked out from the words rather than measured, so that the panes keep still as the figures change. */
 export function withLegendRoom({ pane, legend }: LabelledPane, width: number, bars: BarColumns): Pane {
-  const longest = legend.write(recentSize(pane, bars) || (bars.close.at(-1) ?? 0));
+  const sign = recentRange(pane, bars).low < 0 ? -1 : 1;
+  const longest = legend.write(sign * recentSize(pane, bars) || (bars.close.at(-1) ?? 0));
   const figures = legend.entries.map(({ label }) => `${label} ${longest}`);
   let lines = 0;
   let room = 0;
   for (const text of [legend.title, ...figures].filter(Boolean)) {
-    const needed = text.replace(/[^ -~]/g, 'xx').length * 6.1 + 8;
+    const needed = legendWidth(text) + 8;
     if (needed > room) [lines, room] = [lines + 1, width - 24];
     room -= needed;
   }
