@@ -24,8 +24,10 @@ const Pictures = memo(function Pictures({ chart: { view, frame } }: { chart: Cha
     const shown = frame.get();
     return recordPicture(faces, (pen) => shown && paintChart(pen, shown, drag.get()));
   });
+  // Null throughout a pan or a zoom, so that neither records an empty crosshair for each frame.
+  const aimedFrame = useDerivedValue(() => crosshair.get() && frame.get());
   const hairs = useDerivedValue(() => {
-    const shown = frame.get();
+    const shown = aimedFrame.get();
     const aim = crosshair.get();
     return recordPicture(faces, (pen) => shown && aim && paintCrosshair(pen, shown, aim));
   });

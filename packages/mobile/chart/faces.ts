@@ -14,8 +14,10 @@ async function loadFace(file: DataSourceParam): Promise<Face | null> {
   if (!typeface) return null;
   const font = Skia.Font(typeface, LABEL_SIZE);
   font.setLinearMetrics(true);
-  const widths = font.getGlyphWidths(font.getGlyphIDs(CHARACTERS.join('')));
-  return { font, advances: Object.fromEntries(CHARACTERS.map((character, at) => [character, widths[at]])) };
+  const ids = font.getGlyphIDs(CHARACTERS.join(''));
+  const advances = font.getGlyphWidths(ids);
+  const glyphs = CHARACTERS.map((character, at) => [character, { id: ids[at], advance: advances[at] }]);
+  return { font, glyphs: Object.fromEntries(glyphs) };
 }
 
 async function loadMissingFaces(): Promise<void> {

@@ -6,36 +6,40 @@ import type { Frame } from '../geometry/frame';
 import { snap } from '../geometry/pixels';
 import { xOfBar } from '../scales/time-scale';
 import { timeTicks } from '../scales/time-ticks';
-import type { Pen } from './pen';
+import type { Label, Pen } from './pen';
 
 const GRID_OPACITY = 0.75;
 const TEXT_MARGIN = 6;
 
-/** The dates, their grid lines, and the lines between panes. */
-export function paintTimeAxis(pen: Pen, { model, layout, time, first, last }: Frame): void {
+/** The grid, the lines between panes, the dates, and the values of every pane. A value gives way to a tag. */
+export function paintAxes(pen: Pen, frame: Frame, values: AxisLabel[], tags: AxisLabel[]): void {
+  const { model, layout, time, first, last } = frame;
   const { palette, timeAxis } = model;
-  const { plotHeight, pixelRatio } = layout;
+  const { plotWidth, plotHeight, pixelRatio } = layout;
+  const hair = 1 / pixelRatio;
+  const grid = values.map(({ y }) => ({ x: 0, y: snap(y, pixelRatio), width: plotWidth, height: hair }));
+  const dates: Label[] = [];
+  const majorDates: Label[] = [];
   for (const { index, label, major } of timeTicks(timeAxis, first, last, time.barWidth)) {
     const x = xOfBar(time, index);
     const leftmost = roomForText(label) / 2 + 2;
-    pen.ink(palette.grid, GRID_OPACITY);
-    pen.rect(snap(x, pixelRatio), 0, 1 / pixelRatio, plotHeight);
+    grid.push({ x: snap(x, pixelRatio), y: 0, width: hair, height: plotHeight });
     if (x < leftmost && first > 0) continue;
-    pen.ink(major ? palette.text : palette.neutral.text);
-    pen.text(label, Math.max(x, leftmost), (plotHeight + layout.height) / 2, { align: 'center', bold: major });
+    (major ? majorDates : dates).push({ text: label, x: Math.max(x, leftmost), y: (plotHeight + layout.height) / 2 });
   }
-  pen.ink(palette.grid);
-  for (const { bottom } of layout.panes) pen.rect(0, bottom, layout.width, 1);
-}
-
-/** A pane's values and their grid lines. A value gives way to a tag. */
-export function paintValueAxis(pen: Pen, { model, layout }: Frame, ticks: AxisLabel[], tags: AxisLabel[]): void {
-  pen.ink(model.palette.grid, GRID_OPACITY);
-  for (const { y } of ticks) pen.rect(0, snap(y, layout.pixelRatio), layout.plotWidth, 1 / layout.pixelRatio);
-  pen.ink(model.palette.neutral.text);
-  ticks
+  const figures = values
     .filter(({ y }) => tags.every((tag) => Math.abs(tag.y - y) > (TAG_HEIGHT + LABEL_SIZE) / 2))
-    .forEach(({ y, text }) => pen.text(text, layout.width - TEXT_MARGIN, y, { align: 'right' }));
+    .map(({ y, text }) => ({ text, x: layout.width - TEXT_MARGIN, y }));
+
+  pen.ink(palette.grid, GRID_OPACITY);
+  pen.rects(grid);
+  pen.ink(palette.grid);
+  pen.rects(layout.panes.map(({ bottom }) => ({ x: 0, y: bottom, width: layout.width, height: 1 })));
+  pen.ink(palette.neutral.text);
+  pen.texts(figures, { align: 'right' });
+  pen.texts(dates, { align: 'center' });
+  pen.ink(palette.text);
+  pen.texts(majorDates, { align: 'center', bold: true });
 }
 
 export function paintTag(pen: Pen, { model, layout }: Frame, { y, text, ink, solid }: AxisTag): void {
@@ -43,5 +47,5 @@ export function paintTag(pen: Pen, { model, layout }: Frame, { y, text, ink, sol
   pen.ink(solid ? ink.text : ink.mark, solid ? 1 : 0.13);
   pen.roundRect({ x: layout.width - 2 - width, y: y - TAG_HEIGHT / 2, width, height: TAG_HEIGHT }, 4);
   pen.ink(solid ? model.palette.background : ink.text);
-  pen.text(text, layout.width - TEXT_MARGIN, y, { align: 'right', bold: solid });
+  pen.texts([{ text, x: layout.width - TEXT_MARGIN, y }], { align: 'right', bold: solid });
 }

@@ -21,7 +21,7 @@ export function paintCrosshair(pen: Pen, frame: Frame, crosshair: Crosshair): vo
   const { palette } = model;
   const x = xOfBar(time, index);
   pen.ink(palette.text, 0.07);
-  pen.rect(x - time.barWidth / 2, 0, time.barWidth, layout.plotHeight);
+  pen.rects([{ x: x - time.barWidth / 2, y: 0, width: time.barWidth, height: layout.plotHeight }]);
   pen.ink(palette.text, 0.6);
   for (const { contentTop, bottom } of panes) pen.line(x, contentTop, x, bottom, HAIR);
   rule(pen, frame, y, HAIR);
@@ -33,7 +33,7 @@ export function paintCrosshair(pen: Pen, frame: Frame, crosshair: Crosshair): vo
   pen.ink(palette.text);
   pen.roundRect({ x: left, y: middle - TAG_HEIGHT / 2, width, height: TAG_HEIGHT }, 4);
   pen.ink(palette.background);
-  pen.text(label, left + width / 2, middle, { align: 'center', bold: true });
+  pen.texts([{ text: label, x: left + width / 2, y: middle }], { align: 'center', bold: true });
 
   const under = panes.find(({ bottom }) => y <= bottom);
   if (!under || under.blank) return;

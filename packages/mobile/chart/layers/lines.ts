@@ -33,7 +33,7 @@ export function paintAlerts(pen: Pen, frame: Frame, heldId?: string): void {
     pen.roundRect(box, box.height / 2);
     pen.ink(held ? background : alert.text);
     bell(pen, { x: box.x + 11, y });
-    pen.text(text, box.x + 19, y, { align: 'left', bold: true });
+    pen.texts([{ text, x: box.x + 19, y }], { align: 'left', bold: true });
 
     const x = box.x + box.width - 10;
     if (beyond !== 'bottom') triangle(pen, { x, y: beyond ? y : y - 3 }, 6, 4);

@@ -6,30 +6,32 @@ import { bodyLeft, candleWidths, snap } from '../geometry/pixels';
 import { clamp } from '../scales/numbers';
 import { xOfBar } from '../scales/time-scale';
 import { yOfValue } from '../scales/value-scale';
-import type { Plot, PlotKinds } from '../types';
+import type { Box, Plot, PlotKinds, Point } from '../types';
 import type { Pen } from './pen';
 import { traces } from './strokes';
 
 const LINE_WIDTH = 1;
 const SIGNS = [1, -1, 0];
 
-/** Calls `draw` with the place of each visible value, having set the ink for its trend. */
-function eachValue(
+/** Calls `draw` with the places of the visible values of each trend, having set its ink. */
+function eachTrend(
   pen: Pen,
   { time, first, last, model }: Frame,
   { pane, scale }: PaneFrame,
   plot: PlotKinds['dots' | 'histogram'] & { opacity: number },
-  draw: (x: number, y: number) => void,
+  draw: (places: Point[]) => void,
 ): void {
   const values = pane.columns[plot.key];
   const trend = plot.trend ? pane.columns[plot.trend] : null;
   for (const sign of trend ? SIGNS : [0]) {
     pen.ink(sign ? inkOfSign(model.palette, sign).mark : plot.color, plot.opacity);
+    const places: Point[] = [];
     for (let index = first; index <= last; index++) {
       if (trend && Math.sign(trend[index] || 0) !== sign) continue;
       const y = yOfValue(scale, values[index]);
-      if (Number.isFinite(y)) draw(xOfBar(time, index), y);
+      if (Number.isFinite(y)) places.push({ x: xOfBar(time, index), y });
     }
+    draw(places);
   }
 }
 
@@ -40,17 +42,25 @@ function paintLine(pen: Pen, frame: Frame, { pane, scale }: PaneFrame, plot: Plo
 
 function paintDots(pen: Pen, frame: Frame, paneFrame: PaneFrame, plot: PlotKinds['dots']): void {
   const radius = clamp(frame.time.barWidth / 4, 0.75, 2.5);
-  eachValue(pen, frame, paneFrame, { ...plot, opacity: 1 }, (x, y) => pen.circle(x, y, radius));
+  eachTrend(pen, frame, paneFrame, { ...plot, opacity: 1 }, (places) => {
+    for (const { x, y } of places) pen.circle(x, y, radius);
+  });
 }
 
 function paintHistogram(pen: Pen, frame: Frame, paneFrame: PaneFrame, plot: PlotKinds['histogram']): void {
   const { pixelRatio } = frame.layout;
   const widths = candleWidths(frame.time.barWidth, pixelRatio);
   const zero = snap(Math.min(yOfValue(paneFrame.scale, 0), paneFrame.bottom), pixelRatio);
-  eachValue(pen, frame, paneFrame, { ...plot, opacity: 0.62 }, (x, y) => {
+  const columnTo = ({ x, y }: Point): Box => {
     const end = snap(y, pixelRatio);
-    pen.rect(bodyLeft(x, widths, pixelRatio), Math.min(end, zero), widths.body, Math.abs(end - zero));
-  });
+    return {
+      x: bodyLeft(x, widths, pixelRatio),
+      y: Math.min(end, zero),
+      width: widths.body,
+      height: Math.abs(end - zero),
+    };
+  };
+  eachTrend(pen, frame, paneFrame, { ...plot, opacity: 0.62 }, (places) => pen.rects(places.map(columnTo)));
 }
 
 function paintTwoColour(pen: Pen, frame: Frame, { pane, scale }: PaneFrame, plot: PlotKinds['twoColour']): void {
@@ -87,14 +97,17 @@ function paintStrip(pen: Pen, frame: Frame, { pane, contentTop, bottom }: PaneFr
   const cellHeight = snap(rowHeight * 0.72, layout.pixelRatio);
   for (const sign of SIGNS) {
     pen.ink(inkOfSign(model.palette, sign).mark, sign ? 0.85 : 0.3);
+    const cells: Box[] = [];
     for (let row = 0; row < plot.rows.length; row++) {
       const values = pane.columns[plot.rows[row]];
       const y = snap(contentTop + (row + 0.5) * rowHeight - cellHeight / 2, layout.pixelRatio);
       for (let index = frame.first; index <= frame.last; index++) {
         if (Math.sign(values[index]) !== sign) continue;
-        pen.rect(bodyLeft(xOfBar(time, index), widths, layout.pixelRatio), y, widths.body, cellHeight);
+        const x = bodyLeft(xOfBar(time, index), widths, layout.pixelRatio);
+        cells.push({ x, y, width: widths.body, height: cellHeight });
       }
     }
+    pen.rects(cells);
   }
 }
 

@@ -5,6 +5,7 @@ import type { Frame } from '../geometry/frame';
 import { bodyLeft, candleWidths, snap, wickLeft } from '../geometry/pixels';
 import { xOfBar } from '../scales/time-scale';
 import { yOfValue } from '../scales/value-scale';
+import type { Box } from '../types';
 import type { Pen } from './pen';
 import { rule, traces } from './strokes';
 
@@ -14,20 +15,22 @@ export function paintCandles(pen: Pen, { model, layout, time, panes, first, last
   const widths = candleWidths(time.barWidth, pixelRatio);
   const yOf = (price: number) => snap(yOfValue(panes[0].scale, price), pixelRatio);
 
-  // One pass for each colour, since changing the ink costs more than reading the bars again.
-  for (const direction of [1, -1, 0]) {
-    pen.ink(inkOfSign(palette, direction).mark);
-    for (let index = first; index <= last; index++) {
-      if (directionOf(bars, index) !== direction) continue;
-      const x = xOfBar(time, index);
-      const high = yOf(bars.high[index]);
-      const open = yOf(bars.open[index]);
-      const close = yOf(bars.close[index]);
-      const height = Math.max(Math.abs(open - close), widths.wick);
-      pen.rect(wickLeft(x, widths, pixelRatio), high, widths.wick, yOf(bars.low[index]) - high);
-      pen.rect(bodyLeft(x, widths, pixelRatio), Math.min(open, close), widths.body, height);
-    }
+  const byDirection: Box[][] = [[], [], []];
+  for (let index = first; index <= last; index++) {
+    const x = xOfBar(time, index);
+    const high = yOf(bars.high[index]);
+    const open = yOf(bars.open[index]);
+    const close = yOf(bars.close[index]);
+    const height = Math.max(Math.abs(open - close), widths.wick);
+    byDirection[directionOf(bars, index) + 1].push(
+      { x: wickLeft(x, widths, pixelRatio), y: high, width: widths.wick, height: yOf(bars.low[index]) - high },
+      { x: bodyLeft(x, widths, pixelRatio), y: Math.min(open, close), width: widths.body, height },
+    );
   }
+  byDirection.forEach((boxes, place) => {
+    pen.ink(inkOfSign(palette, place - 1).mark);
+    pen.rects(boxes);
+  });
 }
 
 export function paintCloseLine(pen: Pen, frame: Frame): void {
@@ -70,6 +73,6 @@ export function paintExtremes(pen: Pen, { extremes, model }: Frame): void {
     const end = toRight ? box.x : box.x + box.width;
     const inset = toRight ? 2 : -2;
     pen.line(tip.x + inset, tip.y, end - inset, tip.y, { width: 0.75 });
-    pen.text(text, end, tip.y, { align: toRight ? 'left' : 'right' });
+    pen.texts([{ text, x: end, y: tip.y }], { align: toRight ? 'left' : 'right' });
   }
 }

@@ -1,25 +1,26 @@
 'worklet';
 
 import {
+  BlendMode,
   ClipOp,
-  PaintStyle,
+  PathVerb,
   Skia,
-  StrokeJoin,
   TileMode,
+  VertexMode,
   type SkCanvas,
-  type SkColor,
   type SkFont,
   type SkPaint,
-  type SkPathBuilder,
   type SkPicture,
 } from '@shopify/react-native-skia';
 import { LABEL_SIZE } from '../geometry/boxes';
+import type { Box, Point } from '../types';
 import type { Pen } from './pen';
+import { paintFor, threadKit, type Kit } from './skia-kit';
 
-/** A font with the advance of each character, so that measuring a label costs no call into Skia. */
+/** A font with each character's glyph and advance, so that laying out a label costs no call into Skia. */
 export interface Face {
   font: SkFont;
-  advances: Record<string, number>;
+  glyphs: Record<string, { id: number; advance: number }>;
 }
 
 export type Faces = Record<'regular' | 'bold', Face | null>;
@@ -27,50 +28,63 @@ export type Faces = Record<'regular' | 'bold', Face | null>;
 const ALIGNMENTS = { left: 0, center: 0.5, right: 1 };
 /** Half the height of Inter's figures. */
 const BASELINE_DROP = LABEL_SIZE * 0.364;
+/** Fewer boxes are quicker drawn one by one. */
+const LEAST_FOR_MESH = 8;
 
-function createPen(
-  canvas: SkCanvas,
-  faces: Faces,
-  builder: SkPathBuilder,
-  [fill, sharp, solid, dashes]: SkPaint[],
-): Pen {
-  const parsed: Record<string, SkColor> = {};
-  const current = new Float32Array(4);
-  const bounds = Skia.XYWHRect(0, 0, 0, 0);
-  const strokePaint = (paint: SkPaint, width: number) => {
-    paint.setColor(current);
-    paint.setStrokeWidth(width);
-    return paint;
-  };
+interface Ink {
+  color: string;
+  opacity: number;
+  fill?: SkPaint;
+  sharp?: SkPaint;
+}
+
+/** On the web, Skia's objects live in WebAssembly memory that no garbage collector frees, so each is disposed of. */
+function createPen(canvas: SkCanvas, kit: Kit, faces: Faces): Pen {
+  const { bounds } = kit;
+  let ink: Ink = { color: 'black', opacity: 1 };
+  const filling = (nib: 'fill' | 'sharp') => (ink[nib] = ink[nib] ?? paintFor(kit, ink.color, ink.opacity, nib, 0));
+  const stroking = (nib: 'solid' | 'dashes', width: number) => paintFor(kit, ink.color, ink.opacity, nib, width);
   const drawPath = (points: number[], paint: SkPaint) => {
     if (points.length < 4) return;
-    builder.moveTo(points[0], points[1]);
-    for (let at = 2; at < points.length; at += 2) builder.lineTo(points[at], points[at + 1]);
-    const path = builder.detach();
+    const steps = [];
+    for (let at = 0; at < points.length; at += 2) {
+      steps.push([at === 0 ? PathVerb.Move : PathVerb.Line, points[at], points[at + 1]]);
+    }
+    const path = Skia.Path.MakeFromCmds(steps);
+    if (!path) return;
     canvas.drawPath(path, paint);
     path.dispose();
+  };
+  const drawBox = ({ x, y, width, height }: Box) => {
+    bounds.setXYWH(x, y, width, height);
+    canvas.drawRect(bounds, filling('sharp'));
+  };
+  const drawMesh = (boxes: Box[]) => {
+    const corners: Point[] = [];
+    const triangles: number[] = [];
+    for (const { x, y, width, height } of boxes) {
+      const first = corners.length;
+      corners.push({ x, y }, { x: x + width, y }, { x, y: y + height }, { x: x + width, y: y + height });
+      triangles.push(first, first + 1, first + 2, first + 1, first + 2, first + 3);
+    }
+    const mesh = Skia.MakeVertices(VertexMode.Triangles, corners, null, undefined, triangles);
+    canvas.drawVertices(mesh, BlendMode.Src, filling('sharp'));
+    mesh.dispose();
   };
 
   return {
     ink: (color, opacity) => {
-      parsed[color] = parsed[color] ?? Skia.Color(color);
-      current.set(parsed[color]);
-      current[3] *= opacity ?? 1;
-      fill.setColor(current);
-      sharp.setColor(current);
+      ink = { color, opacity: opacity ?? 1, fill: undefined, sharp: undefined };
     },
-    rect: (x, y, width, height) => {
-      bounds.setXYWH(x, y, width, height);
-      canvas.drawRect(bounds, sharp);
-    },
-    roundRect: (rect, radius) => canvas.drawRRect({ rect, rx: radius, ry: radius }, fill),
-    circle: (x, y, radius) => canvas.drawCircle(x, y, radius, fill),
+    rects: (boxes) => (boxes.length < LEAST_FOR_MESH ? boxes.forEach(drawBox) : drawMesh(boxes)),
+    roundRect: (rect, radius) => canvas.drawRRect({ rect, rx: radius, ry: radius }, filling('fill')),
+    circle: (x, y, radius) => canvas.drawCircle(x, y, radius, filling('fill')),
     line: (x1, y1, x2, y2, { width, dashed }) =>
-      canvas.drawLine(x1, y1, x2, y2, strokePaint(dashed ? dashes : solid, width)),
-    polyline: (points, width) => drawPath(points, strokePaint(solid, width)),
-    polygon: (points) => drawPath(points, fill),
+      canvas.drawLine(x1, y1, x2, y2, stroking(dashed ? 'dashes' : 'solid', width)),
+    polyline: (points, width) => drawPath(points, stroking('solid', width)),
+    polygon: (points) => drawPath(points, filling('fill')),
     fade: (points, top, bottom) => {
-      const colors = [1, 0].map((alpha) => Float32Array.of(current[0], current[1], current[2], alpha));
+      const colors = [1, 0].map((alpha) => Skia.Color(ink.color).fill(alpha, 3));
       const shader = Skia.Shader.MakeLinearGradient(
         { x: 0, y: top },
         { x: 0, y: bottom },
@@ -78,45 +92,40 @@ function createPen(
         null,
         TileMode.Clamp,
       );
-      const paint = fill.copy();
+      const paint = filling('fill').copy();
       paint.setShader(shader);
       drawPath(points, paint);
       paint.dispose();
       shader.dispose();
     },
-    text: (text, x, y, { align, bold }) => {
+    texts: (labels, { align, bold }) => {
       const face = bold ? faces.bold : faces.regular;
       if (!face) return;
-      let width = 0;
-      for (let at = 0; at < text.length; at++) width += face.advances[text[at]];
-      canvas.drawText(text, x - width * ALIGNMENTS[align], y + BASELINE_DROP, fill, face.font);
+      const ids: number[] = [];
+      const places: Point[] = [];
+      for (const label of labels) {
+        const glyphs = label.text.split('').map((character) => face.glyphs[character]);
+        let x = label.x - glyphs.reduce((width, { advance }) => width + advance, 0) * ALIGNMENTS[align];
+        for (const { id, advance } of glyphs) {
+          ids.push(id);
+          places.push({ x, y: label.y + BASELINE_DROP });
+          x += advance;
+        }
+      }
+      if (ids.length > 0) canvas.drawGlyphs(ids, places, 0, 0, face.font, filling('fill'));
     },
-    clipped: (box, draw) => {
+    clipped: ({ x, y, width, height }, draw) => {
+      bounds.setXYWH(x, y, width, height);
       canvas.save();
-      canvas.clipRect(box, ClipOp.Intersect, false);
+      canvas.clipRect(bounds, ClipOp.Intersect, false);
       draw();
       canvas.restore();
     },
   };
 }
 
-/** On the web, Skia's objects live in WebAssembly memory that no garbage collector frees, so each is disposed of. */
 export function recordPicture(faces: Faces, draw: (pen: Pen) => void): SkPicture {
-  const recorder = Skia.PictureRecorder();
-  const builder = Skia.PathBuilder.Make();
-  const paints = [Skia.Paint(), Skia.Paint(), Skia.Paint(), Skia.Paint()];
-  const [, sharp, solid, dashes] = paints;
-  const dash = Skia.PathEffect.MakeDash([3, 3], 0);
-  for (const stroke of [solid, dashes]) {
-    stroke.setStyle(PaintStyle.Stroke);
-    stroke.setStrokeJoin(StrokeJoin.Bevel);
-  }
-  dashes.setPathEffect(dash);
-  // Rectangles lie on whole pixels, so smoothing their edges would only cost time.
-  sharp.setAntiAlias(false);
-
-  draw(createPen(recorder.beginRecording(), faces, builder, paints));
-  const picture = recorder.finishRecordingAsPicture();
-  for (const used of [...paints, dash, builder, recorder]) used.dispose();
-  return picture;
+  const kit = threadKit();
+  draw(createPen(kit.recorder.beginRecording(), kit, faces));
+  return kit.recorder.finishRecordingAsPicture();
 }

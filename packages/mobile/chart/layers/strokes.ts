@@ -25,8 +25,9 @@ export function traces({ time, first, last }: Frame, scale: ValueScale, values: 
 /** A line across the plot, on whole pixels. */
 export function rule(pen: Pen, { layout }: Frame, y: number, stroke: Stroke): void {
   const width = Math.max(snap(stroke.width, layout.pixelRatio), 1 / layout.pixelRatio);
-  const middle = snap(y - width / 2, layout.pixelRatio) + width / 2;
-  pen.line(0, middle, layout.plotWidth, middle, { width, dashed: stroke.dashed });
+  const top = snap(y - width / 2, layout.pixelRatio);
+  if (stroke.dashed) pen.line(0, top + width / 2, layout.plotWidth, top + width / 2, { width, dashed: true });
+  else pen.rects([{ x: 0, y: top, width: layout.plotWidth, height: width }]);
 }
 
 /** Points up for a positive `height`, and down for a negative one. */
