@@ -1,4 +1,4 @@
-import type { SecurityDetail } from '@tidebell/shared';
+import type { Security } from '@tidebell/shared';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import type { ChartTouch } from '../../../chart/gestures/editing';
 import type { Size } from '../../../chart/types';
 import type { Chart } from '../../../chart/useChart';
 import { ChartCanvas } from '../../../lib/chart-canvas';
-import { latestQuote, newerQuote } from '../../../lib/quotes';
+import { latestQuote } from '../../../lib/quotes';
 import { useChartSettings } from '../../../store/chart-settings';
 import { useOnline } from '../../../store/connection';
 import { themedStyles, withOpacity } from '../../../theme';
@@ -51,7 +51,7 @@ function NoBars({ query }: { query: ReturnType<typeof useChartData>['query'] }) 
 
 interface ChartAreaProps {
   chart: Chart;
-  security: SecurityDetail;
+  security: Security;
   place: ChartPlace;
   editor: DrawingEditor;
 }
@@ -91,7 +91,7 @@ export function ChartArea({ chart, security, place, editor }: ChartAreaProps) {
   }
 
   function alertAt(threshold: number): void {
-    const last = newerQuote(latestQuote(security.symbol), security.quote)?.last ?? 0;
+    const last = latestQuote(security.symbol)?.last ?? data.newest?.close ?? 0;
     openAlertEditor({ symbol: security.symbol, kind: threshold < last ? 'priceBelow' : 'priceAbove', threshold });
   }
 

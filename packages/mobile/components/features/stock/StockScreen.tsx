@@ -1,10 +1,11 @@
-import type { SecurityDetail } from '@tidebell/shared';
+import { marketEndpoints, securitySchema, type SecurityDetail } from '@tidebell/shared';
 import { router, Stack } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useApiQuery } from '../../../hooks/useApi';
 import { useFormat } from '../../../hooks/useFormat';
 import { useChartSettings } from '../../../store/chart-settings';
 import { themedStyles } from '../../../theme';
@@ -36,7 +37,14 @@ function useChartHeight(heightAbove: number): number {
   return Math.max(least, height - top - bottom - FIXED_HEIGHT - heightAbove);
 }
 
-function Details({ security }: { security: SecurityDetail }) {
+/** Takes the security without its quote and market status, so that polling for those does not render the chart. */
+const SteadyChart = memo(function SteadyChart({ symbol }: { symbol: string }) {
+  const options = { offline: true, select: securitySchema.parse, refetchOnMount: false };
+  const { data } = useApiQuery(marketEndpoints.security, { params: { symbol } }, options);
+  return data && <StockChart key={symbol} security={data} />;
+});
+
+function Details({ symbol, security }: { symbol: string; security: SecurityDetail }) {
   const styles = useStyles();
   const [heightAbove, setHeightAbove] = useState(QUOTE_HEIGHT);
   const height = useChartHeight(heightAbove);
@@ -53,7 +61,7 @@ function Details({ security }: { security: SecurityDetail }) {
         <AlertStrip symbol={security.symbol} />
       </Column>
       <View style={[styles.fullWidth, { height }]}>
-        <StockChart key={security.symbol} security={security} />
+        <SteadyChart symbol={symbol} />
       </View>
       <Column gap="xs">
         <SourceLabel source={security.marketStatus.source} />
@@ -86,7 +94,7 @@ export function StockScreen() {
     <Screen header={header} footer={security && <StockActions security={security} />}>
       <Stack.Screen options={SCREEN_OPTIONS} />
       <SecurityView symbol={symbol} query={query}>
-        {(loaded) => <Details security={loaded} />}
+        {(loaded) => <Details symbol={symbol} security={loaded} />}
       </SecurityView>
     </Screen>
   );
