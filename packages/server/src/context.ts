@@ -16,9 +16,14 @@ export type Context = Ports & {
   onStop(cleanUp: () => unknown): void;
 };
 
+/** All that it takes to read and write market history. */
+export type Store = Pick<Context, 'db' | 'clock' | 'calendar'>;
+
 /** Declares a service. It is built once per context, on first use, so it may keep state such as a cache. */
-export function defineService<Service>(build: (context: Context) => Service): (context: Context) => Service {
-  const instances = new WeakMap<Context, Service>();
+export function defineService<Service, Needs extends object = Context>(
+  build: (context: Needs) => Service,
+): (context: Needs) => Service {
+  const instances = new WeakMap<Needs, Service>();
   return (context) => {
     const instance = instances.get(context) ?? build(context);
     instances.set(context, instance);

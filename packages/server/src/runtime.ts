@@ -2,9 +2,7 @@ import { createPgBossQueue } from './adapters/pg-boss-queue';
 import { createPostgresBus } from './adapters/postgres-bus';
 import type { Config } from './config';
 import type { Context } from './context';
-import { createDatabase } from './db/database';
-import { migrate } from './db/migrate';
-import { contractTypes, createPool } from './db/pool';
+import { openDatabase } from './db/open';
 import { jobs } from './jobs';
 import { createLogger } from './lib/logger';
 import type { Ports } from './ports';
@@ -13,12 +11,7 @@ import { createSocketServer } from './realtime/socket-server';
 /** Migrates the database and connects to it, without serving or working. Admin commands need no more than this. */
 export async function openRuntime(config: Config, ports: Ports) {
   const log = createLogger(config.LOG_LEVEL);
-  await migrate(config.DATABASE_URL, log);
-
-  const pool = createPool(
-    { connectionString: config.DATABASE_URL, max: config.DATABASE_POOL_SIZE, types: contractTypes },
-    log,
-  );
+  const { pool, db } = await openDatabase(config, log);
   const io = createSocketServer(config);
   const messages = await createPostgresBus(io, config.DATABASE_URL, log);
   const work = await createPgBossQueue(pool, jobs, log);
@@ -28,7 +21,7 @@ export async function openRuntime(config: Config, ports: Ports) {
     ...ports,
     config,
     log,
-    db: createDatabase(pool),
+    db,
     bus: messages.bus,
     jobs: work.queue,
     onStop: (cleanUp) => cleanUps.push(cleanUp),

@@ -1,5 +1,6 @@
 const SIGNIFICANT_DIGITS = 7;
 const MOST_DECIMALS = 20;
+const POWERS_OF_TEN = Array.from({ length: MOST_DECIMALS + 1 }, (_, power) => 10 ** power);
 
 /**
  * The decimal that a price stands for. Vendors pass prices through 32-bit floats, which hold seven digits, so
@@ -7,7 +8,7 @@ const MOST_DECIMALS = 20;
  */
 export function cleanPrice(price: number): number {
   const wholeDigits = Math.floor(Math.log10(Math.abs(price))) + 1;
-  const scale = 10 ** Math.min(MOST_DECIMALS, Math.max(2, SIGNIFICANT_DIGITS - wholeDigits));
+  const scale = POWERS_OF_TEN[Math.min(MOST_DECIMALS, Math.max(2, SIGNIFICANT_DIGITS - wholeDigits))];
   return Math.round(price * scale) / scale;
 }
 

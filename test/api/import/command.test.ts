@@ -62,6 +62,12 @@ test('options reach the reader, and a running server sees the result', async () 
   ]);
 });
 
+test('reference data goes in by the same command', async () => {
+  const folder = await folderOf({ 'list.csv': ['symbol,name', '9988,Alibaba'] });
+  expect(await admin('import securities list.csv', folder)).toMatchObject({ code: 0 });
+  expect((await server.guest.data('get', '/securities/9988')).name).toBe('Alibaba');
+});
+
 test('a missing file gives one line', async () => {
   const { code, stderr } = await admin('import securities nowhere.csv');
   expect([code, stderr]).toEqual([1, `There is no file or folder at ${path.join(PROJECT, 'nowhere.csv')}\n`]);

@@ -2,7 +2,9 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { listFiles } from '@tidebell/server/services/import/files';
+import { importFiles } from '@tidebell/server/services/import/import-files';
 import { importService } from '@tidebell/server/services/import/import.service';
+import { REFERENCE_IMPORTERS } from '@tidebell/server/services/import/reference-importers';
 import { afterAll } from 'vitest';
 import { startTestServer } from '../../support/server';
 
@@ -27,7 +29,9 @@ export async function startImportServer() {
     const folder = await folderOf({ [String(name)]: content });
     const files = await listFiles(path.join(folder, String(name)));
     let outcome;
-    await importService(server.context).run({ kind, files, options }, (reported) => (outcome = reported));
+    const keep = (reported) => (outcome = reported);
+    if (kind === 'candles') await importService(server.context).run({ files, options }, keep);
+    else await importFiles(server.context, REFERENCE_IMPORTERS[kind], { files, options }, keep);
     return { ...outcome, reasons: Object.fromEntries(outcome.notes.map(({ reason, rows }) => [reason, rows])) };
   }
 

@@ -4,15 +4,15 @@ import { availableParallelism } from 'node:os';
 import { SetupError } from '../lib/errors';
 import { groupBy } from '../lib/collections';
 import { areNamedApart } from '../services/import/files';
-import type { FileListener, ImportTask } from '../services/import/import.service';
+import type { FileListener, ImportTask } from '../services/import/import-files';
 
 const MOST_PROCESSES = 4;
 /** Less than this is read sooner than a process starts. */
 const SMALLEST_SHARE_BYTES = 5e6;
 
-function processCount({ kind, files }: ImportTask): number {
+function processCount({ files }: ImportTask): number {
   // Files of one security may overlap, and then their order matters.
-  if (kind !== 'candles' || !areNamedApart(files)) return 1;
+  if (!areNamedApart(files)) return 1;
   const bytes = files.reduce((total, { size }) => total + size, 0);
   return Math.min(Math.floor(bytes / SMALLEST_SHARE_BYTES) || 1, availableParallelism(), MOST_PROCESSES);
 }
@@ -30,7 +30,7 @@ function startChild(task: ImportTask, onFile: FileListener) {
   };
 }
 
-/** Reading and checking rows costs more than storing them, so a large folder is shared between processes. */
+/** Reading and checking candles costs more than storing them, so a large folder is shared between processes. */
 export async function importAcrossCores(task: ImportTask, onFile: FileListener): Promise<void> {
   const count = processCount(task);
   let turn = 0;
@@ -43,17 +43,17 @@ export async function importAcrossCores(task: ImportTask, onFile: FileListener):
   };
   const children = others.map((files) => startChild({ ...task, files, shared }, report));
   try {
-    // The server's code takes seconds to load, so every process loads it at the same time.
-    const { withContext } = await import('./with-context');
+    // Loaded only now, so that every process loads it at the same time.
+    const { withStore } = await import('./with-store');
     const { importService } = await import('../services/import/import.service');
-    await withContext(async (context) => {
+    await withStore(async (store) => {
       const results = await Promise.allSettled([
         ...children.map((child) => child.run()),
-        importService(context).run({ ...task, files: own, shared }, report),
+        importService(store).run({ ...task, files: own, shared }, report),
       ]);
       for (const result of results) if (result.status === 'rejected') throw result.reason;
       const passedOver = task.files.filter(({ path }) => !done.has(path));
-      await importService(context).run({ ...task, files: passedOver }, onFile);
+      await importService(store).run({ ...task, files: passedOver }, onFile);
     });
   } finally {
     for (const child of children) child.stop();

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { FileOutcome } from '../services/import/import.service';
+import type { FileOutcome } from '../services/import/import-files';
 import { counted, describeNote } from '../services/import/notes';
 
 const NOTES_SHOWN = 10;

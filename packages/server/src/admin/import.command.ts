@@ -3,9 +3,9 @@ import { Command } from 'commander';
 import { SetupError, validate } from '../lib/errors';
 import { resolveTyped } from '../lib/process';
 import { listFiles } from '../services/import/files';
-import type { FileOutcome } from '../services/import/import.service';
-import type { ImportKind } from '../services/import/importers';
+import type { FileListener, FileOutcome, ImportTask } from '../services/import/import-files';
 import { importOptionsSchema } from '../services/import/options';
+import type { ReferenceKind } from '../services/import/reference-importers';
 import { importAcrossCores } from './import-across-cores';
 import { printOutcome, printTotals } from './import-report';
 
@@ -17,7 +17,19 @@ const FILE_OPTIONS = {
 };
 const SYMBOL_OPTION = { '--symbol <symbol>': "the security, if neither a column nor the file's name gives it" };
 
-function kindCommand(kind: ImportKind, description: string, ownOptions: Record<string, string>): Command {
+/** Reference data can change alerts, so it needs the rest of the server's code, which candles do without. */
+async function importReference(kind: ReferenceKind, task: ImportTask, onFile: FileListener): Promise<void> {
+  const { withContext } = await import('./with-context');
+  const { importFiles } = await import('../services/import/import-files');
+  const { REFERENCE_IMPORTERS } = await import('../services/import/reference-importers');
+  await withContext((context) => importFiles(context, REFERENCE_IMPORTERS[kind], task, onFile));
+}
+
+function kindCommand(
+  kind: 'candles' | ReferenceKind,
+  description: string,
+  ownOptions: Record<string, string>,
+): Command {
   const command = new Command(kind).description(description).argument('<path>', 'a CSV file, or a folder of them');
   for (const [flags, help] of Object.entries({ ...ownOptions, ...FILE_OPTIONS })) command.option(flags, help);
 
@@ -28,11 +40,13 @@ function kindCommand(kind: ImportKind, description: string, ownOptions: Record<s
     if (options.symbol && files.length > 1) throw new SetupError('--symbol is for one file, not for a folder');
 
     const outcomes: FileOutcome[] = [];
-    await importAcrossCores({ kind, files, options }, (outcome) => {
+    const onFile: FileListener = (outcome) => {
       outcomes.push(outcome);
       const below = path.relative(location, outcome.file);
       printOutcome(below ? `[${outcomes.length}/${files.length}] ${below}` : path.basename(location), outcome);
-    });
+    };
+    if (kind === 'candles') await importAcrossCores({ files, options }, onFile);
+    else await importReference(kind, { files, options }, onFile);
     if (outcomes.length > 1) printTotals(outcomes);
     if (outcomes.some(({ failure }) => failure)) process.exitCode = 1;
   });

@@ -1,55 +1,29 @@
-import { defineService } from '../../context';
+import { defineService, type Store } from '../../context';
 import { SetupError } from '../../lib/errors';
+import { historyService } from '../market/history.service';
 import { snapshotService } from '../market/snapshot.service';
 import { readCandles, type CandleSeries } from './candles/read-candles';
-import { listFiles, readBytes, type ImportFile } from './files';
-import { IMPORTERS, MayOverlap, type ImportKind } from './importers';
-import { Notes, type ImportNote } from './notes';
+import { listFiles, readBytes, symbolInName } from './files';
+import { importFiles, MayOverlap, type FileListener, type FileOutcome, type ImportTask } from './import-files';
+import { Notes } from './notes';
 import type { ImportOptions } from './options';
-import type { Source } from './source';
+import type { Importer } from './source';
 
-export interface ImportTask extends Pick<Source, 'options' | 'shared'> {
-  kind: ImportKind;
-  files: ImportFile[];
-}
-
-export interface FileOutcome {
-  file: string;
-  imported: number;
-  notes: ImportNote[];
-  /** Why nothing of this file was stored. */
-  failure?: string;
-}
-
-export type FileListener = (outcome: FileOutcome) => void;
-
-export const importService = defineService((context) => {
-  const store = (kind: ImportKind, source: Source) =>
-    context.db.transaction(async (transaction) => {
-      const imported = await IMPORTERS[kind](context, transaction, source);
-      if (imported === 0) throw new SetupError('No row could be imported');
-      return imported;
-    });
-
-  /**
-   * Each file has a transaction of its own, so one that fails changes nothing and the others go on. Of a shared task,
-   * a file that may overlap with another is passed over, and has no outcome.
-   */
-  async function run({ kind, files, ...terms }: ImportTask, onFile: FileListener): Promise<void> {
-    const market = await snapshotService(context).take();
-    for (const file of files) {
-      const notes = new Notes();
-      const outcome: Omit<FileOutcome, 'notes'> = { file: file.path, imported: 0 };
-      try {
-        outcome.imported = await store(kind, { ...terms, file, bytes: await readBytes(file), notes, market });
-      } catch (error) {
-        if (error instanceof MayOverlap) continue;
-        if (!(error instanceof SetupError)) throw error;
-        outcome.failure = error.message;
-      }
-      onFile({ ...outcome, notes: notes.list() });
-    }
+const importCandles: Importer<Store> = async (context, transaction, source) => {
+  const { interval = 'day', raw } = source.options;
+  const series = readCandles(source);
+  if (source.shared && series.some(({ symbol }) => symbol !== symbolInName(source.file))) throw new MayOverlap();
+  let imported = 0;
+  for (const { symbol, bars } of series) {
+    const result = await historyService(context).write(transaction, { symbol, interval, bars, raw });
+    imported += source.notes.tally(result, bars);
   }
+  return imported;
+};
+
+/** Price history from files. */
+export const importService = defineService((context: Store) => {
+  const run = (task: ImportTask, onFile: FileListener) => importFiles(context, importCandles, task, onFile);
 
   return {
     run,
@@ -57,7 +31,7 @@ export const importService = defineService((context) => {
     /** Imports the candles of a file or a folder. */
     async candles(location: string, options: ImportOptions = {}): Promise<FileOutcome[]> {
       const outcomes: FileOutcome[] = [];
-      await run({ kind: 'candles', files: await listFiles(location), options }, (outcome) => outcomes.push(outcome));
+      await run({ files: await listFiles(location), options }, (outcome) => outcomes.push(outcome));
       return outcomes;
     },
 

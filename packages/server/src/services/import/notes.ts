@@ -1,3 +1,5 @@
+import type { FeedResult } from '@tidebell/shared';
+
 /** What a reader made of a row, with the row's number for the report. */
 export type Numbered<Value> = Value & { row: number };
 
@@ -35,6 +37,12 @@ export class Notes {
   /** The row was imported, but not quite as it was written. */
   remark(row: number, reason: string): void {
     this.add(row, { skipped: false, reason });
+  }
+
+  /** Notes a writer's refusals, and gives the number of records that it stored. */
+  tally({ accepted, rejected }: FeedResult, records: Numbered<object>[]): number {
+    for (const { index, reason } of rejected) this.skip(records[index].row, reason);
+    return accepted;
   }
 
   count(reason: string): number {

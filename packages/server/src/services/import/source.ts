@@ -1,5 +1,6 @@
 import { normalizeSymbol } from '@tidebell/shared';
 import { SetupError } from '../../lib/errors';
+import type { Transaction } from '../../ports/database.port';
 import type { MarketSnapshot } from '../market/snapshot.service';
 import { symbolOfFile, type ImportFile } from './files';
 import { RowProblem } from './notes';
@@ -13,6 +14,9 @@ export interface Source extends TableSource {
   /** Other processes are importing other files of its folder. */
   shared?: boolean;
 }
+
+/** Reads one file and hands it to the writer that the feed uses, giving the number of records stored. */
+export type Importer<Needs> = (context: Needs, transaction: Transaction, source: Source) => Promise<number>;
 
 /**
  * Whose each row is: by the symbol column, or else by the file's name. `--symbol` names a file of one security, and

@@ -1,6 +1,6 @@
 import type { Bar } from '@tidebell/analytics/bars';
 import { impliedSecurity, type FeedResult, type Interval } from '@tidebell/shared';
-import { defineService } from '../../context';
+import { defineService, type Store } from '../../context';
 import { groupBy, lastOfEach } from '../../lib/collections';
 import { MINUTE } from '../../lib/time';
 import type { Transaction } from '../../ports/database.port';
@@ -34,7 +34,7 @@ export function startOf(calendar: TradingCalendar, interval: Interval, end: numb
 }
 
 /** Writes history in bulk. It never fires alerts. */
-export const historyService = defineService((context) => {
+export const historyService = defineService((context: Store) => {
   return {
     async write(transaction: Transaction, { symbol, interval, bars, raw }: HistorySeries): Promise<FeedResult> {
       const now = Math.floor(context.clock.now());

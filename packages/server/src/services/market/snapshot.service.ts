@@ -1,5 +1,5 @@
 import type { Security } from '@tidebell/shared';
-import { defineService } from '../../context';
+import { defineService, type Store } from '../../context';
 import { ApiError } from '../../lib/errors';
 import { groupBy } from '../../lib/collections';
 import { keepLatest } from '../../lib/latest';
@@ -29,7 +29,7 @@ export interface MarketSnapshot {
 }
 
 /** Reference data stays in memory. One small query per snapshot shows whether any process has changed it. */
-export const snapshotService = defineService(({ db, clock, calendar }) => {
+export const snapshotService = defineService(({ db, clock, calendar }: Store) => {
   const keepSecurities = keepLatest<MarketSnapshot['securities']>();
   const keepCalendars = keepLatest<MarketSnapshot['calendars']>();
   const keepActions = keepLatest<MarketSnapshot['actions']>();
