@@ -1,5 +1,5 @@
 import { cleanPrice, type AlertRule, type Condition, type ValueUnit } from '@tidebell/shared';
-import { compileConditions } from '../conditions';
+import { asNumber, compileConditions } from '../conditions';
 
 interface Action {
   kind: 'split' | 'dividend';
@@ -10,8 +10,10 @@ interface Action {
 function rescaleCondition(condition: Condition, unit: ValueUnit, { kind, factor }: Action): Condition {
   const sharesChange = unit === 'volume' && kind === 'split';
   if (unit !== 'price' && !sharesChange) return condition;
-  const scale = <Operand>(operand: Operand) =>
-    typeof operand === 'number' ? cleanPrice(sharesChange ? operand / factor : operand * factor) : operand;
+  const scale = <Operand extends Condition['value2']>(operand: Operand) => {
+    const level = asNumber(operand ?? 0);
+    return level ? cleanPrice(sharesChange ? level / factor : level * factor) : operand;
+  };
   return {
     ...condition,
     value: scale(condition.value),

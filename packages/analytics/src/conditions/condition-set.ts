@@ -16,8 +16,6 @@ export interface ConditionSource {
 
 /** Conditions that must all hold, each on the last closed bar of its own period. */
 export interface ConditionSet {
-  /** Equal for equal rules. */
-  key: string;
   premium: boolean;
   needsBenchmark: boolean;
   needsFundamentals: boolean;
@@ -75,7 +73,6 @@ export function compileConditions(given: readonly Condition[]): ConditionSet {
   const shortest = windows.at(0)?.interval ?? 'day';
 
   return {
-    key: JSON.stringify(conditions.map(({ key }) => key)),
     premium: conditions.some(({ premium }) => premium),
     needsBenchmark: conditions.some(({ plan }) => plan.reads('benchmark')),
     needsFundamentals: conditions.some(({ plan }) => plan.reads('fundamentals')),

@@ -24,7 +24,6 @@ export interface ConditionReading {
 }
 
 export interface CompiledCondition {
-  key: string;
   interval: Interval;
   premium: boolean;
   phrase: Bilingual;
@@ -53,7 +52,8 @@ function blaming<Result>(path: string, work: () => Result): Result {
   }
 }
 
-const asNumber = (operand: number | string) =>
+/** NaN for an operand that names a field. */
+export const asNumber = (operand: number | string): number =>
   typeof operand === 'number' ? operand : Number(normalizeFieldId(operand));
 
 export function compileCondition(condition: Condition, path: string): CompiledCondition {
@@ -77,9 +77,10 @@ export function compileCondition(condition: Condition, path: string): CompiledCo
 
   const rule =
     normalizeFieldId([condition.field, op, value, op === 'between' ? value2 : ''].join('|')) + (isTyped ? formula : '');
-  const plan = new Plan(rule, [new Scope(graph, { x, a, b }).add(TESTS[op]), ...terms]);
+  // The event behind a user's own BARSLAST or VALUEWHEN can lie any way back.
+  const plan = new Plan(rule, [new Scope(graph, { x, a, b }).add(TESTS[op]), ...terms], !isTyped);
   // Reports are dated by the day, so a test of them alone has no shorter period.
-  const hasPeriod = plan.reads('bars') || !plan.reads('fundamentals');
+  const hasPeriod = plan.reads('bars') || plan.reads('benchmark') || !plan.reads('fundamentals');
   const interval = hasPeriod || condition.interval === 'week' ? condition.interval : 'day';
   if (plan.reads('fundamentals') && interval !== 'day' && interval !== 'week') {
     blaming(`${path}.interval`, () =>
@@ -101,7 +102,6 @@ export function compileCondition(condition: Condition, path: string): CompiledCo
   const withPeriod = (phrase: Bilingual) => (hasPeriod ? onInterval(phrase, interval) : phrase);
 
   return {
-    key: `${interval}|${rule}`,
     interval,
     premium: sides.some((side) => side.field?.premium),
     phrase: withPeriod(phraseOf(true)),

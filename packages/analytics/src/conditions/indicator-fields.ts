@@ -1,6 +1,15 @@
 import type { Bilingual } from '@tidebell/shared';
-import { refuse, Scope, type Graph } from '../formula';
-import { findDeclaration, joinZh, outputsOf, plotLabel, resolveParams, titleOf, TREND_KEY } from '../indicators';
+import { refuse, scopeOf, type Graph } from '../formula';
+import {
+  findDeclaration,
+  joinZh,
+  outputsOf,
+  plotLabel,
+  resolveParams,
+  titleOf,
+  TREND_KEY,
+  wholeRule,
+} from '../indicators';
 import { anyOf, type Field } from './field';
 
 /** `rsi`, `rsi14`, `macd(5,35,5)`, each with or without a part such as `.dea`. */
@@ -19,11 +28,7 @@ function readReference(id: string) {
     part: part as string | undefined,
     title,
     titled: ([en, zh]: Bilingual): Bilingual => [`${title[0]} ${en}`, joinZh(title[1], zh)],
-    scopeIn(graph: Graph) {
-      const scope = new Scope(graph, params);
-      scope.add(declaration.formula);
-      return scope;
-    },
+    scopeIn: (graph: Graph) => scopeOf(declaration.formula, params, graph),
   };
 }
 
@@ -70,7 +75,7 @@ export function signalField(id: string): Field | undefined {
       const scope = scopeIn(graph);
       return anyOf(
         graph,
-        rules.map((rule) => scope.add(rule.when)),
+        rules.map((rule) => scope.add(wholeRule(rule))),
       );
     },
   };

@@ -2,9 +2,9 @@ import { FORMULA_LIMITS } from '@tidebell/shared';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { describeLanguage } from '../../../../test/support/formula-words';
-import { randomWalk } from '../../../../test/support/made-up-bars';
+import { barsOf, randomWalk } from '../../../../test/support/made-up-bars';
 import { sliceBars } from '../bars';
-import { RuleError } from '../formula';
+import { createCarry, RuleError } from '../formula';
 import { compileConditions } from '.';
 
 const bars = randomWalk(150, 1);
@@ -48,6 +48,17 @@ describe('a formula as people paste it', () => {
     expect(clean).toContain(1);
     expect(hitsOf(formula)).toEqual(clean);
   });
+
+  it.each(['BARSLAST(C=9)>20', 'VALUEWHEN(C=9,C)>C', 'BARSLASTCOUNT(C=1)>600'])(
+    'finds the old event behind %s',
+    (formula) => {
+      const [set, history, carry] = [compile(formula), barsOf([9, ...Array(700).fill(1)]), createCarry()];
+      const sourceOf = (start, end?) => ({ bars: () => sliceBars(history, start, end), carry: () => carry });
+      const [whole, recent] = [sourceOf(0, -1), sourceOf(-set.windows[0].bars)];
+      expect([set.lacksHistory(recent), set.matches(whole)]).toEqual([true, true]);
+      expect([set.lacksHistory(recent), set.matches(recent)]).toEqual([false, true]);
+    },
+  );
 
   it('is premium if it reads a premium indicator', () => {
     expect(['KDJ.J>0', 'SIX_DIMENSION.SCORE>3'].map((formula) => compile(formula).premium)).toEqual([false, true]);

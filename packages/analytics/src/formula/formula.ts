@@ -20,9 +20,15 @@ export function byName<Value>(names: readonly string[], values: readonly Value[]
   return named;
 }
 
-export function compileFormula(text: string, constants: Record<string, number> = {}): Formula {
-  const scope = new Scope(new Graph(), constants);
+/** A formula's names, for reading its outputs or adding lines that use them. */
+export function scopeOf(text: string, constants: Record<string, number> = {}, graph = new Graph()): Scope {
+  const scope = new Scope(graph, constants);
   scope.add(text);
+  return scope;
+}
+
+export function compileFormula(text: string, constants: Record<string, number> = {}): Formula {
+  const scope = scopeOf(text, constants);
   const names = [...scope.outputs.keys()];
   const plan = new Plan(JSON.stringify([text, constants]), [...scope.outputs.values()]);
   return {

@@ -32,10 +32,14 @@ export class Plan {
   private readonly origins: Input['origin'][];
   private readonly slotCount: number;
 
-  /** `key` names the plan in a carry: plans with the same key must have the same steps. */
+  /**
+   * `key` names the plan in a carry: plans with the same key must have the same steps.
+   * `statesSettle` is false if a state may hold for any length of time, and so needs its history as a total does.
+   */
   constructor(
     private readonly key: string,
     terms: readonly Term[],
+    private readonly statesSettle = true,
   ) {
     const { steps, results } = schedule(terms);
     this.steps = steps.filter((step) => step.input?.origin !== 'bars');
@@ -84,7 +88,9 @@ export class Plan {
   lacksHistory({ bars, carry }: SeriesSource): boolean {
     if (this.running.length === 0) return false;
     const anchors = carry?.get(this.key);
-    return this.running.some((step, at) => step.carries === 'total' && anchorIndex(step, bars, anchors?.[at]) < 0);
+    return this.running.some(
+      (step, at) => (step.carries === 'total' || !this.statesSettle) && anchorIndex(step, bars, anchors?.[at]) < 0,
+    );
   }
 
   private anchorsIn({ carry }: SeriesSource): Anchor[] | undefined {

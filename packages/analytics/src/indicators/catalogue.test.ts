@@ -9,6 +9,9 @@ import { CATALOGUE, computePage, describeIndicator, prepareIndicator } from '.';
 const history = randomWalk(6300, 1);
 const benchmark = randomWalk(6300, 2, 20_000);
 const bars = sliceBars(history, 0, 600);
+const splitBars = barsOf(
+  walkRows(600, 1).map((row) => row.map((value, column) => (column < 4 ? value / 4 : value * 4))),
+);
 
 /** Plots that are drawn only on some bars: a stop while in a trade, a squeeze's dots, the last swing once there is one. */
 const PART_TIME_PLOTS = ['trading-king.stop', 'squeeze.sqz', 'fractals.upper', 'fractals.lower'];
@@ -69,7 +72,17 @@ describe.each(CATALOGUE.map((declaration) => [declaration.id, declaration]))('%s
         name,
       ).toEqual([]);
       if (name.startsWith('flat')) expect(signals, name).toEqual([]);
+      if (name.startsWith('suspended')) expect(signals.filter(({ index }) => index >= 304)).toEqual([]);
     }
+  });
+
+  it('declares the unit by which a split changes it', () => {
+    const [before, after] = [bars, splitBars].map(
+      (each) => Object.values(indicator.latest({ bars: each, benchmark }).values)[0],
+    );
+    // A range for each million shares is the one reading that changes twice over.
+    const factor = id === 'facilitation' ? 1 / 16 : ({ price: 1 / 4, volume: 4 }[declaration.unit] ?? 1);
+    expect(after / factor).toBeCloseTo(before, 5);
   });
 
   it('works with each parameter at each of its bounds', () => {

@@ -11,8 +11,9 @@ export interface Declaration {
   reading: Bilingual;
   family: IndicatorFamily;
   pane: 'main' | 'sub';
+  /** An alert's level on a `price` or a `volume` is rescaled at a split. */
   unit: ValueUnit;
-  /** Decimals, where the unit's usual ones do not suit. */
+  /** A panel's decimals, where the unit's usual ones do not suit. */
   precision?: number;
   premium: boolean;
   params: ParamDeclarations;

@@ -6,13 +6,13 @@ import {
   type PlotDef,
   type ValueUnit,
 } from '@tidebell/shared';
-import { Graph, Plan, Scope } from '../formula';
+import { Plan, scopeOf, type Scope } from '../formula';
 import { FAMILY_NAMES, type Declaration } from './declaration';
 import { listParams, resolveParams } from './params';
 import { plotLabel, TREND_KEY, type PlotStyle } from './plots';
 
-const PRECISION: Record<ValueUnit, number | null> = {
-  price: null,
+const PRECISION: Record<ValueUnit, number> = {
+  price: 3,
   percent: 2,
   volume: 0,
   money: 0,
@@ -25,10 +25,12 @@ const PRECISION: Record<ValueUnit, number | null> = {
 export const keywordsOf = (id: string, ...names: Bilingual[]): string =>
   [...new Set([id, ...names.flat()].map((word) => word.toLowerCase()))].join(' ');
 
-export function outputsOf({ formula, params }: Declaration): Scope['outputs'] {
-  const scope = new Scope(new Graph(), resolveParams(params, {}));
-  scope.add(formula);
-  return scope.outputs;
+const knownOutputs = new Map<string, Scope['outputs']>();
+
+export function outputsOf({ id, formula, params }: Declaration): Scope['outputs'] {
+  const outputs = knownOutputs.get(id) ?? scopeOf(formula, resolveParams(params, {})).outputs;
+  knownOutputs.set(id, outputs);
+  return outputs;
 }
 
 function describePlot({ keys, ...style }: PlotStyle, locale: Locale): PlotDef {
@@ -65,7 +67,7 @@ export function describeIndicator(declaration: Declaration, locale: Locale): Ind
     plots: stylesOf(declaration, [...outputs.keys()]).map((style) => describePlot(style, locale)),
     guides,
     unit,
-    precision: declaration.precision ?? PRECISION[unit],
+    precision: pane === 'main' ? null : (declaration.precision ?? PRECISION[unit]),
     needsBenchmark: new Plan(id, [...outputs.values()]).reads('benchmark'),
     signals: declaration.signals.map((rule) => ({
       kind: rule.kind,

@@ -5,4 +5,4 @@ export { flagged, prepareIndicator, titleOf, type Indicator } from './indicator'
 export { computePage } from './page';
 export { resolveParams } from './params';
 export { plotLabel, TREND_KEY } from './plots';
-export { joinZh, type SignalRule } from './signal-rules';
+export { joinZh, wholeRule, type SignalRule } from './signal-rules';

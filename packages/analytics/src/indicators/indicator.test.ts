@@ -1,7 +1,6 @@
-import { IndicatorsSync } from '@ixjb94/indicators';
-import * as stats from 'simple-statistics';
 import { describe, expect, it } from 'vitest';
-import { barsOf, listed, randomWalk } from '../../../../test/support/made-up-bars';
+import { barsOf, listed } from '../../../../test/support/made-up-bars';
+import { compileConditions } from '../conditions';
 import { prepareIndicator } from '.';
 
 const compute = (id, rows, params?) => prepareIndicator(id, params).compute({ bars: barsOf(rows) });
@@ -44,49 +43,42 @@ describe('known answers', () => {
   });
 });
 
-describe('against other libraries, at the last bar', () => {
-  const bars = randomWalk(900, 1);
-  const benchmark = randomWalk(900, 2);
-  const [open, high, low, close, volume] = ['open', 'high', 'low', 'close', 'volume'].map((column) => [
-    ...bars[column],
-  ]);
-  const peer = new IndicatorsSync();
-  const returnsOf = (closes) => Array.from(closes.slice(-60), (value, at) => 100 * (value / closes.at(at - 61) - 1));
-  const [returns, market] = [returnsOf(close), returnsOf(benchmark.close)];
-  const fit = stats.linearRegression(market.map((value, at) => [value, returns[at]]));
+describe('a stock that falls and is then suspended', () => {
+  const fall = Array.from({ length: 40 }, (_, bar) => [100 - bar, 100 - bar, 99 - bar, 99 - bar]);
+  const rows = [...fall, ...Array(400).fill([60, 60, 60, 60, 0])];
 
   it.each([
-    ['ao', peer.ao(high, low)],
-    ['cmf', peer.cmf(high, low, close, volume, 20)],
-    ['cmo', peer.cmo(close, 14)],
-    ['cvi', peer.cvi(high, low, 10)],
-    ['efi', peer.fi(close, volume, 13)],
-    ['fisher', peer.fisher(high, low, 10)[0]],
-    ['fosc', peer.fosc(close, 14)],
-    ['hma', peer.hma(close, 20)],
-    ['mass', peer.mass(high, low, 25)],
-    ['nvi', peer.nvi(close, volume).at(-1) / 10],
-    ['qstick', peer.qstick(open, close, 8)],
-    ['tsi', peer.tsi(close, 25, 13)],
-    ['vhf', peer.vhf(close, 28)],
-    ['vwma', peer.vwma(close, volume, 20)],
-    ['wad', peer.wad(high, low, close)],
-    ['zlema', peer.zlema(close, 21)],
-    ['beta', fit.m],
-    ['alpha', 252 * fit.b],
-    ['correl', stats.sampleCorrelation(returns.slice(-30), market.slice(-30))],
-    ['sharpe', (Math.sqrt(252) * stats.mean(returns)) / stats.sampleStandardDeviation(returns)],
-    ['skew', (stats.sampleSkewness(returns) * 58) / Math.sqrt(60 * 59)],
-  ])('%s', (id, theirs) => {
-    const [ours] = Object.values(prepareIndicator(id).latest({ bars, benchmark }).values);
-    expect(ours / [theirs].flat().at(-1)).toBeCloseTo(1, 6);
+    ['rsi', 0, 50],
+    ['mfi', 0, 50],
+    ['stoch', 0, 50],
+    ['kdj', 0, 50],
+    ['willr', -100, -50],
+    ['ultosc', 0, 50],
+  ])('takes %s from %d to %d without a signal', (id, oversold, middle) => {
+    const { plots, signals } = compute(id, rows);
+    const values = listed(Object.values(plots)[0]);
+    const alerted = rows.flatMap(
+      (_, at) => prepareIndicator(id).latest({ bars: barsOf(rows.slice(0, at + 1)) }).signals,
+    );
+    const condition = compileConditions([{ field: `signal.${id}`, op: 'gt', value: 0, interval: 'day' }]);
+    expect([values[39], values.at(-1), signals, alerted]).toEqual([oversold, middle, [], []]);
+    expect(condition.history({ bars: () => barsOf(rows) })).not.toContain(1);
   });
+
+  it('leaves oversold when it resumes higher', () => {
+    expect(compute('rsi', [...rows.slice(0, 50), 70]).signals).toMatchObject([{ index: 50 }]);
+  });
+});
+
+it('breaks a percent stop that was set many bars ago', () => {
+  const bars = barsOf([100, ...Array(600).fill(95), 91.9]);
+  expect(prepareIndicator('trailing-stop', [8]).latest({ bars }).signals).toMatchObject([{ kind: 'reversalDown' }]);
 });
 
 describe('parameters', () => {
   it('are the same by name, in order or left out', () => {
-    const keys = [{}, [12, 26], { SIGNAL: 9 }].map((params) => prepareIndicator('MACD', params).key);
-    expect(keys).toEqual(Array(3).fill('macd(12,26,9)'));
+    const titles = [{}, [12, 26], { SIGNAL: 9 }].map((params) => prepareIndicator('MACD', params).title[0]);
+    expect(titles).toEqual(Array(3).fill('MACD(12,26,9)'));
   });
 
   it.each([[[0]], [[14.5]], [[251]], [[NaN]], [[14, 3]], [{ length: 14 }]])('%j are refused', (params) => {

@@ -1,10 +1,10 @@
-import type { Bilingual, IndicatorParams, ValueUnit } from '@tidebell/shared';
-import { byName, Graph, Plan, RuleError, Scope, type SeriesSource } from '../formula';
+import type { Bilingual, IndicatorParams } from '@tidebell/shared';
+import { byName, Plan, RuleError, scopeOf, type SeriesSource } from '../formula';
 import type { Series } from '../series';
 import { findDeclaration } from './catalogue';
 import type { Declaration } from './declaration';
 import { resolveParams } from './params';
-import type { SignalRule } from './signal-rules';
+import { countsAt, type SignalRule } from './signal-rules';
 
 interface SignalHit {
   index: number;
@@ -20,15 +20,12 @@ export interface IndicatorResult {
 /** An indicator with its parameters settled. */
 export interface Indicator {
   id: string;
-  /** Equal for equal rules. */
-  key: string;
   params: IndicatorParams;
   label: Bilingual;
   /** The label with the parameters: MACD(12,26,9). */
   title: Bilingual;
   premium: boolean;
   needsBenchmark: boolean;
-  unit: ValueUnit;
   signals: SignalRule[];
   /** Bars that pass before every plot has a value. */
   warmUp: number;
@@ -65,9 +62,8 @@ export function flagged<Rule>(flags: Series[], rules: readonly Rule[], from = 0)
 }
 
 function build(declaration: Declaration, params: IndicatorParams, key: string): Indicator {
-  const { id, label, premium, unit, signals } = declaration;
-  const scope = new Scope(new Graph(), params);
-  scope.add(declaration.formula);
+  const { id, label, premium, signals } = declaration;
+  const scope = scopeOf(declaration.formula, params);
   const names = [...scope.outputs.keys()];
   const plotTerms = [...scope.outputs.values()];
   const signalTerms = signals.map((rule) => scope.add(rule.when));
@@ -76,21 +72,23 @@ function build(declaration: Declaration, params: IndicatorParams, key: string): 
 
   function trace(source: SeriesSource, from = 0): IndicatorResult {
     const series = fullPlan.view(source);
-    return { plots: byName(names, series), signals: flagged(series.slice(names.length), signals, from) };
+    const hits = flagged(series.slice(names.length), signals, from);
+    return {
+      plots: byName(names, series),
+      signals: hits.filter(({ index, rule }) => countsAt(rule, source.bars, index)),
+    };
   }
 
   return {
     id,
-    key,
     params,
     label,
     title: titleOf(declaration, params),
     premium,
     needsBenchmark: fullPlan.reads('benchmark'),
-    unit,
     signals,
     warmUp: Math.max(...plotTerms.map((term) => term.start)),
-    window: fullPlan.window,
+    window: Math.max(fullPlan.window, ...signals.map(({ movedWithin = 0 }) => movedWithin + 1)),
     compute(source) {
       const { plots, signals } = trace(source);
       return {
@@ -106,7 +104,11 @@ function build(declaration: Declaration, params: IndicatorParams, key: string): 
     findSignals: (source) => trace(source).signals,
     latest(source) {
       const values = fullPlan.latest(source);
-      return { values: byName(names, values), signals: signals.filter((_, at) => values[names.length + at] > 0) };
+      const { bars } = source;
+      return {
+        values: byName(names, values),
+        signals: signals.filter((rule, at) => values[names.length + at] > 0 && countsAt(rule, bars, bars.length - 1)),
+      };
     },
     lacksHistory: (source) => fullPlan.lacksHistory(source),
   };

@@ -1,5 +1,5 @@
 import { sliceBars, type Bars } from '../bars';
-import { Graph, Plan, Scope, type Term } from '../formula';
+import { Graph, Plan, scopeOf, type Term } from '../formula';
 import { flagged } from '../indicators';
 import { ANATOMY, ruleOf, type Pattern } from './declaration';
 import { ONE_CANDLE } from './one-candle';
@@ -13,8 +13,7 @@ export const PATTERNS: readonly Pattern[] = [...SEVERAL_CANDLES, ...TWO_CANDLES,
 
 /** Adds to a graph a flag for each of these patterns. */
 export function patternTerms(graph: Graph, patterns: readonly Pattern[]): Term[] {
-  const scope = new Scope(graph);
-  scope.add(ANATOMY);
+  const scope = scopeOf(ANATOMY, {}, graph);
   return patterns.map((pattern) => scope.add(ruleOf(pattern)));
 }
 

@@ -1,5 +1,5 @@
 import { pointwise } from './arithmetic';
-import { difference, type Primitive } from './primitive';
+import { difference, scanCost, type Primitive, type Series } from './primitive';
 
 // Truth has three values: 1, 0, and NaN for "not known", so that missing data matches neither a test nor its opposite.
 
@@ -72,3 +72,19 @@ export const tick: Primitive = {
     for (let i = from + 1; i < to; i++) out[i] = Math.sign(difference(x[i], x[i - 1]));
   },
 };
+
+/** False if the price has stood still for the `bars` bars up to `last`, as a suspended stock's does. */
+export function hasMoved(high: Series, low: Series, close: Series, last: number, bars: number): boolean {
+  for (let i = last; i > last - bars; i--) if (i === 0 || high[i] > low[i] || close[i] !== close[i - 1]) return true;
+  return false;
+}
+
+/** It looks back past `from`, so its inputs must be the bars' own columns. */
+export const moved = (bars: number): Primitive => ({
+  warmUp: 0,
+  memory: bars,
+  cost: scanCost(bars),
+  run(out, from, to, high, low, close) {
+    for (let i = from; i < to; i++) out[i] = +hasMoved(high, low, close, i, bars);
+  },
+});

@@ -1,5 +1,6 @@
 import { clamp } from './numbers';
-import type { Primitive, Series } from './primitive';
+import { difference, type Primitive, type Series } from './primitive';
+import { meanOf } from './windows';
 
 /** A recursive average has settled once its seed weighs less than this. */
 const SETTLED_WEIGHT = 1e-8;
@@ -72,6 +73,25 @@ export const relativeStrength = (period: number): Primitive => ({
       size = kept * size + Math.abs(value - last);
       out[i] = size > STILL * Math.abs(value) ? 50 + (50 * net) / size : 50;
       last = value;
+    }
+  },
+});
+
+/** Poulos's index: the largest rise from `low` to `high` over 2 to `period` bars, against a random walk of that length. */
+export const randomWalkIndex = (period: number): Primitive => ({
+  warmUp: period - 1,
+  memory: period + barsToSettle(1 - 1 / period),
+  cost: period,
+  run(out, from, to, high, low, range) {
+    out.fill(-Infinity, from, to);
+    for (let bars = 2; bars <= period; bars++) {
+      const first = from + bars - 1;
+      let usual = meanOf(range, from, first);
+      for (let i = first; i < to; i++) {
+        if (i > first) usual += (range[i] - usual) / bars;
+        const rise = difference(high[i], low[i - bars + 1]);
+        out[i] = Math.max(out[i], usual > 0 ? rise / (usual * Math.sqrt(bars)) : 0);
+      }
     }
   },
 });

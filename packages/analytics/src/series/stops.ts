@@ -3,17 +3,38 @@ import { running } from './running';
 
 // A stop is positive while it trails below a rise, and negative while it trails above a fall.
 
+/** The sign holds the side, so a floor that a wild range has pushed under zero is kept just above it. */
+const aboveZero = (floor: number) => Math.max(floor, Number.EPSILON);
+
 /** Ratchets up along `floor` until the price closes under it, then down along `ceiling` until it closes over that. */
 export const trailingStop = running('state', (out, from, to, price, floor, ceiling) => {
   let stop = out[from];
   for (let i = from; i < to; i++) {
-    // The sign holds the side, so a floor that a wild range has pushed under zero is kept just above it.
-    const below = Math.max(floor[i], Number.EPSILON);
+    const below = aboveZero(floor[i]);
     if (stop > 0) stop = difference(price[i], stop) < 0 ? -ceiling[i] : Math.max(stop, below);
     else stop = difference(price[i], -stop) <= 0 ? Math.max(stop, -ceiling[i]) : below;
     out[i] = stop;
   }
 });
+
+/** The same, but the band that is not in force ratchets too, so a new stop can set out nearer than its bar's own band. */
+export const superTrend: Primitive = {
+  warmUp: 0,
+  memory: SETTLING_BARS,
+  cost: 2,
+  run(out, from, to, price, floor, ceiling) {
+    let [below, above, rising] = [-Infinity, Infinity, true];
+    for (let i = from; i < to; i++) {
+      below = Math.max(below, aboveZero(floor[i]));
+      above = Math.min(above, ceiling[i]);
+      const [isUnder, isOver] = [difference(price[i], below) < 0, difference(price[i], above) > 0];
+      rising = rising ? !isUnder : isOver;
+      out[i] = rising ? below : -above;
+      if (isUnder) below = -Infinity;
+      if (isOver) above = Infinity;
+    }
+  },
+};
 
 /** Wilder's parabolic stop and reverse. It sets out short only if the second bar's larger move is down. */
 export const parabolicStop = (step: number, limit: number): Primitive => ({

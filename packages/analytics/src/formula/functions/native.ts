@@ -40,6 +40,15 @@ const skip: NativeFunction = {
   build: (_graph, _name, [x, bars]) => ({ node: x.node, start: x.start + readSetting(bars, periodFrom(0)) }),
 };
 
+const moved: NativeFunction = {
+  arity: 1,
+  build(graph, name, [period]) {
+    const bars = readSetting(period, PERIOD);
+    const prices = (['high', 'low', 'close'] as const).map((column) => graph.input({ origin: 'bars', column }));
+    return graph.apply(`${name}(${bars})`, series.moved(bars), prices);
+  },
+};
+
 function tdxAverage(period: number, weight: number): series.Primitive {
   if (weight > period) refuse(['In SMA(X,N,M), M cannot be more than N', 'SMA(X,N,M) 的 M 不可大於 N']);
   return series.exponential(weight / period, 1);
@@ -60,6 +69,7 @@ export const NATIVE_FUNCTIONS = new Map<string, NativeFunction>(
     IF: plain(3, series.choose),
     CROSS: plain(2, series.cross),
     TICK: plain(1, series.tick),
+    MOVED: moved,
     DIV: native(2, [ANY_VALUE], series.divide),
     MAX: plain(2, series.larger),
     MIN: plain(2, series.smaller),
@@ -92,6 +102,7 @@ export const NATIVE_FUNCTIONS = new Map<string, NativeFunction>(
     PLACE: native(3, [PERIOD], (period) => series.movingRange(period, 'place')),
     TRUERANGE: plain(3, series.trueRange),
     RSI: native(1, [PERIOD], series.relativeStrength),
+    RWI: native(3, [periodFrom(2)], series.randomWalkIndex),
 
     EMA: native(1, [PERIOD], (period) => series.exponential(2 / (period + 1), period)),
     RMA: native(1, [PERIOD], (period) => series.exponential(1 / period, period)),
@@ -130,6 +141,8 @@ export const NATIVE_FUNCTIONS = new Map<string, NativeFunction>(
     COOLDOWN: native(1, [periodFrom(0)], series.cooldown),
     STAGES: plain(3, series.stages),
     TRAIL: plain(3, series.trailingStop),
+    WIDETRAIL: plain(3, { ...series.trailingStop, carries: 'total' }),
+    SUPERTREND: plain(3, series.superTrend),
     PARABOLIC: native(2, [SPEED, SPEED], series.parabolicStop),
   }),
 );

@@ -22,7 +22,7 @@ export const CANDLE_MOMENTUM = panels('momentum', [
     ],
     params: { period: 8 },
     formula: 'QSTICK:MA(C-O,PERIOD)',
-    precision: 3,
+    unit: 'price',
     plots: [histogram('qstick')],
     signals: passes('QSTICK', 0),
   },
@@ -97,7 +97,7 @@ export const CANDLE_MOMENTUM = panels('momentum', [
     ],
     params: { signal: 30 },
     formula: 'WAD:SUM(RISING(C)*(C-MIN(L,PREVC))+FALLING(C)*(C-MAX(H,PREVC)),0); SIGNAL:MA(WAD,SIGNAL)',
-    precision: 3,
+    unit: 'price',
     signals: linesCross('WAD', 'SIGNAL'),
   },
   {

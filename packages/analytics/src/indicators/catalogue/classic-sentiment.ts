@@ -99,7 +99,7 @@ export const CLASSIC_SENTIMENT = panels('classics', [
       '以長期變化率計算的慢速 MACD，用於判斷中線轉勢。',
     ],
     params: { period: 59, fast: 21, slow: 28 },
-    formula: 'RATE:=SMA(REF(ROC(C,PERIOD),1),PERIOD,1); DIF:MA(RATE,FAST)-MA(RATE,SLOW); RCCD:SMA(DIF,PERIOD,1)',
+    formula: 'RATE:=SMA(REF(ROC(C,PERIOD),2),PERIOD,1); DIF:MA(RATE,FAST)-MA(RATE,SLOW); RCCD:SMA(DIF,PERIOD,1)',
     guides: [0],
     signals: linesCross('DIF', 'RCCD'),
   },

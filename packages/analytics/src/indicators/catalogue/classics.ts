@@ -37,7 +37,7 @@ export const CLASSICS = panels('classics', [
       '3、6 及 12 期均線之間的差距，同為正數表示短線向上。',
     ],
     formula: 'B36:MA(C,3)-MA(C,6); B612:MA(C,6)-MA(C,12)',
-    precision: 3,
+    unit: 'price',
     guides: [0],
     signals: passes('B36', 0),
   },
@@ -50,7 +50,7 @@ export const CLASSICS = panels('classics', [
     ],
     params: { fast: 10, slow: 50, signal: 10 },
     formula: 'DIF:MA(C,FAST)-MA(C,SLOW); AMA:MA(DIF,SIGNAL)',
-    precision: 3,
+    unit: 'price',
     guides: [0],
     signals: linesCross('DIF', 'AMA'),
   },
@@ -77,6 +77,8 @@ export const CLASSICS = panels('classics', [
     formula: `A:=ABS(H-PREVC); B:=ABS(L-PREVC); E:=ABS(H-REF(L,1)); BODY:=REF(C-O,1);
       R:=IF(A>B AND A>E,A+B/2,IF(B>E AND B>A,B+A/2,E))+ABS(BODY)/4;
       ASI:SUM(16*(C-PREVC+(C-O)/2+BODY)/R*MAX(A,B),PERIOD); SIGNAL:MA(ASI,SIGNAL)`,
+    unit: 'price',
+    precision: 2,
     signals: linesCross('ASI', 'SIGNAL'),
   },
   {
@@ -89,6 +91,8 @@ export const CLASSICS = panels('classics', [
     params: { period: 20, signal: 6 },
     formula: 'OSC:100*(C-MA(C,PERIOD)); SIGNAL:EMA(OSC,SIGNAL)',
     guides: [0],
+    unit: 'price',
+    precision: 2,
     signals: linesCross('OSC', 'SIGNAL'),
   },
   {
@@ -126,7 +130,7 @@ export const CLASSICS = panels('classics', [
     ],
     params: { period: 12 },
     formula: 'MI:SMA(CHANGE(C,PERIOD),PERIOD,1)',
-    precision: 3,
+    unit: 'price',
     guides: [0],
     signals: passes('MI', 0),
   },
@@ -139,7 +143,7 @@ export const CLASSICS = panels('classics', [
     ],
     params: { fast: 10, slow: 20 },
     formula: 'DRIVE:=REF(SMA(C-PREVC,3,1),1); DIF:MA(DRIVE,FAST)-MA(DRIVE,SLOW); MICD:SMA(DIF,10,1)',
-    precision: 3,
+    unit: 'price',
     guides: [0],
     signals: linesCross('DIF', 'MICD'),
   },

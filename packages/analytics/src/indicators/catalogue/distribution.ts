@@ -10,7 +10,7 @@ export const DISTRIBUTION = panels('statistics', [
     reading: ['How widely closes are spread about their mean, in price.', '收市價圍繞平均值的離散程度，以價格表示。'],
     params: { period: 5 },
     formula: 'SD:STDP(C,PERIOD)',
-    precision: 3,
+    unit: 'price',
   },
   {
     id: 'avedev',
@@ -22,7 +22,7 @@ export const DISTRIBUTION = panels('statistics', [
     ],
     params: { period: 20 },
     formula: 'MAD:AVEDEV(C,PERIOD)',
-    precision: 3,
+    unit: 'price',
   },
   {
     id: 'zscore',

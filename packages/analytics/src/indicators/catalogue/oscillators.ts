@@ -12,7 +12,7 @@ export const OSCILLATORS = panels('momentum', [
     ],
     params: { fast: 12, slow: 26, signal: 9 },
     formula: 'GAP:=MACD(C,FAST,SLOW); DIF:SKIP(GAP,SIGNAL-1); DEA:EMA(GAP,SIGNAL); HIST:DIF-DEA',
-    precision: 3,
+    unit: 'price',
     plots: [histogram('hist')],
     guides: [0],
     signals: linesCross('DIF', 'DEA'),

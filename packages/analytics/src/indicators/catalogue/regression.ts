@@ -10,6 +10,7 @@ export const REGRESSION = panels('statistics', [
     reading: ["The trend's rise or fall for each bar, in price.", '趨勢每期上升或下跌的價格幅度。'],
     params: { period: 14 },
     formula: 'SLOPE:SLOPE(C,PERIOD)',
+    unit: 'price',
     precision: 4,
     plots: [histogram('slope')],
     signals: passes('SLOPE', 0),
@@ -48,7 +49,7 @@ export const REGRESSION = panels('statistics', [
     ],
     params: { period: { default: 14, min: 3 } },
     formula: 'SE:STDERR(C,PERIOD)',
-    precision: 3,
+    unit: 'price',
   },
   {
     id: 'fosc',

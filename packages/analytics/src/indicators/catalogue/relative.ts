@@ -12,6 +12,8 @@ export const RELATIVE = panels('relative', [
     ],
     params: { signal: 20 },
     formula: 'RS:10000*INDEXRATIO; SIGNAL:MA(RS,SIGNAL)',
+    unit: 'price',
+    precision: 2,
     signals: linesCross('RS', 'SIGNAL'),
   },
   {

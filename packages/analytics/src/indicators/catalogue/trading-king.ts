@@ -1,6 +1,6 @@
 import { overlays, panels } from '../declaration';
 import { dots, strip, twoColour } from '../plots';
-import { flips, signal } from '../signal-rules';
+import { flips, signal, type SignalDeclaration } from '../signal-rules';
 
 /** Six readings, each 1, 0 or −1, and their sum. The main line's signals are built on the same six. */
 const SIX_READINGS = `
@@ -17,6 +17,9 @@ const SIX_READINGS = `
   D5:=(INFLOW>0.04)-(INFLOW<-0.04);
   D6:=(RSV(PERIOD)>65)-(RSV(PERIOD)<35);
   NET:=D1+D2+D3+D4+D5+D6;`;
+
+/** A trade that was entered must be seen to end. */
+const evenIfStill = (rule: SignalDeclaration) => ({ ...rule, movedWithin: undefined });
 
 const period = { default: 20, min: 8, max: 60 };
 
@@ -69,7 +72,7 @@ export const TRADING_KING = [
             '收市價跌穿止蝕位，或六維合計跌至 −3 或以下。',
           ],
         ),
-      ],
+      ].map(evenIfStill),
     },
   ]),
   ...panels('tidebell', [

@@ -111,7 +111,7 @@ export const TREND_STRENGTH = panels('trend', [
       '鱷魚線之間的距離，上下兩邊同時擴大表示趨勢展開。',
     ],
     formula: 'TEETH:=REF(RMA(HL2,8),5); UPPER:ABS(REF(RMA(HL2,13),8)-TEETH); LOWER:-ABS(TEETH-REF(RMA(HL2,5),3))',
-    precision: 3,
+    unit: 'price',
     plots: [histogram('upper'), histogram('lower')],
   },
   {

@@ -12,7 +12,7 @@ export const VOLATILITY = panels('volatility', [
     ],
     params: { period: { default: 14, min: 1 } },
     formula: 'ATR:ATR(PERIOD)',
-    precision: 3,
+    unit: 'price',
   },
   {
     id: 'natr',
@@ -33,7 +33,7 @@ export const VOLATILITY = panels('volatility', [
       '每根K線連同裂口的波幅，急升多因消息或恐慌。',
     ],
     formula: 'TR:TR',
-    precision: 3,
+    unit: 'price',
     plots: [histogram('tr', { tone: 'neutral' })],
   },
   {
@@ -82,7 +82,7 @@ export const VOLATILITY = panels('volatility', [
     params: { period: 20, width: 1.5 },
     formula: `HIST:FORCAST(C-(MIDRANGE(PERIOD)+MA(C,PERIOD))/2,PERIOD);
       TIGHT:=2*STDP(C,PERIOD)<WIDTH*MA(TR,PERIOD); SQZ:IF(TIGHT,0,DRAWNULL)`,
-    precision: 3,
+    unit: 'price',
     plots: [histogram('hist'), dots('sqz', { tone: 'neutral' })],
     signals: bullAndBear(
       'FALLING(TIGHT) AND HIST>0',
