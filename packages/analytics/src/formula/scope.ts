@@ -8,7 +8,7 @@ import { INPUTS } from './sources';
 import { parseFormula, type Statement } from './statements';
 
 /** Gives the series behind a name that the language does not know, such as KDJ.J, if there is one. */
-export type Lookup = (graph: Graph, name: string, settings: number[]) => Term | undefined;
+export type Lookup = (name: string, settings: number[]) => Term | undefined;
 
 function checkArity(name: string, wanted: number, given: number): void {
   if (given === wanted) return;
@@ -103,6 +103,6 @@ export class Scope {
       return new Scope(this.graph, given).addStatements(derived.body);
     }
     const settings = terms.map((term) => term.value ?? NaN);
-    return this.lookup?.(this.graph, name, settings);
+    return this.lookup?.(name, settings);
   }
 }
