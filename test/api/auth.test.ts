@@ -84,6 +84,18 @@ describe('sessions', () => {
     await expect.poll(() => socket.connected).toBe(false);
     await expect(server.connect(member.accessToken)).rejects.toThrow('UNAUTHENTICATED');
   });
+
+  test('a socket closes though its server never heard that the session ended, and others stay', async () => {
+    const [gone, staying] = [await server.signUp(), await server.signUp()];
+    const sockets = [
+      await server.connect(gone.accessToken),
+      await server.connect(staying.accessToken),
+      await server.connect(),
+    ];
+    await server.context.db.query('DELETE FROM sessions WHERE user_id = $1', [gone.user.id]);
+    server.clock.advance(15_000);
+    await expect.poll(() => sockets.map((socket) => socket.connected)).toEqual([false, true, true]);
+  });
 });
 
 describe('the profile', () => {

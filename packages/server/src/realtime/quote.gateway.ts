@@ -1,13 +1,12 @@
 import { REQUEST_LIMITS, symbolSchema } from '@tidebell/shared';
 import { z } from 'zod';
-import type { Context } from '../context';
 import { ApiError } from '../lib/errors';
-import { SECOND } from '../lib/time';
 import { DELAYED_STEP } from '../services/market/delay';
 import { quoteService } from '../services/market/quote.service';
 import { snapshotService } from '../services/market/snapshot.service';
 import { barsArrived, quotesArrived } from '../services/market/topics';
 import { seesRealTime } from '../services/viewer';
+import { followClock } from './follow-clock';
 import { answering, type Gateway } from './gateway';
 import { createQuoteChannel } from './quote-channel';
 import type { AppSocket } from './socket-server';
@@ -16,30 +15,13 @@ const { symbolsPerSocket } = REQUEST_LIMITS;
 const symbolsSchema = z.array(symbolSchema).max(symbolsPerSocket);
 const MOST_WAITING_EVENTS = symbolsPerSocket;
 
-/** Delayed prices move because time passes, so they are looked up whenever the clock has gone a step further. */
-function followClock({ clock, log, onStop }: Context, refresh: () => Promise<void>): void {
-  let step = -1;
-  let running: Promise<unknown> | undefined;
-  const timer = setInterval(() => {
-    const current = Math.floor(clock.now() / DELAYED_STEP);
-    if (running || current === step) return;
-    step = current;
-    running = refresh()
-      .catch((error: unknown) => log.warn('Delayed quotes could not be read', { error }))
-      .finally(() => (running = undefined));
-  }, SECOND / 4).unref();
-  onStop(() => {
-    clearInterval(timer);
-    return running;
-  });
-}
-
 export const quoteGateway: Gateway = (context, io) => {
   const live = createQuoteChannel(io, 'live', quoteService(context).live);
   const delayed = createQuoteChannel(io, 'delayed', quoteService(context).delayed);
   context.bus.subscribe(quotesArrived, (quotes) => quotes.forEach(live.offer));
   context.bus.subscribe(barsArrived, live.refresh);
-  followClock(context, delayed.refresh);
+  // Delayed prices move because time passes.
+  followClock(context, DELAYED_STEP, delayed.refresh, 'Delayed quotes could not be read');
 
   async function subscribe(socket: AppSocket, held: Set<string>, symbols: string[]) {
     const { securities } = await snapshotService(context).take();

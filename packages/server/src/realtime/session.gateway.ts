@@ -1,9 +1,13 @@
 import { ApiError } from '../lib/errors';
+import { SECOND } from '../lib/time';
 import { sessionsEnded, sessionService } from '../services/session.service';
 import { userChanged } from '../services/user.service';
 import { GUEST } from '../services/viewer';
+import { followClock } from './follow-clock';
 import type { Gateway } from './gateway';
 import { userRoom } from './socket-server';
+
+const SESSION_CHECK_STEP = 15 * SECOND;
 
 const sessionRoom = (sessionId: string) => `session:${sessionId}`;
 
@@ -25,7 +29,20 @@ export const sessionGateway: Gateway = (context, io) => {
     if (viewer.user) void socket.join([userRoom(viewer.user.id), sessionRoom(viewer.sessionId)]);
   });
 
-  context.bus.subscribe(sessionsEnded, (ids) => io.local.in(ids.map(sessionRoom)).disconnectSockets(true));
+  function close(sessionIds: string[]): void {
+    if (sessionIds.length > 0) io.local.in(sessionIds.map(sessionRoom)).disconnectSockets(true);
+  }
+
+  async function closeEnded(): Promise<void> {
+    const ids = [...io.sockets.sockets.values()].flatMap(({ data: { viewer } }) =>
+      viewer.user ? viewer.sessionId : [],
+    );
+    if (ids.length > 0) close(await sessionService(context).endedAmong(ids));
+  }
+
+  context.bus.subscribe(sessionsEnded, close);
+  // That message misses a socket that is still shaking hands, and a server whose database connection is cut.
+  followClock(context, SESSION_CHECK_STEP, closeEnded, 'The sessions of open sockets could not be checked');
 
   context.bus.subscribe(userChanged, (user) => {
     for (const id of io.sockets.adapter.rooms.get(userRoom(user.id)) ?? []) {

@@ -44,6 +44,14 @@ export const rotate = (sql: Sql, presentedHash: string, next: TokenTerms, graceF
     [presentedHash, next.tokenHash, next.now, next.expiresAt, graceFrom],
   );
 
+export const listMissing = (sql: Sql, ids: string[]) =>
+  sql
+    .query<{ id: string }>(
+      'SELECT id FROM unnest($1::uuid[]) AS given (id) WHERE NOT EXISTS (SELECT FROM sessions WHERE id = given.id)',
+      [ids],
+    )
+    .then(idsOf);
+
 export const remove = (sql: Sql, by: { id?: string; tokenHash?: string; userId?: string }) =>
   sql
     .query<{ id: string }>(

@@ -87,6 +87,8 @@ export const sessionService = defineService((context) => {
       announceEnded(await sessions.remove(db, { id, tokenHash: refreshToken && hashOf(refreshToken) }));
     },
 
+    endedAmong: (ids: string[]) => sessions.listMissing(db, ids),
+
     endAll: (userId: string) => sessions.remove(db, { userId }).then(announceEnded),
 
     prune: () => sessions.removeExpired(db, new Date()).then(announceEnded),
