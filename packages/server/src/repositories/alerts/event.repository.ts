@@ -29,7 +29,7 @@ export interface EventRow extends Pick<AlertEvent, Kept> {
   ownerLocale: Locale;
 }
 
-export type EventRef = Pick<EventRow, 'id' | 'userId' | 'delivery'>;
+type EventRef = Pick<EventRow, 'id' | 'userId' | 'delivery'>;
 
 const EVENTS = `SELECT event.id, alert_id AS "alertId", symbol, event.market, fired_at AS "firedAt", rule, note, facts,
     delivery, read, ARRAY[name, coalesce(name_zh, name)] AS name, user_id AS "userId", locale AS "ownerLocale"

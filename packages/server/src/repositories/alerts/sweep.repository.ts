@@ -85,7 +85,7 @@ export const listWatching = (sql: Sql, rules: WatchedRule[]) =>
     watchedColumns(rules),
   );
 
-export interface Claim extends Pick<ArmedAlert, 'id' | 'armedAt'> {
+interface Claim extends Pick<ArmedAlert, 'id' | 'armedAt'> {
   tradeDate: string;
   barKey: string;
 }

@@ -15,7 +15,7 @@ export interface PackedBars {
 }
 
 /** The newest `limit` bars that start between `after` and `before`. */
-export interface BarRange {
+interface BarRange {
   symbol: string;
   level: Level;
   after?: number;

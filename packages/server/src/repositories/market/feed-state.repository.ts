@@ -16,7 +16,7 @@ export interface FeedProgress {
   pruned: number;
 }
 
-export interface ProgressMark {
+interface ProgressMark {
   venue: Venue;
   kind: keyof FeedProgress;
   through: number;

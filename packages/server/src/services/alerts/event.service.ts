@@ -14,7 +14,7 @@ import { presentEvent } from './wording/event-text';
 /** Ids alone travel between servers. Each server loads the events of the users connected to it. */
 export const eventsRecorded = topic<[eventId: string, userId: string][]>('alert-events');
 
-export interface Occurrence {
+interface Occurrence {
   alert: Pick<AlertRow, 'id' | 'userId' | 'market' | 'overrideQuietHours'>;
   facts: events.EventFacts;
   barKey?: string;

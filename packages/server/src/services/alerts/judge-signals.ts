@@ -10,7 +10,7 @@ import type { SourceAt } from './signal-source.service';
 export type KeyedWatch = SignalWatch & { ruleKey: string };
 
 /** One symbol on one period: the bars that have just closed, oldest first, and the distinct rules that watch it. */
-export interface Docket extends WatchedSeries {
+interface Docket extends WatchedSeries {
   periods: ClosedPeriod[];
   watches: KeyedWatch[];
 }

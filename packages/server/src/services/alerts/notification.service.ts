@@ -1,6 +1,6 @@
 import { tz } from '@date-fns/tz';
 import type { AlertDelivery, Device, Market, NotificationSettings, NotificationSettingsChange } from '@tidebell/shared';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { defineService } from '../../context';
 import * as deliveries from '../../repositories/alerts/delivery.repository';
 import * as owners from '../../repositories/alerts/owner.repository';

@@ -2,14 +2,15 @@ import type { SignalWatch } from '@tidebell/analytics/alerts';
 import { sliceBars, type Bars } from '@tidebell/analytics/bars';
 import type { ConditionSource } from '@tidebell/analytics/conditions';
 import { createCarry, type Carry } from '@tidebell/analytics/formula';
-import { BENCHMARKS, type Fundamentals, type Interval } from '@tidebell/shared';
+import type { Fundamentals, Interval } from '@tidebell/shared';
 import { defineService } from '../../context';
 import type { Sql } from '../../ports/database.port';
 import { marketReportsService } from '../fundamentals/market-reports.service';
 import { barWindowService, type BarWindow } from '../market/bar-window.service';
+import { benchmarkOf } from '../market/security.service';
 import type { MarketSnapshot } from '../market/snapshot.service';
 
-export interface SourceNeed {
+interface SourceNeed {
   symbol: string;
   watches: SignalWatch[];
   /** How many bars before the newest they may be judged. Infinity asks for the whole history. */
@@ -20,14 +21,6 @@ export interface SourceNeed {
 export type SourceAt = (symbol: string, watch: SignalWatch, time: number) => Promise<ConditionSource>;
 
 type PerInterval<Value> = Partial<Record<Interval, Value>>;
-
-export function benchmarkOf(snapshot: MarketSnapshot, symbol: string): string | undefined {
-  const { market } = snapshot.security(symbol);
-  return market !== 'FUT' && snapshot.securities.has(BENCHMARKS[market]) ? BENCHMARKS[market] : undefined;
-}
-
-export const closeTimeOf = (snapshot: MarketSnapshot, symbol: string, interval: Interval, ts: number): number =>
-  snapshot.calendarOf(symbol).periodOf(interval, ts)?.end ?? ts;
 
 /** One window for each symbol and period, as long as the longest that any rule needs. */
 function windowsFor(snapshot: MarketSnapshot, needs: SourceNeed[]): BarWindow[] {
@@ -78,7 +71,7 @@ export const signalSourceService = defineService((context) => {
     function closedBy(time: number, symbol: string | undefined, interval: Interval): Bars | undefined {
       const bars = series.get(symbol)?.[interval]?.bars;
       if (!symbol || !bars) return undefined;
-      const count = bars.ts.findLastIndex((ts) => closeTimeOf(snapshot, symbol, interval, ts) <= time) + 1;
+      const count = bars.ts.findLastIndex((ts) => snapshot.calendarOf(symbol).closeTime(interval, ts) <= time) + 1;
       return count === bars.length ? bars : sliceBars(bars, 0, count);
     }
 
@@ -90,7 +83,7 @@ export const signalSourceService = defineService((context) => {
         benchmark: (interval) => closedBy(time, benchmarkOf(snapshot, symbol), interval),
         carry: (interval) => own?.[interval]?.carry,
         fundamentals: fundamentals.get(symbol),
-        closeTime: (interval, ts) => closeTimeOf(snapshot, symbol, interval, ts),
+        closeTime: (interval, ts) => snapshot.calendarOf(symbol).closeTime(interval, ts),
       };
     };
   }

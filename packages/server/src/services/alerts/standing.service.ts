@@ -6,7 +6,7 @@ import type { MarketSnapshot } from '../market/snapshot.service';
 import { venueOf } from '../market/venues';
 import { isPremium, seesRealTime, type Member } from '../viewer';
 import { levelReading } from './firing';
-import { closeTimeOf, signalSourceService } from './signal-source.service';
+import { signalSourceService } from './signal-source.service';
 import { watchOf } from './watches';
 import { presentReadings } from './wording/event-text';
 
@@ -61,7 +61,7 @@ export const alertStandingService = defineService((context) => ({
       const source = await sourceAt(symbol, watch, Infinity);
       const newest = source.bars(watch.interval)?.ts.at(-1);
       if (newest === undefined) return UNMEASURED;
-      const judgedThrough = closeTimeOf(snapshot, symbol, watch.interval, newest);
+      const judgedThrough = snapshot.calendarOf(symbol).closeTime(watch.interval, newest);
       return {
         readings: watch.read(source).readings,
         distance: null,

@@ -2,6 +2,7 @@ import { barInstant, sliceBars, type Bars } from '@tidebell/analytics/bars';
 import { computePage, prepareIndicator } from '@tidebell/analytics/indicators';
 import { findLevels, LEVEL_BARS } from '@tidebell/analytics/levels';
 import { findPatterns } from '@tidebell/analytics/patterns';
+import { orNull } from '@tidebell/analytics/series';
 import {
   inLocale,
   type BarPage,
@@ -18,7 +19,7 @@ import { requirePremium, type Viewer } from '../viewer';
 import { loadChartPage, markable, signalWording } from './chart-page';
 import { checkRule } from './rule-errors';
 
-const withNulls = (values: Float64Array) => Array.from(values, (value) => (Number.isFinite(value) ? value : null));
+const withNulls = (values: Float64Array) => Array.from(values, orNull);
 
 export const indicatorService = defineService((context) => {
   async function benchmarkBars(
