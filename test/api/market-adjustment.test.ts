@@ -22,11 +22,15 @@ test('a split leaves no gap, takes effect at the open, and counts once however o
   await market.play([bar('0700.HK', hk('2026-11-03 16:08'), 200)]);
   await market.feedAll('actions', [split('0700.HK'), split('700')]);
   expect(await cachedCloses()).toEqual([200]);
+  expect(await user.data('get', '/securities/700/adjustments')).toEqual([]);
 
   await market.play([bar('0700.HK', hk('2026-11-04 09:30'), 51)]);
   await market.feedAll('actions', [split('0700.HK')]);
   expect(await quoteOf(user, '0700.HK')).toMatchObject({ last: 51, prevClose: 50, changePct: 2 });
   expect(await cachedCloses()).toEqual([50, 51]);
+  expect(await user.data('get', '/securities/700/adjustments')).toEqual([
+    { at: '2026-11-04T01:00:00.000Z', factor: 0.25 },
+  ]);
   for (const interval of ['1m', '60m', 'day']) expect(await closes('0700.HK', interval)).toEqual([50, 51]);
   expect((await candlesOf(user, '0700.HK', 'week')).map(ohlcv)).toEqual([[50, 51, 50, 51, 500]]);
 });

@@ -1,11 +1,5 @@
-import type { Spot } from '../chart/types';
+import type { SavedDrawing } from '../chart/model/drawings';
 import { personalStore } from './session';
-
-/** One spot makes a horizontal line, and two a trend line. */
-export interface SavedDrawing {
-  id: string;
-  spots: Spot[];
-}
 
 const NONE: SavedDrawing[] = [];
 

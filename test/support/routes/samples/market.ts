@@ -36,6 +36,7 @@ export const marketSamples = [
   sample('GET /candles, hours', 'everyone', chart({ interval: '60m' })),
   sample('GET /candles, weeks', 'everyone', chart({ interval: 'week' })),
   sample('GET /securities/:symbol', 'everyone', ofStock),
+  sample('GET /securities/:symbol/adjustments', 'everyone', ofStock),
   sample('GET /markets/status', 'everyone'),
   sample('GET /markets/overview', 'everyone'),
   sample('GET /markets/movers', 'everyone', { query: { market: 'HK' } }),

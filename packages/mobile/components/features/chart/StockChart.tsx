@@ -1,4 +1,4 @@
-import type { SecurityDetail } from '@tidebell/shared';
+import type { Security } from '@tidebell/shared';
 import { router } from 'expo-router';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
@@ -20,7 +20,7 @@ import { PeriodTabs } from './PeriodTabs';
 import { useChartPlace } from './useChartPlace';
 
 interface StockChartProps {
-  security: SecurityDetail;
+  security: Security;
   /** Makes it the full-screen chart, with this in its top row. */
   heading?: ReactNode;
 }

@@ -1,6 +1,8 @@
-import { BENCHMARKS, type Market, type Security } from '@tidebell/shared';
+import { BENCHMARKS, type Market, type PriceAdjustment, type Security } from '@tidebell/shared';
 import { defineService } from '../../context';
 import { groupBy } from '../../lib/collections';
+import { isoInstant } from '../../lib/time';
+import { loadAdjustments } from './adjustments';
 import { snapshotService, type MarketSnapshot } from './snapshot.service';
 
 const byMarket = new WeakMap<MarketSnapshot['securities'], Map<Market, Security[]>>();
@@ -19,4 +21,11 @@ export function benchmarkOf({ security, securities }: MarketSnapshot, symbol: st
 
 export const securityService = defineService((context) => ({
   get: async (symbol: string) => (await snapshotService(context).take()).security(symbol),
+
+  async adjustments(symbol: string): Promise<PriceAdjustment[]> {
+    const snapshot = await snapshotService(context).take();
+    const wanted = { symbol: snapshot.security(symbol).symbol, since: -Infinity };
+    const [adjustments] = await loadAdjustments(context.db, snapshot, [wanted]);
+    return adjustments.map(({ openAt, factor }) => ({ at: isoInstant(openAt), factor }));
+  },
 }));

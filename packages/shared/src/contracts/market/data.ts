@@ -83,6 +83,12 @@ export const securityDetailSchema = quotedSecuritySchema.extend({
 });
 export type SecurityDetail = z.infer<typeof securityDetailSchema>;
 
+export const priceAdjustmentSchema = z.object({
+  at: instantSchema.describe('The open of the ex-date.'),
+  factor: z.number().describe('What earlier prices are multiplied by.'),
+});
+export type PriceAdjustment = z.infer<typeof priceAdjustmentSchema>;
+
 export const marketOverviewSchema = z.object({
   indices: z.array(quotedSecuritySchema.extend({ sparkline: z.array(z.number()) })),
   futures: z.array(quotedSecuritySchema),

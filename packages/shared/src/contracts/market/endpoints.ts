@@ -7,6 +7,7 @@ import {
   marketOverviewSchema,
   marketStatusSchema,
   moversSchema,
+  priceAdjustmentSchema,
   quotedSecuritySchema,
   quoteSchema,
   securityDetailSchema,
@@ -47,6 +48,14 @@ export const marketEndpoints = defineEndpoints({
     access: 'public',
     params: symbolParams,
     response: securityDetailSchema,
+  },
+  adjustments: {
+    method: 'get',
+    path: '/securities/:symbol/adjustments',
+    summary: 'The splits and dividends that have taken effect, newest first',
+    access: 'public',
+    params: symbolParams,
+    response: z.array(priceAdjustmentSchema),
   },
   status: {
     method: 'get',

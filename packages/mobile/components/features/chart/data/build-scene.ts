@@ -1,12 +1,12 @@
 import type { Scene } from '../../../../chart/geometry/frame';
 import { layOut } from '../../../../chart/geometry/layout';
 import { placeOfTime } from '../../../../chart/model/columns';
+import type { SavedDrawing } from '../../../../chart/model/drawings';
 import { firingMarkers, inBarOrder, signalMarkers } from '../../../../chart/model/markers';
 import { LEGEND_LINE, withLegendRoom, type LabelledPane, type Legend } from '../../../../chart/model/panes';
 import { barOfTime } from '../../../../chart/scales/time-scale';
 import type { ChartModel, Marker, Size } from '../../../../chart/types';
 import type { ChartSettings } from '../../../../store/chart-settings';
-import type { SavedDrawing } from '../../../../store/drawings';
 import type { ChartData } from './useChartData';
 import type { Study } from './useStudy';
 

@@ -1,7 +1,7 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import { indicatorEndpoints, marketEndpoints, type Candle, type Interval } from '@tidebell/shared';
 import { api } from '../../../../lib/api';
-import { queryClient, queryKeyOf } from '../../../../lib/query-client';
+import { invalidate, queryClient, queryKeyOf } from '../../../../lib/query-client';
 
 export const PAGE_BARS = 400;
 /** The newest page grows as bars close, so whatever lies over it is asked for with some to spare. */
@@ -70,6 +70,7 @@ export function takeNewBars(place: ChartPlace, latest: Candle[]): boolean {
   // With no bar in common, some were missed or a split has changed them all.
   if (joint < 0 || joint + latest.length >= NEWEST_PAGE_BARS) {
     void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    void invalidate(marketEndpoints.adjustments);
     refreshLayers({ interval: place.interval });
   } else {
     const candles = [...newest.candles.slice(0, joint), ...latest];

@@ -1,10 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SavedDrawing } from '../../../../chart/model/drawings';
 import type { Spot } from '../../../../chart/types';
 import { setChartSettings, useChartSettings } from '../../../../store/chart-settings';
-import { changeDrawings, useDrawings, type SavedDrawing } from '../../../../store/drawings';
+import { changeDrawings } from '../../../../store/drawings';
 import { showToast } from '../../../ui';
+import { useRepricedDrawings } from './useRepricedDrawings';
 
 export type DrawingTool = 'horizontal' | 'trend';
 
@@ -13,7 +15,7 @@ type Step = { is: 'choosing' } | { is: 'placing'; tool: DrawingTool; first?: Spo
 
 export function useDrawingEditor(symbol: string) {
   const { t } = useTranslation(['chart', 'common']);
-  const saved = useDrawings(symbol);
+  const { stored, drawings: saved, pricedToday } = useRepricedDrawings(symbol);
   const visible = useChartSettings((settings) => settings.drawings);
   const [step, setStep] = useState<Step | null>(null);
 
@@ -31,19 +33,19 @@ export function useDrawingEditor(symbol: string) {
     // Two spots on one bar would make an upright line, so the second replaces the first.
     if (step.tool === 'trend' && (!step.first || step.first.ts === spot.ts)) return setStep({ ...step, first: spot });
     const id = randomUUID();
-    add({ id, spots: step.first ? [step.first, spot] : [spot] });
+    add(pricedToday({ id, spots: step.first ? [step.first, spot] : [spot] }));
     setChartSettings({ drawings: true });
     setStep({ is: 'editing', id });
   }
 
   function move(id: string, anchor: number, to: Spot): void {
     if (step?.is === 'placing') return place(to);
-    const moved = (spots: Spot[]) => spots.map((spot, at) => (at === anchor ? to : spot));
-    changeDrawings(symbol, (all) => all.map((line) => (line.id === id ? { id, spots: moved(line.spots) } : line)));
+    const spots = saved.find((line) => line.id === id)?.spots.map((spot, at) => (at === anchor ? to : spot));
+    if (spots) changeDrawings(symbol, (all) => all.map((line) => (line.id === id ? pricedToday({ id, spots }) : line)));
   }
 
   function remove(id: string): void {
-    const removed = saved.find((drawing) => drawing.id === id);
+    const removed = stored.find((drawing) => drawing.id === id);
     changeDrawings(symbol, (all) => all.filter((drawing) => drawing.id !== id));
     setStep(null);
     if (removed)
