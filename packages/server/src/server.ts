@@ -9,6 +9,7 @@ import { SECOND } from './lib/time';
 import type { Ports } from './ports';
 import { serveSockets } from './realtime';
 import { openRuntime } from './runtime';
+import { warmUpAlerts } from './services/alerts/warm-up';
 import { startMarket } from './services/market/start-market';
 
 /** A connection that never finishes its request does not count as idle, and would hold up a shutdown for ever. */
@@ -35,6 +36,7 @@ export async function startServer(config: Config, ports: Ports, webAppFolder?: s
     throw new SetupError(`Cannot listen on port ${config.PORT} (${(error as Error).message}): set PORT`);
   }
   await runtime.startJobs();
+  warmUpAlerts(context);
   await startMarket(context);
 
   return {

@@ -50,6 +50,11 @@ export type WatchedRule = WatchedSeries & { ruleKey: string };
 
 export type SeriesRules = WatchedSeries & { ruleKeys: string[] };
 
+export const listWatchedSeries = (sql: Sql) =>
+  sql.query<WatchedSeries>(
+    `SELECT DISTINCT symbol, period AS "interval" FROM alerts WHERE state = 'active' AND period IS NOT NULL`,
+  );
+
 /** The distinct signal rules that are active on each series. A series without any is left out. */
 export const listRuleKeys = (sql: Sql, series: WatchedSeries[]) =>
   sql.query<SeriesRules>(

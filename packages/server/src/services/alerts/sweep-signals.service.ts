@@ -1,7 +1,7 @@
 import { firingsAmong } from '@tidebell/analytics/alerts';
 import { LRUCache } from 'lru-cache';
 import { defineService } from '../../context';
-import { groupBy } from '../../lib/collections';
+import { chunksOf, groupBy } from '../../lib/collections';
 import { DAY } from '../../lib/time';
 import type { Sql } from '../../ports/database.port';
 import * as armed from '../../repositories/alerts/sweep.repository';
@@ -17,6 +17,7 @@ import { watchOf } from './watches';
 const PERIOD_LENGTHS = { ...INTRADAY_LENGTHS, day: DAY, week: 7 * DAY };
 /** Windows are asked for in steps of this many bars, as one that has to grow is loaded afresh. */
 const WINDOW_STEP = 16;
+const SERIES_PER_LOAD = 200;
 
 const seriesKey = ({ symbol, interval }: armed.WatchedSeries) => `${symbol} ${interval}`;
 
@@ -59,24 +60,42 @@ export const signalSweepService = defineService((context) => {
     return watches;
   }
 
+  /** Those of these series that any rule watches, each with its distinct rules. */
+  async function listWatches(sql: Sql, series: armed.WatchedSeries[]) {
+    const watched = await armed.listRuleKeys(sql, series);
+    const compiled = await compile(sql, watched);
+    return watched.map(({ symbol, interval, ruleKeys }) => {
+      const watches = ruleKeys.map((key) => compiled.get(key)).filter((watch) => watch !== undefined);
+      return { symbol, interval, watches };
+    });
+  }
+
   return {
     async sweep(sql: Sql, closed: ClosedPeriod[]): Promise<Firings[]> {
       const periodsOf = groupBy(closed, seriesKey);
-      const watched = await armed.listRuleKeys(
+      const watched = await listWatches(
         sql,
         Array.from(periodsOf.values(), ([first]) => first),
       );
       if (watched.length === 0) return [];
 
       const snapshot = await snapshotService(context).take(sql);
-      const compiled = await compile(sql, watched);
-      const dockets = watched.map(({ symbol, interval, ruleKeys }) => {
+      const dockets = watched.map(({ symbol, interval, watches }) => {
         const periods = periodsOf.get(seriesKey({ symbol, interval })) ?? [];
-        const watches = ruleKeys.map((key) => compiled.get(key)).filter((watch) => watch !== undefined);
         return { symbol, interval, periods, watches, barsBack: barsBackTo(snapshot, periods[0]) };
       });
       const sourceAt = await signalSourceService(context).gather(sql, snapshot, dockets);
       return firingsFrom(sql, await judgeSignals(dockets, sourceAt));
+    },
+
+    /** Brings into memory the bars that a sweep will read, so that the first one does not wait for them. */
+    async loadWindows(signal: AbortSignal): Promise<void> {
+      const { db } = context;
+      for (const series of chunksOf(await armed.listWatchedSeries(db), SERIES_PER_LOAD)) {
+        if (signal.aborted) return;
+        const needs = (await listWatches(db, series)).map((watched) => ({ ...watched, barsBack: WINDOW_STEP }));
+        await signalSourceService(context).gather(db, await snapshotService(context).take(), needs);
+      }
     },
   };
 });
