@@ -57,7 +57,7 @@ test('opening a condition and pressing Done changes nothing', () => {
     { field: 'close', op: 'between', value: 'boll.lower', value2: 'MA20', interval: 'week' },
     { field: 'formula', formula: 'C>O', op: 'gt', value: 0, interval: '5m' },
   ];
-  expect(conditions.map((condition) => conditionOf(draftOf(condition, catalogue)))).toEqual(conditions);
+  expect(conditions.map((condition) => conditionOf(draftOf(condition, catalogue, 'en'), 'en'))).toEqual(conditions);
 });
 
 test.each([
@@ -66,5 +66,5 @@ test.each([
   ['a range that is upside down', { op: 'between', numbers: [70, 30] }],
   ['an average of no bars', { against: 'series', series: [readSeries('MA0', catalogue), undefined] }],
 ])('a draft with %s is not a condition yet', (_, change) => {
-  expect(conditionOf({ ...emptyDraft('day'), left: readSeries('close', catalogue), ...change })).toBeUndefined();
+  expect(conditionOf({ ...emptyDraft('day'), left: readSeries('close', catalogue), ...change }, 'en')).toBeUndefined();
 });

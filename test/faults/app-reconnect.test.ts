@@ -19,7 +19,7 @@ import { startTestServer } from '../support/server';
 vi.mock('react-native', () => ({ AppState: { addEventListener: () => ({ remove() {} }) } }));
 vi.mock('@react-native-community/netinfo', () => ({ configure() {}, addEventListener: () => () => {} }));
 vi.mock('@react-native-async-storage/async-storage', () => ({
-  default: { getItem: async () => null, async setItem() {} },
+  default: { getItem: async () => null, async setItem() {}, getAllKeys: async () => [], async multiRemove() {} },
 }));
 vi.mock('expo-constants', () => ({ default: {} }));
 vi.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en' }] }));
