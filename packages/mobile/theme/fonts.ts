@@ -18,7 +18,7 @@ export const LINE_HEIGHTS = { 11: 16, 13: 18, 15: 22, 16: 22, 18: 24, 20: 26, 22
 export type FontWeight = keyof typeof FAMILIES;
 export type FontSize = keyof typeof LINE_HEIGHTS;
 
-// Chinese is set in the system's face. A phone falls back to it unasked; a browser needs the list.
+// For Chinese in an input, or before our own face has loaded. A phone falls back unasked; a browser needs the list.
 const FALLBACKS = Platform.select({
   web: ', "PingFang HK", "Noto Sans HK", "Noto Sans CJK HK", "Microsoft JhengHei", sans-serif',
   default: '',

@@ -16,6 +16,12 @@ describe('on a phone', () => {
     expect(screen.getByRole('radio', { name: 'Falls to' })).toBeChecked();
   });
 
+  test('Chinese is set in its own face, and the figures among it in Inter', async () => {
+    await openApp('/', { as: 'guest', locale: 'zh-Hant' });
+    expect(await screen.findByText('分鐘。')).toHaveStyle({ fontFamily: 'NotoSansHK_400Regular' });
+    expect(screen.getByText('報價延遲 15 分鐘。')).toHaveStyle({ fontFamily: 'Inter_400Regular' });
+  });
+
   test('the keyboard lifts a form’s button, and a sheet', async () => {
     const lifts = (element) => paddingAround(element, 'Bottom').filter((padding) => padding === KEYBOARD).length;
     await openApp('/alerts/new');

@@ -7,6 +7,7 @@ import { PaperProvider } from 'react-native-paper';
 import { describePage } from '../../lib/page';
 import { useLocale, usePreferences } from '../../store/preferences';
 import { ThemeContext, themes } from '../../theme';
+import { loadChineseFace } from '../../theme/chinese-face';
 import { navigationTheme, paperTheme } from '../../theme/library-themes';
 
 /** Hands the chosen theme to our components, to Paper, to the navigator and to the system's bars. */
@@ -20,6 +21,9 @@ export function Appearance({ children }: PropsWithChildren) {
     void setBackgroundColorAsync(theme.colors.page);
     describePage(locale, theme.scheme);
   }, [theme, locale]);
+  useEffect(() => {
+    if (locale === 'zh-Hant') void loadChineseFace();
+  }, [locale]);
 
   return (
     <ThemeContext value={theme}>

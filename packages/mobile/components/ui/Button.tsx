@@ -2,6 +2,9 @@ import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { font, LARGEST_TEXT_SCALE, themedStyles, TOUCH_TARGET, useTheme, type Theme } from '../../theme';
+import { useChineseRuns } from './useChineseRuns';
+
+const WEIGHT = 600;
 
 const looks = ({ colors }: Theme) =>
   ({
@@ -37,6 +40,7 @@ export function Button({
 }: ButtonProps) {
   const theme = useTheme();
   const styles = useStyles(compact, Boolean(Icon || props.loading));
+  const runs = useChineseRuns(label, WEIGHT);
   return (
     <PaperButton
       accessibilityLabel={label}
@@ -50,7 +54,7 @@ export function Button({
       contentStyle={styles.content}
       labelStyle={styles.label}
     >
-      {label}
+      {runs}
     </PaperButton>
   );
 }
@@ -58,5 +62,5 @@ export function Button({
 const useStyles = themedStyles(({ radius, space }, compact: boolean, withIcon: boolean) => ({
   button: { borderRadius: compact ? radius.tile : radius.control },
   content: { minHeight: compact ? TOUCH_TARGET : 52, paddingHorizontal: compact ? space.xs : 0 },
-  label: { ...font(600), fontSize: compact ? 13 : 15, ...(compact && withIcon && { marginLeft: 6 }) },
+  label: { ...font(WEIGHT), fontSize: compact ? 13 : 15, ...(compact && withIcon && { marginLeft: 6 }) },
 }));

@@ -9,6 +9,7 @@ import {
   type FontWeight,
   type Tone,
 } from '../../theme';
+import { useChineseRuns } from './useChineseRuns';
 
 type TextTone = Tone | 'text' | 'secondary' | 'onFilled';
 type Align = 'auto' | 'center' | 'right';
@@ -24,15 +25,18 @@ export interface TextProps extends NativeTextProps {
   children?: ReactNode;
 }
 
-export function Text({ size = 15, weight = 400, tone = 'text', align = 'auto', style, ...props }: TextProps) {
+export function Text({ size = 15, weight = 400, tone = 'text', align = 'auto', style, children, ...props }: TextProps) {
   const styles = useStyles(size, weight, tone, align);
-  const tabular = typeof props.children !== 'string' || !HYPHENATED_WORD.test(props.children);
+  const runs = useChineseRuns(children, weight);
+  const tabular = typeof children !== 'string' || !HYPHENATED_WORD.test(children);
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...props}
       style={[styles.text, tabular && styles.tabular, style]}
-    />
+    >
+      {runs}
+    </NativeText>
   );
 }
 
