@@ -41,7 +41,7 @@ test('a new account sees the empty prompt, and adds AAPL from Search', async ({ 
   await page.getByRole('searchbox').fill('AAPL');
   await page.getByRole('button', { name: 'Add AAPL to watchlist' }).click();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(row(page, 'AAPL')).toContainText(/Apple\d+\.\d\d[+-]?\d+\.\d\d%/);
+  await expect(row(page, 'AAPL')).toContainText(/AppleAAPL\D*\d+\.\d\d[+-]?\d+\.\d\d%/);
 
   const first = await row(page, 'AAPL').getByTestId('price-AAPL').textContent();
   await expect(row(page, 'AAPL').getByTestId('price-AAPL')).not.toHaveText(first, { timeout: 60_000 });
@@ -82,7 +82,7 @@ test('started offline, the watchlist shows its last quotes and their time', asyn
   await context.setOffline(true);
   await page.reload();
   await expect(page.getByText(/^offline, as of .*\d\d:\d\d$/i)).toBeVisible();
-  await expect(row(page, '0700.HK')).toContainText(/Tencent\d+\.\d\d[+-]?\d+\.\d\d%/);
+  await expect(row(page, '0700.HK')).toContainText(/Tencent0700\.HK\d+\.\d\d[+-]?\d+\.\d\d%/);
   await expect(page.getByTestId('drag-AAPL')).toHaveCount(0);
 
   await account.data('post', '/watchlist', { symbol: 'NVDA' });

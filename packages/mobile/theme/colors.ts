@@ -64,7 +64,8 @@ export const lightColors: typeof darkColors = {
   accent: onLight('#7c3aed', '#6d28d9'),
   green: onLight('#16a34a', '#166534'),
   red: onLight('#ef4444', '#b91c1c'),
-  amber: onLight('#d97706', '#92400e'),
+  // A tint of the darker mark would be beige.
+  amber: { mark: '#d97706', text: '#92400e', tint: withOpacity('#fbbf24', 0.18) },
   blue: onLight('#3b82f6', '#1d4ed8'),
   series: ['#a16207', '#2563eb', '#c026d3', '#0e7490', '#6d28d9', '#c2410c'],
 };

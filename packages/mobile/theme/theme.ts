@@ -1,3 +1,4 @@
+import { formatPercent } from '@tidebell/shared';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { darkColors, lightColors } from './colors';
@@ -27,6 +28,10 @@ export function toneOfChange(change: number | null | undefined): Tone {
   if (!change) return 'neutral';
   return change > 0 ? 'rise' : 'fall';
 }
+
+/** A change that rounds to nothing has no sign, and so no colour. */
+export const toneOfPercent = (percent: number | null | undefined): Tone =>
+  toneOfChange(percent && parseFloat(formatPercent(percent)));
 
 /**
  * A hook for a style sheet that is built once per theme. Further arguments, such as a tone, make variants of it:

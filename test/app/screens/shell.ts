@@ -111,9 +111,15 @@ describe('Markets', () => {
     const { socket } = await openApp('/');
     for (const text of ['25,100.00', '5,970.00', '25,150.00', 'Source: Fixed prices'])
       expect(screen.getByText(text)).toBeOnTheScreen();
-    expect(screen.getByTestId('losers')).toHaveTextContent(/HSBC Holdings99\.00-1\.00%/);
+    expect(screen.getByTestId('losers')).toHaveTextContent(/HSBC Holdings0005\.HK99\.00-1\.00%/);
     await socket.tick('0700.HK', 525);
-    expect(screen.getByTestId('gainers')).toHaveTextContent(/Tencent525\.00\+5\.00%/);
+    expect(screen.getByTestId('gainers')).toHaveTextContent(/Tencent0700\.HK525\.00\+5\.00%/);
+  });
+
+  test('an index’s change that rounds to nothing has no colour', async () => {
+    const { socket } = await openApp('/', { theme: 'dark' });
+    await socket.tick('SPX.IDX', 5999.9);
+    expect(screen.getByText('0.00%')).toHaveStyle({ color: '#94a3b8' });
   });
 
   test.each([

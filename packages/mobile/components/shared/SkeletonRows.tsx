@@ -9,8 +9,8 @@ export function SkeletonRows({ count = 5 }: { count?: number }) {
         <Row key={index} gap="md" style={styles.row}>
           <Skeleton width={40} height={40} radius={12} />
           <Column fill gap="sm">
-            <Skeleton width={72} height={12} />
-            <Skeleton width={120} height={10} />
+            <Skeleton width={120} height={14} />
+            <Skeleton width={56} height={10} />
           </Column>
           <Skeleton width={64} height={28} />
         </Row>

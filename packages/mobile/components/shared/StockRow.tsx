@@ -5,6 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { openStock } from '../../lib/navigation';
 import { themedStyles } from '../../theme';
 import { Column, Pill, Row, Text, Touchable } from '../ui';
+import type { PillProps } from '../ui/Pill';
 import type { TouchableProps } from '../ui/Touchable';
 import { LivePrice, PriceOverChange, type PriceFigures } from './LivePrice';
 import { SymbolTile } from './SymbolTile';
@@ -12,7 +13,7 @@ import { SymbolTile } from './SymbolTile';
 interface StockRowProps extends Omit<TouchableProps, 'children'> {
   security: Pick<QuotedSecurity, 'symbol' | 'name'> & Partial<QuotedSecurity>;
   /** Beside the symbol. */
-  badge?: ReactNode;
+  badge?: PillProps;
   /** A line below, such as why the stock is in this list. */
   note?: string;
   /** Shown in the place of the live price. */
@@ -27,6 +28,8 @@ export function StockRow({ security, badge, note, price, accessory, style, ...pr
   const format = useFormat();
   const styles = useStyles();
   const { symbol, quote, status = 'listed' } = security;
+  const label: PillProps | undefined =
+    status === 'listed' ? badge : { tone: 'amber', label: t(`securityStatus.${status}`) };
 
   return (
     <Row gap="none" style={style}>
@@ -38,16 +41,16 @@ export function StockRow({ security, badge, note, price, accessory, style, ...pr
       >
         <Row gap="md">
           <SymbolTile symbol={symbol} />
-          <Column fill style={styles.names}>
-            <Row wrap style={styles.symbol}>
-              <Text size={13} weight={700}>
-                {symbol}
-              </Text>
-              {status === 'listed' ? badge : <Pill tone="amber" label={t(`securityStatus.${status}`)} />}
-            </Row>
-            <Text size={11} tone="secondary" numberOfLines={1}>
+          <Column fill>
+            <Text weight={600} numberOfLines={1}>
               {format.name(security)}
             </Text>
+            <Row wrap style={styles.symbol}>
+              <Text size={11} tone="secondary">
+                {symbol}
+              </Text>
+              {label && <Pill {...label} style={styles.badge} />}
+            </Row>
           </Column>
           {price ? <PriceOverChange symbol={symbol} figures={price} /> : <LivePrice symbol={symbol} quote={quote} />}
         </Row>
@@ -63,9 +66,10 @@ export function StockRow({ security, badge, note, price, accessory, style, ...pr
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  body: { flex: 1, justifyContent: 'center', minHeight: 64, padding: space.md },
+  body: { flex: 1, justifyContent: 'center', minHeight: 64, paddingHorizontal: space.md, paddingVertical: 10 },
   beforeAccessory: { paddingRight: 2 },
-  names: { gap: 2 },
-  symbol: { columnGap: 6, rowGap: 0 },
+
+  symbol: { columnGap: 6, rowGap: 0, minHeight: 20, marginRight: -space.sm },
+  badge: { maxWidth: '100%', gap: 2, paddingHorizontal: 5, paddingVertical: 0, borderRadius: 6 },
   note: { marginLeft: 40 + space.md, marginTop: space.xs },
 }));

@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { useApiQuery } from '../../hooks/useApi';
 import { useWatchlist } from '../../hooks/useWatchlist';
 import { themedStyles } from '../../theme';
-import { SearchInput, Sheet } from '../ui';
+import { SearchInput, Sheet, Text } from '../ui';
 import { SearchResults, SecurityGroup } from './SearchResults';
 import { StockRow } from './StockRow';
 
@@ -40,6 +40,11 @@ function Choices({ onClose, onPick, filter = () => true }: SymbolPickerProps) {
           <SearchResults text={text} filter={filter} renderRow={renderRow} />
         ) : (
           <>
+            {!watched?.length && (
+              <Text size={13} tone="secondary">
+                {t('find.examples')}
+              </Text>
+            )}
             <SecurityGroup title={t('tabs.watchlist')} securities={watched?.filter(filter)} renderRow={renderRow} />
             <SecurityGroup title={t('market.FUT')} securities={futures?.filter(filter)} renderRow={renderRow} />
           </>

@@ -60,7 +60,8 @@ export function Button({
 }
 
 const useStyles = themedStyles(({ radius, space }, compact: boolean, withIcon: boolean) => ({
-  button: { borderRadius: compact ? radius.tile : radius.control },
-  content: { minHeight: compact ? TOUCH_TARGET : 52, paddingHorizontal: compact ? space.xs : 0 },
+  // Paper gives only an outlined button a border, which would make it taller than a filled one beside it.
+  button: compact ? { borderRadius: radius.tile } : { borderRadius: radius.control, borderWidth: 1 },
+  content: { minHeight: compact ? TOUCH_TARGET : 50, paddingHorizontal: compact ? space.xs : 0 },
   label: { ...font(WEIGHT), fontSize: compact ? 13 : 15, ...(compact && withIcon && { marginLeft: 6 }) },
 }));

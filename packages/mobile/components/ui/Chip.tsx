@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { themedStyles, TOUCH_TARGET, useTheme, type Tone } from '../../theme';
 import { Row } from './Flex';
@@ -37,10 +37,11 @@ export function Chip({ label, selected, icon: Icon, tone = 'accent', style, ...p
 }
 
 /** One line of chips that scrolls sideways, out to the screen's edges. */
-export function ChipRow({ children }: PropsWithChildren) {
+export function ChipRow({ ref, children }: PropsWithChildren<{ ref?: Ref<ScrollView> }>) {
   const styles = useStyles('accent');
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useQuestion } from '../../store/confirm';
 import { themedStyles } from '../../theme';
 import { Button } from './Button';
@@ -19,12 +19,12 @@ export function ConfirmDialog() {
       <View style={styles.scrim}>
         <Pressable accessible={false} tabIndex={-1} onPress={decline} style={StyleSheet.absoluteFill} />
         <Column gap="xl" onAccessibilityEscape={decline} style={styles.dialog}>
-          <Column gap="sm">
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>
             <Text size={18} weight={700} role="heading">
               {question.title}
             </Text>
             {question.message ? <Text tone="secondary">{question.message}</Text> : null}
-          </Column>
+          </ScrollView>
           <Column gap="sm">
             <Button
               label={question.confirmLabel}
@@ -41,7 +41,9 @@ export function ConfirmDialog() {
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl, backgroundColor: colors.scrim },
+  words: { gap: space.sm },
   dialog: {
+    maxHeight: '90%',
     width: '100%',
     maxWidth: 360,
     padding: space.xxl,

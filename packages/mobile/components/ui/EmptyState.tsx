@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, hint, tone, action, children }: PropsW
           </Text>
         ) : null}
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
       {children}
     </Column>
   );
@@ -38,4 +38,5 @@ export function EmptyState({ icon, title, hint, tone, action, children }: PropsW
 const useStyles = themedStyles(({ space }) => ({
   state: { flexGrow: 1, paddingVertical: space.xxxl, paddingHorizontal: space.lg },
   words: { maxWidth: 320 },
+  action: { minWidth: 160 },
 }));

@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { fontFamily, LARGEST_TEXT_SCALE, themedStyles, useTheme } from '../../theme';
+import { fontFamily, LARGEST_TEXT_SCALE, LINE_HEIGHTS, themedStyles, useTheme, type Tone } from '../../theme';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -22,7 +22,7 @@ export interface InputProps extends FieldProps, TextInputProps {
 export function Input({ label, hideLabel, hint, error, icon: Icon, suffix, trailing, style, ...props }: InputProps) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const styles = useStyles();
+  const styles = useStyles(error ? 'red' : 'accent');
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
 
@@ -86,7 +86,7 @@ export function SearchInput(props: InputProps & { value: string; onChangeText(te
   );
 }
 
-const useStyles = themedStyles(({ colors, radius, space }) => ({
+const useStyles = themedStyles(({ colors, radius, space }, halo: Tone) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -98,7 +98,7 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.accent.mark, boxShadow: `0 0 0 3px ${colors.accent.tint}` },
+  focused: { borderColor: colors.accent.mark, boxShadow: `0 0 0 3px ${colors[halo].tint}` },
   invalid: { borderColor: colors.red.mark },
   input: {
     flex: 1,
@@ -113,6 +113,6 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  multiline: { minHeight: 120, lineHeight: LINE_HEIGHTS[16], textAlignVertical: 'top' },
   suffix: { paddingRight: 10 },
 }));

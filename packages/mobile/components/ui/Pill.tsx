@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import { themedStyles, useTheme, type Tone } from '../../theme';
 import { Text } from './Text';
 
-interface PillProps extends ViewProps {
+export interface PillProps extends ViewProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;

@@ -52,7 +52,7 @@ export function LimitSheet({ visible, onClose, onSlotFreed }: LimitSheetProps) {
         {active.map((alert) => (
           <MenuRow
             key={alert.id}
-            title={alert.symbol}
+            title={alert.name}
             hint={alert.ruleText}
             trailing={
               <Button

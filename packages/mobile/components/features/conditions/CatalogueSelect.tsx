@@ -1,12 +1,15 @@
 import Check from 'lucide-react-native/icons/check';
 import Crown from 'lucide-react-native/icons/crown';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { searchCatalogue } from '../../../lib/search-catalogue';
 import { themedStyles, useTheme } from '../../../theme';
 import { Chip, ChipRow, Divider, EmptyState, MenuRow, Pill, Row, SearchInput, SelectButton, Sheet } from '../../ui';
+
+/** How much of the chips before the chosen one stays in view. */
+const CHIP_LEAD = 120;
 
 interface CatalogueEntry {
   id: string;
@@ -32,14 +35,23 @@ function Entries({ entries, chosenId, onPick }: EntriesProps) {
   const [text, setText] = useState('');
   const [group, setGroup] = useState(entries.find(({ id }) => id === chosenId)?.groupName ?? groups[0]);
   const searching = text.trim() !== '';
+  const chips = useRef<ScrollView>(null);
+  const revealChip = ({ nativeEvent }: LayoutChangeEvent) =>
+    chips.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - CHIP_LEAD), animated: false });
 
   return (
     <>
       <SearchInput label={t('search')} value={text} onChangeText={setText} />
       {!searching && groups.length > 1 && (
-        <ChipRow>
+        <ChipRow ref={chips}>
           {groups.map((name) => (
-            <Chip key={name} label={name} selected={name === group} onPress={() => setGroup(name)} />
+            <Chip
+              key={name}
+              label={name}
+              selected={name === group}
+              onPress={() => setGroup(name)}
+              onLayout={name === group ? revealChip : undefined}
+            />
           ))}
         </ChipRow>
       )}

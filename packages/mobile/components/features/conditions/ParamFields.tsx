@@ -1,6 +1,6 @@
 import type { ParamDef } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { themedStyles } from '../../../theme';
 import { NumberInput, Row } from '../../ui';
 import { fitsParam, typedValue, type TypedParams } from './params';
@@ -13,7 +13,7 @@ interface ParamFieldsProps {
 
 export function ParamFields({ defs, value, onChange }: ParamFieldsProps) {
   const { t } = useTranslation('conditions');
-  const styles = useStyles();
+  const styles = useStyles(useWindowDimensions().fontScale);
   if (defs.length === 0) return null;
 
   return (
@@ -37,4 +37,5 @@ export function ParamFields({ defs, value, onChange }: ParamFieldsProps) {
   );
 }
 
-const useStyles = themedStyles(() => ({ cell: { flexGrow: 1, flexBasis: 96 } }));
+// Larger text puts fewer in a row, since a label that wrapped would push its input out of line.
+const useStyles = themedStyles((_, fontScale: number) => ({ cell: { flexGrow: 1, flexBasis: 96 * fontScale } }));

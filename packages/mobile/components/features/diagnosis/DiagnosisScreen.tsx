@@ -49,7 +49,7 @@ export function DiagnosisScreen() {
 
   const glossary = TERMS.map((term) => t(`glossary.${term}`, { returnObjects: true }));
   const known = route.query.data;
-  const day = known && query.data && format.time(query.data.asOf, 'date', known.timeZone);
+  const day = known && query.data && format.time(query.data.asOf, 'day', known.timeZone);
 
   return (
     <Screen

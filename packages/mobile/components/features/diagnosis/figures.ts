@@ -1,5 +1,4 @@
 import { formatPercent } from '@tidebell/shared';
-import { toneOfChange, type Tone } from '../../../theme';
 
 /** A share of a whole: 0.564 is 56%. */
 export const formatRate = (fraction: number, decimals = 0): string => `${(fraction * 100).toFixed(decimals)}%`;
@@ -12,9 +11,6 @@ export const formatPoints = (points: number, decimals: number): string =>
   formatPercent(points, decimals).replace('%', '');
 
 export const formatCount = (count: number): string => count.toLocaleString('en-US');
-
-/** A return that rounds to nothing has no sign, and so no colour. */
-export const toneOfReturn = (fraction: number): Tone => toneOfChange(parseFloat(formatReturn(fraction)));
 
 /** A percentile as people say it: 20 is "below 80%". No stock is above all stocks, being one of them. */
 export const standingOf = (percentile: number) =>

@@ -10,19 +10,19 @@ import { useLiveIndex, type MarketIndex } from './useLiveIndex';
 function Figures({ index }: { index: MarketIndex }) {
   const { quote, level, tone, trail } = useLiveIndex(index);
   return (
-    <Row align="flex-end">
-      <Column>
-        <Text size={16} weight={700} testID={`price-${index.symbol}`}>
-          {level}
-        </Text>
+    <>
+      <Text size={16} weight={700} testID={`price-${index.symbol}`}>
+        {level}
+      </Text>
+      <Row gap="md">
         <Text size={13} weight={600} tone={tone}>
           {quote ? formatPercent(quote.changePct) : NO_VALUE}
         </Text>
-      </Column>
-      <Column fill>
-        <Sparkline values={trail} tone={tone} height={34} />
-      </Column>
-    </Row>
+        <Column fill>
+          <Sparkline values={trail} tone={tone} height={26} />
+        </Column>
+      </Row>
+    </>
   );
 }
 
@@ -45,5 +45,5 @@ export function IndexCards({ indices }: { indices: MarketIndex[] }) {
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  card: { flexGrow: 1, flexBasis: '40%', gap: space.xs, padding: space.md },
+  card: { flexGrow: 1, flexBasis: '40%', gap: 0, padding: space.md, paddingBottom: space.sm },
 }));

@@ -1,7 +1,7 @@
 import { formatPrice, type MarketOverview } from '@tidebell/shared';
 import { useQuote } from '../../../hooks/useQuote';
 import { NO_VALUE } from '../../../lib/format';
-import { toneOfChange } from '../../../theme';
+import { toneOfPercent } from '../../../theme';
 
 export type MarketIndex = MarketOverview['indices'][number];
 
@@ -11,7 +11,7 @@ export function useLiveIndex({ symbol, sparkline, quote: fetched }: MarketIndex)
   return {
     quote,
     level: quote ? formatPrice(symbol, quote.last) : NO_VALUE,
-    tone: toneOfChange(quote?.changePct),
+    tone: toneOfPercent(quote?.changePct),
     trail: quote ? [...sparkline, quote.last] : sparkline,
   };
 }

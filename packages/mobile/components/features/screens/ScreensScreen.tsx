@@ -70,7 +70,7 @@ export function ScreensScreen() {
         trailing={
           builtIns.data && (
             <Text size={13} tone="secondary">
-              {runDate ? t('closeOf', { date: format.time(runDate, 'date') }) : t('notRun.title')}
+              {runDate ? t('closeOf', { date: format.time(runDate, 'day') }) : t('notRun.title')}
             </Text>
           )
         }

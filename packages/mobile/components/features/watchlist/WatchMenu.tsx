@@ -38,7 +38,7 @@ export function WatchMenu({ item, signal, among, onMove, onRemove, onClose }: Wa
   };
 
   return (
-    <Sheet visible title={item.symbol} subtitle={format.name(item)} onClose={onClose}>
+    <Sheet visible title={format.name(item)} subtitle={item.symbol} onClose={onClose}>
       {signal && (
         <ListCard>
           <MenuRow

@@ -7,7 +7,6 @@ import { openStock } from '../../../lib/navigation';
 import { useOnline } from '../../../store/connection';
 import { themedStyles, TOUCH_TARGET, useTheme } from '../../../theme';
 import { DIRECTION_LOOKS, StockRow } from '../../shared';
-import { Pill } from '../../ui';
 import { SwipeToRemove } from '../../ui/SwipeToRemove';
 
 interface WatchRowProps {
@@ -37,7 +36,7 @@ export function WatchRow({ item, signal, draggable, onRemove, onMenu }: WatchRow
       {(swiping) => (
         <StockRow
           security={item}
-          badge={signal && <Pill {...DIRECTION_LOOKS[signal.direction]} label={signal.label} style={styles.signal} />}
+          badge={signal && { ...DIRECTION_LOOKS[signal.direction], label: signal.label }}
           accessory={draggable && handle}
           onPress={() => swiping || openStock(item.symbol)}
           onLongPress={() => swiping || onMenu(item)}
@@ -51,7 +50,6 @@ export function WatchRow({ item, signal, draggable, onRemove, onMenu }: WatchRow
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
-  signal: { maxWidth: '100%', gap: 2, paddingHorizontal: 5, paddingVertical: 0, borderRadius: 6 },
+  row: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   handle: { width: TOUCH_TARGET, height: 64, alignItems: 'center', justifyContent: 'center' },
 }));

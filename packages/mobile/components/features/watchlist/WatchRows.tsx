@@ -113,5 +113,5 @@ export function WatchRows({ items, shown, inOwnOrder, scroller }: WatchRowsProps
   );
 }
 
-// The card's own border stands in for the last row's.
-const useStyles = themedStyles(() => ({ rows: { marginBottom: -1 } }));
+// The card's own border stands in for the first row's.
+const useStyles = themedStyles(() => ({ rows: { marginTop: -1 } }));

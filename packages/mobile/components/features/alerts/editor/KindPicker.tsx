@@ -15,7 +15,7 @@ export function KindPicker({ value, onChange }: { value: AlertKind; onChange(kin
   const styles = useStyles();
 
   return (
-    <Row role="radiogroup" aria-label={t('editor.kind')} align="stretch">
+    <Row role="radiogroup" aria-label={t('editor.kind')} gap="xs" align="stretch">
       {TILES.map((kind) => {
         const chosen = isPriceKind(kind) ? isPriceKind(value) : kind === value;
         const Icon = isPriceKind(kind) ? Crosshair : RULE_LOOKS[kind].icon;

@@ -23,7 +23,7 @@ export function TargetField({ symbol, security, error, onChange }: TargetFieldPr
       <ListCard>
         {symbol ? (
           <StockRow
-            security={security ?? { symbol, name: ' ' }}
+            security={security ?? { symbol, name: symbol }}
             onPress={pick}
             accessory={
               <IconButton variant="plain" icon={ChevronDown} label={t('editor.changeTarget')} onPress={pick} />

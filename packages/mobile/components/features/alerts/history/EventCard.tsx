@@ -70,17 +70,19 @@ export function EventCard({ event }: { event: AlertEvent }) {
           </Text>
         ) : null}
         {event.rule.kind === 'indicatorReversal' && <Readings readings={event.readings} />}
-        <Row gap="xs" style={styles.foot}>
-          <Row fill gap="xs">
+        <Row wrap gap="xs" justify="space-between" style={styles.foot}>
+          <Row gap="xs" style={styles.shrinking}>
             <DeliveryIcon size={13} color={colors[tone].text} />
             <Text size={11} tone={tone} style={styles.shrinking}>
               {t(`delivery.${event.delivery}`)}
             </Text>
           </Row>
-          <Text size={11} weight={600} tone="accent">
-            {t(event.bar ? 'history.openChart' : 'history.openAlert')}
-          </Text>
-          <ChevronRight size={13} color={colors.accent.text} />
+          <Row gap="xs">
+            <Text size={11} weight={600} tone="accent">
+              {t(event.bar ? 'history.openChart' : 'history.openAlert')}
+            </Text>
+            <ChevronRight size={13} color={colors.accent.text} />
+          </Row>
         </Row>
       </Column>
     </Card>

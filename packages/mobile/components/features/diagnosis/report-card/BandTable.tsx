@@ -2,10 +2,10 @@ import type { HorizonRecord } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NO_VALUE } from '../../../../lib/format';
-import { themedStyles } from '../../../../theme';
+import { themedStyles, toneOfPercent } from '../../../../theme';
 import { Column, Row, Text } from '../../../ui';
 import { BalanceBar } from '../charts/BalanceBar';
-import { formatRate, formatReturn, toneOfReturn } from '../figures';
+import { formatRate, formatReturn } from '../figures';
 
 const COLUMNS = ['band', 'beatRate', 'excess'] as const;
 /** A bar is full at ten points from even. The scale is fixed, so that a weak record looks weak. */
@@ -31,7 +31,14 @@ function BandRow({ band, score }: { band: HorizonRecord['bands'][number]; score:
         {samples > 0 && <BalanceBar value={(beatRate - 0.5) / FULL_BAR} width={64} />}
         <Text size={13}>{samples > 0 ? formatRate(beatRate, 1) : NO_VALUE}</Text>
       </Row>
-      <Text role="cell" size={13} weight={600} tone={toneOfReturn(avgExcess)} align="right" style={styles.excess}>
+      <Text
+        role="cell"
+        size={13}
+        weight={600}
+        tone={toneOfPercent(avgExcess * 100)}
+        align="right"
+        style={styles.excess}
+      >
         {samples > 0 ? formatReturn(avgExcess) : NO_VALUE}
       </Text>
     </Row>

@@ -73,7 +73,7 @@ export function OutcomeTable({ record, headings }: OutcomeTableProps) {
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   name: { flex: 1.6, justifyContent: 'center', paddingTop: space.sm },
-  cell: { flex: 1, minWidth: 60, justifyContent: 'center', paddingTop: space.sm },
+  cell: { flex: 1, minWidth: 70, justifyContent: 'center', paddingTop: space.sm },
   own: { backgroundColor: colors.accent.tint },
   minor: { paddingTop: 0 },
   top: { borderTopLeftRadius: radius.tile, borderTopRightRadius: radius.tile },
