@@ -20,7 +20,10 @@ test('a guest’s prices are 15 minutes old, and turn live on signing in', async
   const quotes = quotesReceivedBy(page);
   const newestAge = () => server.clock.now() - Math.max(...quotes.map((quote) => Date.parse(quote.ts)));
 
+  await page.setViewportSize({ width: 360, height: 740 });
   await app.open('/', { as: null });
+  await expect(page.getByRole('button', { name: 'Continue with Google' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue as guest' })).toBeInViewport({ ratio: 1 });
   await page.getByRole('button', { name: 'Continue as guest' }).click();
   await expect(page.getByText('Prices are 15 minutes behind.')).toBeVisible();
   await expect(page.getByText('Source: Simulated data')).toBeVisible();

@@ -5,14 +5,17 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Languages from 'lucide-react-native/icons/languages';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../../lib/navigation';
 import { setPreferences, useLocale } from '../../../store/preferences';
 import { brand, COLUMN_WIDTH, themedStyles, TOUCH_TARGET } from '../../../theme';
-import { Logo } from '../../shared/Logo';
 import { Waves } from '../../shared/Waves';
 import { Column, Row, Text, Touchable } from '../../ui';
+import { Brand } from './Brand';
+
+/** Below this, the full brand would push sign-up and the guest's way in off the screen. */
+const ROOMY_HEIGHT = 790;
 
 interface AuthFrameProps {
   title: string;
@@ -23,12 +26,13 @@ interface AuthFrameProps {
 export function AuthFrame({ title, hint, children }: PropsWithChildren<AuthFrameProps>) {
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const styles = useStyles(insets.top, insets.bottom);
   const navigation = useNavigation();
   const otherLocale = useLocale() === 'en' ? 'zh-Hant' : 'en';
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.column}>
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <StatusBar style="light" />
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <LinearGradient colors={[brand.navy, brand.indigo]} style={styles.hero}>
@@ -48,29 +52,23 @@ export function AuthFrame({ title, hint, children }: PropsWithChildren<AuthFrame
               </Text>
             </Touchable>
           </Row>
-          <Column gap="sm" align="center">
-            <Logo size={64} />
-            <Text size={24} weight={700} tone="onFilled">
-              {t('appName')}
-            </Text>
-            <Text size={13} tone="onFilled" align="center" style={styles.tagline}>
-              {t('tagline')}
-            </Text>
-          </Column>
+          <Brand compact={height - insets.top - insets.bottom < ROOMY_HEIGHT} />
         </LinearGradient>
-        <Column gap="lg" style={styles.panel}>
-          <Column gap="xs">
-            <Text size={22} weight={800} role="heading">
-              {title}
-            </Text>
-            {hint ? (
-              <Text size={13} tone="secondary">
-                {hint}
+        <View style={styles.panel}>
+          <Column gap="lg" style={styles.column}>
+            <Column gap="xs">
+              <Text size={22} weight={800} role="heading">
+                {title}
               </Text>
-            ) : null}
+              {hint ? (
+                <Text size={13} tone="secondary">
+                  {hint}
+                </Text>
+              ) : null}
+            </Column>
+            {children}
           </Column>
-          {children}
-        </Column>
+        </View>
       </ScrollView>
     </KeyboardAvoidingView>
   );
@@ -79,18 +77,11 @@ export function AuthFrame({ title, hint, children }: PropsWithChildren<AuthFrame
 const PANEL_RADIUS = 32;
 
 const useStyles = themedStyles(({ colors, space }, top: number, bottom: number) => ({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: 'center',
-    paddingTop: top,
-    backgroundColor: brand.navy,
-  },
+  frame: { flex: 1, paddingTop: top, backgroundColor: brand.navy },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH - 2 * space.gutter, alignSelf: 'center' },
   content: { flexGrow: 1 },
   hero: { padding: space.sm, paddingBottom: PANEL_RADIUS + space.xxxl },
   corner: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: TOUCH_TARGET, paddingHorizontal: space.md },
-  tagline: { opacity: 0.8, paddingHorizontal: space.lg },
   panel: {
     flexGrow: 1,
     marginTop: -PANEL_RADIUS,

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { describeFailure } from '../../../lib/failures';
 import { continueAsGuest, signIn } from '../../../lib/session';
+import { themedStyles } from '../../../theme';
 import { Banner, Button, Column, Divider, Row, Text, TextField } from '../../ui';
 import { AuthFrame } from './AuthFrame';
 import { EMAIL_INPUT, PASSWORD_INPUT } from './inputs';
@@ -14,6 +15,7 @@ import { ProviderButtons } from './ProviderButtons';
 
 export function SignInScreen() {
   const { t } = useTranslation('auth');
+  const styles = useStyles();
   const { control, handleSubmit, setFocus } = useSchemaForm(signInSchema, {
     mode: 'onSubmit',
     defaultValues: { email: '', password: '' },
@@ -58,10 +60,18 @@ export function SignInScreen() {
         </Column>
       </Row>
       <ProviderButtons />
-      <Column gap="xs">
-        <Button variant="tonal" label={t('signUp.open')} onPress={() => router.push('/sign-up')} />
-        <Button variant="text" label={t('guest')} onPress={continueAsGuest} />
-      </Column>
+      <Row wrap gap="xs">
+        <Button
+          compact
+          variant="tonal"
+          label={t('signUp.open')}
+          onPress={() => router.push('/sign-up')}
+          style={styles.way}
+        />
+        <Button compact variant="tonal" label={t('guest')} onPress={continueAsGuest} style={styles.way} />
+      </Row>
     </AuthFrame>
   );
 }
+
+const useStyles = themedStyles(() => ({ way: { flexGrow: 1 } }));
