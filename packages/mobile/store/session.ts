@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { User } from '@tidebell/shared';
+import { useStore } from 'zustand';
 import { persistedStore } from './persisted';
 
 interface SessionState {
@@ -32,11 +33,22 @@ export const onOwnerGone = (listener: () => void): (() => void) =>
     if (ownerOf(before) && ownerOf(session) !== ownerOf(before)) listener();
   });
 
-/** A persisted store of one person's things, which is emptied when they are gone. */
+/**
+ * A persisted store of one person's things, which is emptied when they are gone. While they wait for a user whose
+ * session lapsed, a guest gets a store of their own.
+ */
 export function personalStore<State extends object>(name: string, initial: State) {
-  const store = persistedStore(`personal.${name}`, initial);
-  onOwnerGone(() => store.setState(initial, true));
-  return store;
+  const owners = persistedStore(`personal.${name}`, initial);
+  const guests = persistedStore(`personal.guest.${name}`, initial);
+  const storeFor = ({ lapsedId }: SessionState) => (lapsedId ? guests : owners);
+  onOwnerGone(() => [owners, guests].forEach((store) => store.setState(initial, true)));
+
+  function usePersonal<Part>(select: (state: State) => Part): Part {
+    return useStore(useSession(storeFor), select);
+  }
+  const setState = (change: Partial<State> | ((state: State) => Partial<State>)) =>
+    storeFor(useSession.getState()).setState(change);
+  return Object.assign(usePersonal, { setState });
 }
 
 /** Reaches also the stores of screens that were never opened in this run. */

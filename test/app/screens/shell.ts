@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, within } from '@testing-library/react-native';
 import { api } from '@tidebell/mobile/lib/api';
-import { signIn, signOut } from '@tidebell/mobile/lib/session';
-import { changeDrawings } from '@tidebell/mobile/store/drawings';
+import { continueAsGuest, signIn, signOut } from '@tidebell/mobile/lib/session';
+import { changeDrawings, useDrawings } from '@tidebell/mobile/store/drawings';
 import { setPreferences } from '@tidebell/mobile/store/preferences';
 import { authEndpoints, indicatorEndpoints, marketEndpoints, watchlistEndpoints } from '@tidebell/shared';
 import { AppState } from 'react-native';
@@ -103,6 +103,21 @@ describe('signing in', () => {
     await act(() => signIn({ email, password: PASSWORD }));
     await pass();
     expect((await stored()).includes('my-line')).toBe(kept);
+  });
+
+  test('a guest neither sees nor changes the drawings that wait for their owner', async () => {
+    const { server } = await openApp('/');
+    drawLine();
+    server.accounts.endSessions();
+    await pass(20_000);
+    await act(async () => continueAsGuest());
+
+    const { result } = renderHook(() => useDrawings('AAPL').map(({ id }) => id));
+    expect(result.current).toEqual([]);
+    await act(async () => changeDrawings('AAPL', () => [{ id: 'guest-line', spots: [] }]));
+    expect(result.current).toEqual(['guest-line']);
+    await act(() => signIn({ email: EMAIL, password: PASSWORD }));
+    expect(result.current).toEqual(['my-line']);
   });
 });
 
