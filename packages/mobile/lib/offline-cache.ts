@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { dehydrate, hydrate, type DehydratedState } from '@tanstack/react-query';
+import { dehydrate, hydrate, type DehydratedState, type InfiniteData } from '@tanstack/react-query';
 import type { Quote } from '@tidebell/shared';
 import Constants from 'expo-constants';
 import { useConnection } from '../store/connection';
@@ -38,10 +38,17 @@ async function load<Value>(key: string): Promise<Value | undefined> {
   }
 }
 
+/** A chart can have loaded years of bars, which would crowd out everything else. */
+function firstPageOnly(data: unknown): unknown {
+  const paged = data as Partial<InfiniteData<unknown>> | null;
+  return paged?.pageParams ? { pages: paged.pages?.slice(0, 1), pageParams: paged.pageParams.slice(0, 1) } : data;
+}
+
 /** The answers that fit: those that take no request, such as the watchlist, then those in use, then the newest. */
 function answersToKeep(): Answers {
   const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.offline) && state.data !== undefined,
+    serializeData: firstPageOnly,
   });
   const isGeneral = ({ queryKey }: Answers[number]) => Number(JSON.stringify(queryKey.at(-1)) === '{}');
   const isInUse = ({ queryHash }: Answers[number]) => Number(queryClient.getQueryCache().get(queryHash)?.isActive());
