@@ -8,3 +8,5 @@ export const COLUMN_WIDTH = 480;
 export const LARGEST_TEXT_SCALE = 1.6;
 /** The same for tabs and segments, which share one row. */
 export const LARGEST_TAB_SCALE = 1.2;
+/** Any larger, and three columns or buttons no longer fit a small phone. */
+export const LARGEST_THREE_ABREAST_SCALE = 1.1;

@@ -25,6 +25,7 @@ export interface ButtonProps {
   loading?: boolean;
   disabled?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -44,12 +45,12 @@ export function Button({
   return (
     <PaperButton
       accessibilityLabel={label}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...props}
       {...looks(theme)[variant]}
       compact={compact}
       icon={Icon && (({ color }) => <Icon color={color} size={compact ? 16 : 18} />)}
       onPress={() => props.loading || onPress()}
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       style={[styles.button, style]}
       contentStyle={styles.content}
       labelStyle={styles.label}

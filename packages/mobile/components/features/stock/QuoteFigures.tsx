@@ -2,11 +2,8 @@ import { formatPrice, type Quote, type SecurityDetail } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { NO_VALUE } from '../../../lib/format';
-import { themedStyles } from '../../../theme';
+import { LARGEST_THREE_ABREAST_SCALE, themedStyles } from '../../../theme';
 import { Column, Row, Text } from '../../ui';
-
-/** Any larger, and three columns no longer fit a small phone. */
-const LARGEST_FIGURE_SCALE = 1.1;
 
 export function QuoteFigures({ security, quote }: { security: SecurityDetail; quote?: Quote }) {
   const { t } = useTranslation('stock');
@@ -40,10 +37,15 @@ export function QuoteFigures({ security, quote }: { security: SecurityDetail; qu
         <Column key={at} style={styles.column}>
           {figures.map(([name, value]) => (
             <Row key={name} accessible gap="xs" justify="space-between" style={styles.figure}>
-              <Text size={11} maxFontSizeMultiplier={LARGEST_FIGURE_SCALE} tone="secondary">
+              <Text size={11} maxFontSizeMultiplier={LARGEST_THREE_ABREAST_SCALE} tone="secondary">
                 {t(`figures.${name}`)}
               </Text>
-              <Text size={11} maxFontSizeMultiplier={LARGEST_FIGURE_SCALE} weight={600} testID={`figure-${name}`}>
+              <Text
+                size={11}
+                maxFontSizeMultiplier={LARGEST_THREE_ABREAST_SCALE}
+                weight={600}
+                testID={`figure-${name}`}
+              >
                 {value}
               </Text>
             </Row>

@@ -21,7 +21,13 @@ export function QuoteHeader({ security }: { security: SecurityDetail }) {
     <Column gap="sm">
       <Row wrap justify="space-between">
         <Row gap="md">
-          <Text size={32} weight={800} tone={tone === 'neutral' ? 'text' : tone} testID="last-price">
+          <Text
+            size={32}
+            weight={800}
+            allowFontScaling={false}
+            tone={tone === 'neutral' ? 'text' : tone}
+            testID="last-price"
+          >
             {quote ? formatPrice(symbol, quote.last) : NO_VALUE}
           </Text>
           {quote && (

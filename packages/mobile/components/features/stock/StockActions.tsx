@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../../store/connection';
-import { themedStyles } from '../../../theme';
+import { LARGEST_THREE_ABREAST_SCALE, themedStyles } from '../../../theme';
 import { Button, Row } from '../../ui';
 import { openAlertEditor } from '../alerts/editor-link';
 
@@ -14,38 +14,25 @@ export function StockActions({ security }: { security: Security }) {
   const online = useOnline();
   const open = (page: 'brokers' | 'diagnosis') =>
     router.push({ pathname: `/stock/[symbol]/${page}`, params: { symbol } });
+  const abreast = { compact: true, maxFontSizeMultiplier: LARGEST_THREE_ABREAST_SCALE, style: styles.button };
 
   return (
-    <Row wrap>
+    <Row wrap style={styles.row}>
       {hasBrokerQueue(security) && (
-        <Button
-          compact
-          variant="outline"
-          label={t('brokerQueue')}
-          onPress={() => open('brokers')}
-          style={styles.button}
-        />
+        <Button {...abreast} variant="outline" label={t('brokerQueue')} onPress={() => open('brokers')} />
       )}
       {type === 'stock' && (
-        <Button
-          compact
-          variant="tonal"
-
-          label={t('diagnose')}
-          onPress={() => open('diagnosis')}
-          style={styles.button}
-        />
+        <Button {...abreast} variant="tonal" label={t('diagnose')} onPress={() => open('diagnosis')} />
       )}
       <Button
-        compact
+        {...abreast}
         icon={BellPlus}
         label={t('setAlert')}
         disabled={!online || status === 'delisted'}
         onPress={() => openAlertEditor({ symbol })}
-        style={styles.button}
       />
     </Row>
   );
 }
 
-const useStyles = themedStyles(() => ({ button: { flexGrow: 1 } }));
+const useStyles = themedStyles(() => ({ row: { columnGap: 6 }, button: { flexGrow: 1 } }));
