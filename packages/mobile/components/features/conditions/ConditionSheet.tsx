@@ -85,13 +85,7 @@ export function ConditionSheet({ title, initial, catalogue, offered, formulas, o
           {t('flagHint')}
         </Text>
       ) : (
-        <ComparisonFields
-          draft={draft}
-
-          catalogue={catalogue}
-          offered={offered}
-          onChange={change}
-        />
+        <ComparisonFields draft={draft} catalogue={catalogue} offered={offered} onChange={change} />
       )}
       {hasPeriod(draft) && <IntervalPicker value={draft.interval} onChange={(interval) => change({ interval })} />}
     </Sheet>

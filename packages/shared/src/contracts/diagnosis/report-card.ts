@@ -11,6 +11,9 @@ const scoreBandSchema = z.object({
   avgExcess: z.number().describe("Over the market's average stock."),
 });
 
+export const HORIZONS = ['short', 'mid'] as const;
+export type Horizon = (typeof HORIZONS)[number];
+
 const horizonRecordSchema = z.object({
   holdDays: z.int(),
   days: z.int().describe('Trading days with a finished outcome.'),

@@ -1,4 +1,4 @@
-import { diagnosisEndpoints, type ScoreRecord, type StockMarket } from '@tidebell/shared';
+import { diagnosisEndpoints, HORIZONS, type ScoreRecord, type StockMarket } from '@tidebell/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../../hooks/useApi';
@@ -6,8 +6,6 @@ import { QueryView } from '../../../shared';
 import { Chip, Row, Skeleton, Text } from '../../../ui';
 import { LockedScore } from '../overview/LockedScore';
 import { RecordCard } from './RecordCard';
-
-const HORIZONS = ['short', 'mid'] as const;
 
 export function ReportCardTab({ market, score }: { market: StockMarket; score: number }) {
   const { t } = useTranslation('diagnosis');
