@@ -60,6 +60,11 @@ test("yesterday's briefing is marked pending, and a reader follows an editor's m
     await pickStock(desk, '0883.HK');
     await press(desk, 'Publish');
     await expect(page.getByRole('article').first()).toHaveText(/Energy.*Oil wakes up.*Supply is tight.*0883\.HK.*\d%/);
+
+    await press(desk, /Oil wakes up/);
+    await press(desk, 'Delete');
+    await press(desk.getByRole('alertdialog'), 'Delete');
+    await expect(page.getByText('Oil wakes up')).toBeHidden();
   });
 
   await test.step('a report', async () => {
