@@ -70,6 +70,16 @@ describe('a stock that falls and is then suspended', () => {
   });
 });
 
+it('gives a cross on a price that stands still only if the stock is trading', () => {
+  const rise = Array.from({ length: 60 }, (_, bar) => 100 + (bar * bar) / 100);
+  const crosses = (volume) =>
+    compute('macd', [...rise, 160, ...Array(30).fill([160, 160, 160, 160, volume])]).signals.filter(
+      ({ index }) => index > 64,
+    );
+  expect(crosses(500)).toMatchObject([{ rule: { direction: 'down' } }]);
+  expect(crosses(0)).toEqual([]);
+});
+
 it('breaks a percent stop that was set many bars ago', () => {
   const bars = barsOf([100, ...Array(600).fill(95), 91.9]);
   expect(prepareIndicator('trailing-stop', [8]).latest({ bars }).signals).toMatchObject([{ kind: 'reversalDown' }]);

@@ -88,7 +88,7 @@ function build(declaration: Declaration, params: IndicatorParams, key: string): 
     needsBenchmark: fullPlan.reads('benchmark'),
     signals,
     warmUp: Math.max(...plotTerms.map((term) => term.start)),
-    window: Math.max(fullPlan.window, ...signals.map(({ movedWithin = 0 }) => movedWithin + 1)),
+    window: Math.max(fullPlan.window, ...signals.map(({ tradedWithin = 0 }) => tradedWithin + 1)),
     compute(source) {
       const { plots, signals } = trace(source);
       return {

@@ -1,6 +1,6 @@
 import type { Bilingual, SignalDirection, SignalKind } from '@tidebell/shared';
 import type { Bars } from '../bars';
-import { hasMoved } from '../series';
+import { hasTraded } from '../series';
 import { plotLabel } from './plots';
 
 export interface SignalRule {
@@ -13,29 +13,29 @@ export interface SignalRule {
 export interface SignalDeclaration extends SignalRule {
   /** An expression over the names in the indicator's formula. */
   when: string;
-  /** The signal counts only if the price has moved within this many bars. */
-  movedWithin?: number;
+  /** The signal counts only if the stock has traded within this many bars. */
+  tradedWithin?: number;
 }
 
-/** Once a price has stood still this long, lines go on crossing only because old bars leave their windows. */
-const STILL_BARS = 4;
+/** Once a stock has not traded for this long, lines go on crossing only because old bars leave their windows. */
+const IDLE_BARS = 4;
 
 export const signal = (kind: SignalKind, when: string, label: Bilingual, meaning: Bilingual): SignalDeclaration => ({
   kind,
   direction: kind === 'buy' || kind === 'reversalUp' ? 'up' : 'down',
   when,
-  movedWithin: STILL_BARS,
+  tradedWithin: IDLE_BARS,
   label,
   meaning,
 });
 
 /** Whether a rule whose expression is true on this bar gives its signal. */
-export const countsAt = ({ movedWithin }: SignalDeclaration, { high, low, close }: Bars, bar: number): boolean =>
-  !movedWithin || hasMoved(high, low, close, bar, movedWithin);
+export const countsAt = ({ tradedWithin }: SignalDeclaration, { high, low, volume }: Bars, bar: number): boolean =>
+  !tradedWithin || hasTraded(high, low, volume, bar, tradedWithin);
 
 /** The same as one expression, which tests every bar where `countsAt` need only test a few. */
-export const wholeRule = ({ when, movedWithin }: SignalDeclaration): string =>
-  movedWithin ? `(${when}) AND MOVED(${movedWithin})` : when;
+export const wholeRule = ({ when, tradedWithin }: SignalDeclaration): string =>
+  tradedWithin ? `(${when}) AND TRADED(${tradedWithin})` : when;
 
 /** Joins Chinese phrases, with a space wherever one meets Latin letters or digits. */
 export const joinZh = (...parts: (string | number)[]): string =>
@@ -81,7 +81,7 @@ export const linesCross = passing(['Golden cross', '黃金交叉'], ['Death cros
 export const passes = passing(BULLISH, BEARISH);
 const leaving = passing(['Leaves oversold', '脫離超賣'], ['Leaves overbought', '脫離超買']);
 export const leavesZones: typeof leaving = (...operands) =>
-  leaving(...operands).map((rule) => ({ ...rule, movedWithin: 1 }));
+  leaving(...operands).map((rule) => ({ ...rule, tradedWithin: 1 }));
 export const breaksOut = passing(['Breaks out', '向上突破'], ['Breaks down', '向下突破'])('C', 'UPPER', 'LOWER');
 export const returnsInside = passing(['Rebounds', '下軌反彈'], ['Falls back', '上軌回落'])('C', 'LOWER', 'UPPER');
 

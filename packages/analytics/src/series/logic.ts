@@ -73,18 +73,20 @@ export const tick: Primitive = {
   },
 };
 
-/** False if the price has stood still for the `bars` bars up to `last`, as a suspended stock's does. */
-export function hasMoved(high: Series, low: Series, close: Series, last: number, bars: number): boolean {
-  for (let i = last; i > last - bars; i--) if (i === 0 || high[i] > low[i] || close[i] !== close[i - 1]) return true;
+/** False if the `bars` bars up to `last` are like a suspended stock's. An index moves without any volume. */
+export function hasTraded(high: Series, low: Series, volume: Series, last: number, bars: number): boolean {
+  for (let i = last; i > last - bars; i--) {
+    if (i === 0 || volume[i] > 0 || high[i] > low[i] || high[i] > high[i - 1] || low[i] < low[i - 1]) return true;
+  }
   return false;
 }
 
 /** It looks back past `from`, so its inputs must be the bars' own columns. */
-export const moved = (bars: number): Primitive => ({
+export const traded = (bars: number): Primitive => ({
   warmUp: 0,
   memory: bars,
   cost: scanCost(bars),
-  run(out, from, to, high, low, close) {
-    for (let i = from; i < to; i++) out[i] = +hasMoved(high, low, close, i, bars);
+  run(out, from, to, high, low, volume) {
+    for (let i = from; i < to; i++) out[i] = +hasTraded(high, low, volume, i, bars);
   },
 });

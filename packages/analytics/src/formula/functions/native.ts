@@ -40,12 +40,12 @@ const skip: NativeFunction = {
   build: (_graph, _name, [x, bars]) => ({ node: x.node, start: x.start + readSetting(bars, periodFrom(0)) }),
 };
 
-const moved: NativeFunction = {
+const traded: NativeFunction = {
   arity: 1,
   build(graph, name, [period]) {
     const bars = readSetting(period, PERIOD);
-    const prices = (['high', 'low', 'close'] as const).map((column) => graph.input({ origin: 'bars', column }));
-    return graph.apply(`${name}(${bars})`, series.moved(bars), prices);
+    const columns = (['high', 'low', 'volume'] as const).map((column) => graph.input({ origin: 'bars', column }));
+    return graph.apply(`${name}(${bars})`, series.traded(bars), columns);
   },
 };
 
@@ -69,7 +69,7 @@ export const NATIVE_FUNCTIONS = new Map<string, NativeFunction>(
     IF: plain(3, series.choose),
     CROSS: plain(2, series.cross),
     TICK: plain(1, series.tick),
-    MOVED: moved,
+    TRADED: traded,
     DIV: native(2, [ANY_VALUE], series.divide),
     MAX: plain(2, series.larger),
     MIN: plain(2, series.smaller),

@@ -19,7 +19,7 @@ const SIX_READINGS = `
   NET:=D1+D2+D3+D4+D5+D6;`;
 
 /** A trade that was entered must be seen to end. */
-const evenIfStill = (rule: SignalDeclaration) => ({ ...rule, movedWithin: undefined });
+const evenIfIdle = (rule: SignalDeclaration) => ({ ...rule, tradedWithin: undefined });
 
 const period = { default: 20, min: 8, max: 60 };
 
@@ -72,7 +72,7 @@ export const TRADING_KING = [
             '收市價跌穿止蝕位，或六維合計跌至 −3 或以下。',
           ],
         ),
-      ].map(evenIfStill),
+      ].map(evenIfIdle),
     },
   ]),
   ...panels('tidebell', [
