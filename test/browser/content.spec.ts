@@ -63,7 +63,7 @@ test("yesterday's briefing is marked pending, and a reader follows an editor's m
 
     await press(desk, /Oil wakes up/);
     await press(desk, 'Delete');
-    await press(desk.getByRole('alertdialog'), 'Delete');
+    await press(desk.getByRole('dialog'), 'Delete');
     await expect(page.getByText('Oil wakes up')).toBeHidden();
   });
 

@@ -36,7 +36,10 @@ export const marketSamples = [
   sample('GET /candles, hours', 'everyone', chart({ interval: '60m' })),
   sample('GET /candles, weeks', 'everyone', chart({ interval: 'week' })),
   sample('GET /securities/:symbol', 'everyone', ofStock),
-  sample('GET /securities/:symbol/adjustments', 'everyone', ofStock),
+  sample('GET /securities/:symbol/adjustments', 'everyone', async ({ server }) => {
+    await server.feed('actions', [{ symbol: STOCK, exDate: '2026-09-01', kind: 'dividend', amount: 0.5 }]);
+    return ofStock;
+  }),
   sample('GET /markets/status', 'everyone'),
   sample('GET /markets/overview', 'everyone'),
   sample('GET /markets/movers', 'everyone', { query: { market: 'HK' } }),
