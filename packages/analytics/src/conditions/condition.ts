@@ -80,7 +80,7 @@ export function compileCondition(condition: Condition, path: string): CompiledCo
   // The event behind a user's own BARSLAST or VALUEWHEN can lie any way back.
   const plan = new Plan(rule, [new Scope(graph, { x, a, b }).add(TESTS[op]), ...terms], !isTyped);
   // Reports are dated by the day, so a test of them alone has no shorter period.
-  const hasPeriod = plan.reads('bars') || plan.reads('benchmark') || !plan.reads('fundamentals');
+  const hasPeriod = plan.reads('bars') || !plan.reads('fundamentals');
   const interval = hasPeriod || condition.interval === 'week' ? condition.interval : 'day';
   if (plan.reads('fundamentals') && interval !== 'day' && interval !== 'week') {
     blaming(`${path}.interval`, () =>
