@@ -8,11 +8,17 @@ interface Action {
 }
 
 function rescaleCondition(condition: Condition, unit: ValueUnit, { kind, factor }: Action): Condition {
-  const sharesChange = unit === 'volume' && kind === 'split';
-  if (unit !== 'price' && !sharesChange) return condition;
+  const shares = kind === 'split' ? 1 / factor : 1;
+  const multipliers: Partial<Record<ValueUnit, number>> = {
+    price: factor,
+    volume: shares,
+    pricePerVolume: factor / shares,
+  };
+  const multiplier = multipliers[unit] ?? 1;
+  if (multiplier === 1) return condition;
   const scale = <Operand extends Condition['value2']>(operand: Operand) => {
     const level = asNumber(operand ?? 0);
-    return level ? cleanPrice(sharesChange ? level / factor : level * factor) : operand;
+    return level ? cleanPrice(level * multiplier) : operand;
   };
   return {
     ...condition,

@@ -19,6 +19,7 @@ const STYLES: Record<ValueUnit, [formats: Intl.NumberFormat[], suffix?: Bilingua
   price: [PRICE],
   percent: [PLAIN, ['%', '%']],
   volume: [COMPACT],
+  pricePerVolume: [PRICE],
   money: [COMPACT],
   multiple: [PLAIN, ['×', ' 倍']],
   number: [PLAIN],

@@ -80,8 +80,7 @@ describe.each(CATALOGUE.map((declaration) => [declaration.id, declaration]))('%s
     const [before, after] = [bars, splitBars].map(
       (each) => Object.values(indicator.latest({ bars: each, benchmark }).values)[0],
     );
-    // A range for each million shares is the one reading that changes twice over.
-    const factor = id === 'facilitation' ? 1 / 16 : ({ price: 1 / 4, volume: 4 }[declaration.unit] ?? 1);
+    const factor = { price: 1 / 4, volume: 4, pricePerVolume: 1 / 16 }[declaration.unit] ?? 1;
     expect(after / factor).toBeCloseTo(before, 5);
   });
 

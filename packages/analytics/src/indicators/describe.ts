@@ -15,6 +15,7 @@ const PRECISION: Record<ValueUnit, number> = {
   price: 3,
   percent: 2,
   volume: 0,
+  pricePerVolume: 4,
   money: 0,
   multiple: 2,
   number: 2,

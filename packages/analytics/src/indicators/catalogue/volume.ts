@@ -146,7 +146,7 @@ export const VOLUME = panels('volume', [
       '每百萬股成交帶動的波幅，大成交而數值低表示好淡爭持。',
     ],
     formula: 'MFI:1000000*(H-L)/V',
-    precision: 4,
+    unit: 'pricePerVolume',
     plots: [histogram('mfi', { tone: 'neutral' })],
   },
   {

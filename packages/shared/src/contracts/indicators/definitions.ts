@@ -22,7 +22,16 @@ const signalDirectionSchema = z.enum(['up', 'down']);
 export type SignalDirection = z.infer<typeof signalDirectionSchema>;
 
 /** How to write a value. A `flag` is 1 on the bars where something happens, and 0 on the rest. */
-export const valueUnitSchema = z.enum(['price', 'percent', 'volume', 'money', 'multiple', 'number', 'flag']);
+export const valueUnitSchema = z.enum([
+  'price',
+  'percent',
+  'volume',
+  'pricePerVolume',
+  'money',
+  'multiple',
+  'number',
+  'flag',
+]);
 export type ValueUnit = z.infer<typeof valueUnitSchema>;
 
 export const indicatorIdSchema = z.string().trim().toLowerCase().min(1).max(40);
