@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatChange, formatCompact, formatTime } from './format';
+import { formatChange, formatCompact, formatTime, styleForAge } from './format';
 import { parseNumber } from './parse-number';
 
 test.each([
@@ -32,6 +32,16 @@ test('times are in the exchange’s zone, on both sides of daylight saving', () 
 
 test('a plain date is the same day in any zone', () => {
   expect(formatTime('2026-11-03', 'weekday', 'en', 'America/New_York')).toBe('Tue 3 Nov');
+});
+
+test.each([
+  ['2026-12-31T08:00:00Z', '31 Dec 16:00'],
+  ['2026-07-09T08:00:00Z', '9 Jul 16:00'],
+  ['2026-07-07T08:00:00Z', '7 Jul 2026'],
+  ['2025-01-08T08:00:00Z', '8 Jan 2025'],
+])('on 8 January 2027, a price from %s is dated %s', (when, text) => {
+  const style = styleForAge('dayTime', when, Date.parse('2027-01-08T08:00:00Z'));
+  expect(formatTime(when, style, 'en', 'Asia/Hong_Kong')).toBe(text);
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { formatPrice, type Locale, type Quote } from '@tidebell/shared';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { zhHK } from 'date-fns/locale/zh-HK';
@@ -60,6 +61,10 @@ export function formatTime(when: string | number, style: TimeStyle, locale: Loca
     locale: locale === 'en' ? enUS : zhHK,
   });
 }
+
+/** A style without a year gives way to the date after six months, as for a stock that was suspended long ago. */
+export const styleForAge = (style: TimeStyle, when: string | number, now: number | undefined): TimeStyle =>
+  now && differenceInMonths(now, when) >= 6 ? 'date' : style;
 
 export interface Named {
   name: string;

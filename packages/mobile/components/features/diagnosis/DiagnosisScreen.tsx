@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useDated } from '../../../hooks/useDated';
 import { useFormat } from '../../../hooks/useFormat';
 import { Header, Screen, useScrollProps } from '../../layout';
 import { Disclaimer, FinePrint, GlossaryButton, QueryView, SourceLabel } from '../../shared';
@@ -33,6 +34,7 @@ function Provenance({ summary: { asOf, source }, timeZone }: { summary: Diagnosi
 export function DiagnosisScreen() {
   const { t } = useTranslation('diagnosis');
   const format = useFormat();
+  const dated = useDated();
   const route = useRouteSecurity();
   const { query, scored } = useDiagnosis(route.symbol);
   const scrollProps = useScrollProps(query.refetch);
@@ -49,7 +51,7 @@ export function DiagnosisScreen() {
 
   const glossary = TERMS.map((term) => t(`glossary.${term}`, { returnObjects: true }));
   const known = route.query.data;
-  const day = known && query.data && format.time(query.data.asOf, 'day', known.timeZone);
+  const day = known && query.data && dated(query.data.asOf, 'day', known.timeZone);
 
   return (
     <Screen

@@ -1,5 +1,6 @@
 import type { TaggedPost } from '@tidebell/shared';
 import { View } from 'react-native';
+import { useDated } from '../../../hooks/useDated';
 import { useFormat } from '../../../hooks/useFormat';
 import { openStock } from '../../../lib/navigation';
 import { themedStyles } from '../../../theme';
@@ -7,6 +8,7 @@ import { Card, Chip, Column, Row, Text } from '../../ui';
 
 export function PostCard({ post: { authorHandle, createdAt, body, securities } }: { post: TaggedPost }) {
   const format = useFormat();
+  const dated = useDated();
   const styles = useStyles();
   const [initial] = authorHandle.toUpperCase();
   return (
@@ -22,7 +24,7 @@ export function PostCard({ post: { authorHandle, createdAt, body, securities } }
             {`@${authorHandle}`}
           </Text>
           <Text size={11} tone="secondary">
-            {format.time(createdAt, 'dayTime')}
+            {dated(createdAt, 'dayTime')}
           </Text>
         </Column>
       </Row>

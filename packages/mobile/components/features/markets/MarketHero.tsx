@@ -2,6 +2,7 @@ import { formatPrice, type Movers } from '@tidebell/shared';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDated } from '../../../hooks/useDated';
 import { useFormat } from '../../../hooks/useFormat';
 import { useServerNow } from '../../../hooks/useMarketStatus';
 import { formatChange } from '../../../lib/format';
@@ -16,9 +17,9 @@ import { useLiveIndex, type MarketIndex } from './useLiveIndex';
 function Figures({ index }: { index: MarketIndex }) {
   const { t } = useTranslation('markets');
   const { quote, level, tone, trail } = useLiveIndex(index);
-  const format = useFormat();
+  const dated = useDated();
   const now = useServerNow();
-  const [day, today] = [quote?.ts, now].map((instant) => instant && format.time(instant, 'day', index.timeZone));
+  const [day, today] = [quote?.ts, now].map((instant) => instant && dated(instant, 'day', index.timeZone));
   return (
     <>
       <Row wrap align="flex-end" justify="space-between">

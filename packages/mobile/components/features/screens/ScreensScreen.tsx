@@ -9,7 +9,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../hooks/useFormat';
+import { useDated } from '../../../hooks/useDated';
 import { invalidate } from '../../../lib/query-client';
 import { useMarket } from '../../../store/preferences';
 import { TabScreen } from '../../layout';
@@ -52,7 +52,7 @@ function BuiltInRow({ id, market, name, description, premium, runDate, hitCount 
 
 export function ScreensScreen() {
   const { t } = useTranslation(['screens', 'common']);
-  const format = useFormat();
+  const dated = useDated();
   const market = useMarket();
   const builtIns = useBuiltIns(market);
   const runDate = builtIns.data?.[0]?.runDate;
@@ -70,7 +70,7 @@ export function ScreensScreen() {
         trailing={
           builtIns.data && (
             <Text size={13} tone="secondary">
-              {runDate ? t('closeOf', { date: format.time(runDate, 'day') }) : t('notRun.title')}
+              {runDate ? t('closeOf', { date: dated(runDate, 'day') }) : t('notRun.title')}
             </Text>
           )
         }

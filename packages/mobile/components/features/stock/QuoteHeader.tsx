@@ -1,7 +1,7 @@
 import { formatPercent, formatPrice, type SecurityDetail } from '@tidebell/shared';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../hooks/useFormat';
+import { useDated } from '../../../hooks/useDated';
 import { useQuote } from '../../../hooks/useQuote';
 import { formatChange, NO_VALUE } from '../../../lib/format';
 import { toneOfChange } from '../../../theme';
@@ -12,7 +12,7 @@ import { QuoteFigures } from './QuoteFigures';
 /** The price and the day's figures: with the legends, all of Stock Detail that renders on a tick. */
 export function QuoteHeader({ security }: { security: SecurityDetail }) {
   const { t } = useTranslation(['stock', 'common']);
-  const format = useFormat();
+  const dated = useDated();
   const { symbol, status, timeZone } = security;
   const quote = useQuote(symbol, security.quote);
   const tone = toneOfChange(quote?.changePct);
@@ -49,7 +49,7 @@ export function QuoteHeader({ security }: { security: SecurityDetail }) {
           )}
           {quote && (
             <Text size={11} tone="secondary">
-              {format.time(quote.ts, 'dayTime', timeZone)}
+              {dated(quote.ts, 'dayTime', timeZone)}
             </Text>
           )}
         </Column>

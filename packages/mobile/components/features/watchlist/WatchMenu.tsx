@@ -5,6 +5,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { useDated } from '../../../hooks/useDated';
 import { useFormat } from '../../../hooks/useFormat';
 import { openStock } from '../../../lib/navigation';
 import { useOnline } from '../../../store/connection';
@@ -24,6 +25,7 @@ interface WatchMenuProps {
 export function WatchMenu({ item, signal, among, onMove, onRemove, onClose }: WatchMenuProps) {
   const { t } = useTranslation('watchlist');
   const format = useFormat();
+  const dated = useDated();
   const online = useOnline();
   const position = among.findIndex(({ symbol }) => symbol === item.symbol);
   const moves = [
@@ -44,7 +46,7 @@ export function WatchMenu({ item, signal, among, onMove, onRemove, onClose }: Wa
           <MenuRow
             icon={Activity}
             title={signal.label}
-            hint={`${signal.indicatorLabel} · ${format.time(signal.ts, 'day', item.timeZone)}`}
+            hint={`${signal.indicatorLabel} · ${dated(signal.ts, 'day', item.timeZone)}`}
             onPress={closeAnd(() => openStock(item.symbol, { interval: signal.interval, at: signal.ts }, signal))}
           />
         </ListCard>
