@@ -90,6 +90,15 @@ describe('the same two days, as different programs write them', () => {
     await importFile('candles', rowsAt(['2024-03-13']), { symbol: '0013.HK' });
     expect(await candlesOf('0013.HK')).toEqual([EXPECTED[0], [hongKong('2024-03-13'), 10, 11, 9, 10.5, 100]]);
   });
+
+  test('a well-known index gets its usual names, until the operator gives others', async () => {
+    const stored = () => server.guest.data('get', '/securities/HSTECH.IDX');
+    await importFile('candles', CLEAN, { name: 'HSTECH.IDX.csv' });
+    expect(await stored()).toMatchObject({ name: 'Hang Seng Tech Index', nameZh: '恒生科技指數' });
+    await importFile('securities', ['symbol,name', 'HSTECH,HS TECH']);
+    await importFile('candles', CLEAN, { name: 'HSTECH.IDX.csv' });
+    expect(await stored()).toMatchObject({ name: 'HS TECH', nameZh: '恒生科技指數' });
+  });
 });
 
 describe('times', () => {

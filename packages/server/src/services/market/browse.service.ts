@@ -11,6 +11,7 @@ import { groupBy } from '../../lib/collections';
 import { keepLatest } from '../../lib/latest';
 import { DAY } from '../../lib/time';
 import type { Viewer } from '../viewer';
+import { BEST_KNOWN } from './best-known';
 import { candleService } from './candle.service';
 import { quoteService } from './quote.service';
 import { createSearch } from './search';
@@ -23,20 +24,9 @@ import { venueOf } from './venues';
 const YEAR = 52 * 7 * DAY;
 const SPARKLINE_DAYS = 30;
 const HEADLINES_PER_MARKET = 4;
-const BEST_KNOWN = [
-  BENCHMARKS.HK,
-  'HSCEI.IDX',
-  'HSTECH.IDX',
-  BENCHMARKS.US,
-  'DJI.IDX',
-  'IXIC.IDX',
-  'NDX.IDX',
-  'HSI.FUT',
-  'ES.FUT',
-];
+const LEADERS = [...BEST_KNOWN.keys()];
 
-const prominence = ({ symbol }: Security) =>
-  BEST_KNOWN.includes(symbol) ? BEST_KNOWN.indexOf(symbol) : BEST_KNOWN.length;
+const prominence = ({ symbol }: Security) => (LEADERS.includes(symbol) ? LEADERS.indexOf(symbol) : LEADERS.length);
 
 const headlineSymbols = (snapshot: MarketSnapshot) =>
   MARKETS.flatMap((market) =>

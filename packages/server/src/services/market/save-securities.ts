@@ -3,16 +3,17 @@ import { groupBy } from '../../lib/collections';
 import type { Sql } from '../../ports/database.port';
 import { bump } from '../../repositories/market/revision.repository';
 import * as securityStore from '../../repositories/market/security.repository';
+import { BEST_KNOWN } from './best-known';
 
 type Given = Pick<securityStore.SecurityRow, 'symbol'> & Partial<securityStore.SecurityRow>;
 
 const givenFields = (changes: securityStore.SecurityChange[]) =>
   Object.fromEntries(changes.flatMap(Object.entries).filter(([, value]) => value != null)) as Given;
 
-/** Until a security is given a name, it goes by its symbol. */
+/** Until a security is given a name, it goes by its usual one, or else by its symbol. */
 const asNew = (given: Given): securityStore.SecurityRow => ({
-  name: given.nameZh ?? given.symbol,
-  nameZh: null,
+  name: BEST_KNOWN.get(given.symbol)?.[0] ?? given.nameZh ?? given.symbol,
+  nameZh: BEST_KNOWN.get(given.symbol)?.[1] ?? null,
   lotSize: 1,
   sector: null,
   status: 'listed',
