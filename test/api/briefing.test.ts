@@ -85,6 +85,7 @@ test("the form starts from each market's last trading day", async () => {
   ]);
   const chinese = await editor.get('/console/next-briefing').set('Accept-Language', 'zh-HK');
   expect(chinese.body.data.review).toContain('恒生指數收報 25,250.00（+1.00%）。');
+  expect(chinese.body.data.review).toContain('• 能源 +5.00%，龍頭為Driller +5.00%\n• Banks +3.80%');
 });
 
 test('a briefing published the evening before waits for its day, and a day has only one', async () => {

@@ -12,6 +12,7 @@ import {
 import { groupBy } from '../../lib/collections';
 import type { MarketBars } from '../market/market-bars.service';
 import type { TradingCalendar } from '../market/trading-calendar';
+import { sectorName } from './sector-names';
 
 const MOST_INDICES = 3;
 const MOST_SECTORS = 3;
@@ -42,7 +43,7 @@ function lastMoves({ securities, bars }: MarketBars, before: number): Move[] {
 function leadingSectors(moves: Move[]) {
   const pull = ({ percent, turnover }: Move) => percent * turnover;
   const stocks = moves.filter(({ security, turnover }) => security.type === 'stock' && security.sector && turnover > 0);
-  return [...groupBy(stocks, ({ security }) => security.sector)]
+  return [...groupBy(stocks, ({ security }) => security.sector ?? '')]
     .map(([sector, members]) => {
       const total = (part: (move: Move) => number) => members.reduce((sum, move) => sum + part(move), 0);
       const leader = members.reduce((best, move) => (pull(move) > pull(best) ? move : best));
@@ -78,7 +79,8 @@ export function marketReview({ market, days, calendar, cutoff }: Subject, date: 
       return [`${nameOf(move)} closed at ${close} (${change}).`, `${nameOf(move)}收報 ${close}（${change}）。`];
     });
   const sectors = leadingSectors(moves).map(({ sector, percent, leader }): Bilingual => {
-    const [whole, best] = [`${sector} ${formatPercent(percent)}`, `${nameOf(leader)} ${formatPercent(leader.percent)}`];
+    const whole = `${inLocale(sectorName(sector), locale)} ${formatPercent(percent)}`;
+    const best = `${nameOf(leader)} ${formatPercent(leader.percent)}`;
     return [`• ${whole}, led by ${best}`, `• ${whole}，龍頭為${best}`];
   });
   if (sectors.length > 0) sectors.unshift(['Best sectors, weighted by turnover:', '表現最佳板塊（按成交額加權）：']);
