@@ -21,5 +21,6 @@ export { Skeleton } from './Skeleton';
 export { Spinner } from './Spinner';
 export { Subheading } from './Subheading';
 export { Switch, SwitchRow } from './Switch';
+export { TableText } from './TableText';
 export { Text } from './Text';
 export { Touchable } from './Touchable';

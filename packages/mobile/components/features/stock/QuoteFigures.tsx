@@ -2,8 +2,8 @@ import { formatPrice, type Quote, type SecurityDetail } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { NO_VALUE } from '../../../lib/format';
-import { LARGEST_THREE_ABREAST_SCALE, themedStyles } from '../../../theme';
-import { Column, Row, Text } from '../../ui';
+import { themedStyles } from '../../../theme';
+import { Column, Row, TableText } from '../../ui';
 
 export function QuoteFigures({ security, quote }: { security: SecurityDetail; quote?: Quote }) {
   const { t } = useTranslation('stock');
@@ -37,17 +37,12 @@ export function QuoteFigures({ security, quote }: { security: SecurityDetail; qu
         <Column key={at} style={styles.column}>
           {figures.map(([name, value]) => (
             <Row key={name} accessible gap="xs" justify="space-between" style={styles.figure}>
-              <Text size={11} maxFontSizeMultiplier={LARGEST_THREE_ABREAST_SCALE} tone="secondary">
+              <TableText size={11} tone="secondary">
                 {t(`figures.${name}`)}
-              </Text>
-              <Text
-                size={11}
-                maxFontSizeMultiplier={LARGEST_THREE_ABREAST_SCALE}
-                weight={600}
-                testID={`figure-${name}`}
-              >
+              </TableText>
+              <TableText size={11} weight={600} testID={`figure-${name}`}>
                 {value}
-              </Text>
+              </TableText>
             </Row>
           ))}
         </Column>

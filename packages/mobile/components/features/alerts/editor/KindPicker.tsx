@@ -1,7 +1,7 @@
 import type { AlertKind } from '@tidebell/shared';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useTranslation } from 'react-i18next';
-import { themedStyles, useTheme } from '../../../../theme';
+import { LARGEST_TAB_SCALE, themedStyles, useTheme } from '../../../../theme';
 import { Row, Text, Touchable } from '../../../ui';
 import { RULE_LOOKS } from '../rule-looks';
 import { isPriceKind } from '../rules';
@@ -29,7 +29,15 @@ export function KindPicker({ value, onChange }: { value: AlertKind; onChange(kin
             style={[styles.tile, chosen && styles.chosen]}
           >
             <Icon size={20} color={colors[tone].text} />
-            <Text size={11} weight={600} tone={tone} align="center" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              size={11}
+              weight={600}
+              tone={tone}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={LARGEST_TAB_SCALE}
+            >
               {t(`kind.${kind}`)}
             </Text>
           </Touchable>

@@ -1,7 +1,7 @@
 import { formatPercent, formatPrice, indicatorEndpoints, type SecurityDetail } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../../hooks/useApi';
-import { themedStyles, toneOfChange, TOUCH_TARGET, type Tone } from '../../../../theme';
+import { LARGEST_TAB_SCALE, themedStyles, toneOfChange, TOUCH_TARGET, type Tone } from '../../../../theme';
 import { Chip, ChipRow, Column, Row, Text, Touchable } from '../../../ui';
 import { roundLevel } from '../rules';
 
@@ -13,7 +13,15 @@ function Step({ percent, onPress }: { percent: number; onPress(): void }) {
   return (
     <Touchable feedback="dim" onPress={onPress} style={styles.target}>
       <Column style={styles.step}>
-        <Text size={13} weight={600} tone={tone} align="center" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          size={13}
+          weight={600}
+          tone={tone}
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={LARGEST_TAB_SCALE}
+        >
           {formatPercent(percent, 0)}
         </Text>
       </Column>

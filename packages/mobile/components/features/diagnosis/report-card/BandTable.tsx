@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NO_VALUE } from '../../../../lib/format';
 import { themedStyles, toneOfPercent } from '../../../../theme';
-import { Column, Row, Text } from '../../../ui';
+import { Column, Row, TableText } from '../../../ui';
 import { BalanceBar } from '../charts/BalanceBar';
 import { formatRate, formatReturn } from '../figures';
 
@@ -20,18 +20,18 @@ function BandRow({ band, score }: { band: HorizonRecord['bands'][number]; score:
   return (
     <Row role="row" accessible style={[styles.row, own && styles.own]}>
       <Column role="rowheader" style={styles.band}>
-        <Text size={13} weight={700}>{`${scoreFrom}–${scoreTo}`}</Text>
+        <TableText size={13} weight={700}>{`${scoreFrom}–${scoreTo}`}</TableText>
         {own && (
-          <Text size={11} tone="accent">
+          <TableText size={11} tone="accent">
             {t('report.thisStock')}
-          </Text>
+          </TableText>
         )}
       </Column>
       <Row role="cell" justify="flex-end" style={styles.beatRate}>
         {samples > 0 && <BalanceBar value={(beatRate - 0.5) / FULL_BAR} width={64} />}
-        <Text size={13}>{samples > 0 ? formatRate(beatRate, 1) : NO_VALUE}</Text>
+        <TableText size={13}>{samples > 0 ? formatRate(beatRate, 1) : NO_VALUE}</TableText>
       </Row>
-      <Text
+      <TableText
         role="cell"
         size={13}
         weight={600}
@@ -40,7 +40,7 @@ function BandRow({ band, score }: { band: HorizonRecord['bands'][number]; score:
         style={styles.excess}
       >
         {samples > 0 ? formatReturn(avgExcess) : NO_VALUE}
-      </Text>
+      </TableText>
     </Row>
   );
 }
@@ -52,7 +52,7 @@ export function BandTable({ bands, score }: Pick<HorizonRecord, 'bands'> & { sco
     <View role="table" style={styles.table}>
       <Row role="row" style={styles.row}>
         {COLUMNS.map((column) => (
-          <Text
+          <TableText
             key={column}
             role="columnheader"
             size={11}
@@ -62,7 +62,7 @@ export function BandTable({ bands, score }: Pick<HorizonRecord, 'bands'> & { sco
             style={styles[column]}
           >
             {t(`report.${column}`)}
-          </Text>
+          </TableText>
         ))}
       </Row>
       {[...bands].reverse().map((band) => (

@@ -2,7 +2,7 @@ import type { OutcomeStats, TrackRecord } from '@tidebell/shared';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles } from '../../../../theme';
-import { Row, Text } from '../../../ui';
+import { Row, TableText } from '../../../ui';
 import { formatCount, formatRate, formatReturn } from '../figures';
 
 const COLUMNS = ['signal', 'anyDay', 'index'] as const;
@@ -33,9 +33,9 @@ export function OutcomeTable({ record, headings }: OutcomeTableProps) {
         <View role="columnheader" style={styles.name} />
         {columns.map(({ id, own }) => (
           <View key={id} role="columnheader" style={[styles.cell, styles.top, own && styles.own]}>
-            <Text size={11} weight={600} tone={own ? 'accent' : 'secondary'} align="center">
+            <TableText size={11} weight={600} tone={own ? 'accent' : 'secondary'} align="center">
               {headings[id]}
-            </Text>
+            </TableText>
           </View>
         ))}
       </Row>
@@ -45,13 +45,13 @@ export function OutcomeTable({ record, headings }: OutcomeTableProps) {
         return (
           <Row key={measure} role="row" accessible gap="none" align="stretch">
             <View role="rowheader" style={[styles.name, minor && styles.minor, last]}>
-              <Text size={minor ? 11 : 13} tone="secondary">
+              <TableText size={minor ? 11 : 13} tone="secondary">
                 {t(`record.${measure}`)}
-              </Text>
+              </TableText>
             </View>
             {columns.map(({ id, stats, own }) => (
               <View key={id} role="cell" style={[styles.cell, minor && styles.minor, last, own && styles.own]}>
-                <Text
+                <TableText
                   size={minor ? 11 : 13}
                   weight={own && !minor ? 700 : 400}
                   tone={minor ? 'secondary' : 'text'}
@@ -61,7 +61,7 @@ export function OutcomeTable({ record, headings }: OutcomeTableProps) {
                   testID={`${id}-${measure}`}
                 >
                   {figureOf(stats)}
-                </Text>
+                </TableText>
               </View>
             ))}
           </Row>
