@@ -1,5 +1,4 @@
 import {
-  BENCHMARKS,
   MARKETS,
   type MarketOverview,
   type QuotedSecurity,
