@@ -50,6 +50,8 @@ export async function createPostgresBus(io: Server, databaseUrl: string, log: Lo
     // A large message takes two statements to send.
     await Promise.allSettled([sent().then(sent)]);
     await io.of('/').adapter.close();
+    // The adapter does not wait for its goodbye to be sent, and a pool that is ending drops what is queued.
+    await Promise.allSettled([sent()]);
     await pool.end();
   }
 
